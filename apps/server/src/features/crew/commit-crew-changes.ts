@@ -1,0 +1,61 @@
+import { getRequired, indexById } from '@centrespot/domain/common/lookup';
+import {
+  isMatchModified,
+  listAffectedAssignments,
+  listAssignmentsWithStaleReminders,
+} from '@centrespot/domain/crew/change-diff';
+import type { CrewChange } from '@centrespot/domain/crew/crew-change';
+import { assertAppointableReferees } from '@centrespot/domain/crew/new-assignment';
+import { assertWarningsOverridden, recordOverrides } from '@centrespot/domain/crew/override';
+import { uniq } from 'es-toolkit/array';
+import type { SystemContext } from '../../services';
+import { queueNotifications } from '../notifications/queue-notifications';
+import { rebuildReminders } from '../reminders/rebuild-reminders';
+import { appendAuditEntries } from '../timeline/audit-log';
+import { findCrewWarnings } from './crew-warnings';
+
+/**
+ * The only writer of existing matches and of assignments. It checks the referees under their row
+ * locks, then writes the new state with its reminders, notifications and audit entries.
+ */
+export async function commitCrewChanges(
+  context: SystemContext,
+  changes: readonly CrewChange[],
+  overrideRefereeIds: readonly string[] = [],
+): Promise<void> {
+  const { store } = context;
+  const matches = changes.filter(isMatchModified).map(({ match }) => match);
+  const assignments = changes.flatMap(listAffectedAssignments);
+  if (matches.length === 0 && assignments.length === 0) return;
+
+  const notifications = changes.flatMap((change) => change.notifications);
+  const userIds = uniq([
+    ...assignments.map(({ refereeId }) => refereeId),
+    ...notifications.map(({ userId }) => userId),
+  ]);
+  const userById = indexById(await store.users.lock(userIds));
+  for (const change of changes) assertAppointableReferees(change, userById);
+  const warnings = await findCrewWarnings(context, changes, userById);
+  assertWarningsOverridden(warnings, overrideRefereeIds);
+
+  const reminderAssignments = changes.flatMap(listAssignmentsWithStaleReminders);
+  const reminderUserIds = reminderAssignments.map(({ refereeId }) => refereeId);
+  const syncVersions = await store.users.incrementSyncVersions(userIds, reminderUserIds);
+  await store.matches.save(matches);
+  await store.assignments.save(
+    assignments.map((record) => ({
+      ...record,
+      syncVersion: getRequired(syncVersions, record.refereeId),
+    })),
+  );
+  await rebuildReminders(context, reminderAssignments, userById);
+  await queueNotifications(context, notifications, syncVersions);
+  await appendAuditEntries(
+    store,
+    changes.flatMap((change) => recordOverrides(change, warnings).auditEntries),
+  );
+  await store.publish([
+    { type: 'sync_advanced', ids: userIds },
+    { type: 'staff_data_changed', topic: 'matches' },
+  ]);
+}

@@ -1,0 +1,93 @@
+import { toRefereeMatch } from '@centrespot/domain/assignments/referee-view';
+import { summarizeCrew, toStaffAssignment } from '@centrespot/domain/assignments/staff-view';
+import { isAssignmentActive } from '@centrespot/domain/assignments/status';
+import { DomainError, requireFirst } from '@centrespot/domain/common/errors';
+import { getRequired, indexById } from '@centrespot/domain/common/lookup';
+import type { Page } from '@centrespot/domain/common/page';
+import { matchesSearchQuery } from '@centrespot/domain/common/text';
+import { getMatchStatus } from '@centrespot/domain/matches/lifecycle';
+import type { MatchQuery } from '@centrespot/domain/matches/schemas';
+import type { MatchDetail, MatchListItem, MatchView } from '@centrespot/domain/matches/types';
+import { groupBy } from 'es-toolkit/array';
+import type { SystemContext, UseCaseContext } from '../../services';
+import type { MatchFilter } from '../../store/matches';
+import { readPage } from '../../store/read-page';
+import type { Repositories } from '../../store/store';
+
+async function resolveTeamIds(
+  store: Repositories,
+  { teamId, search }: MatchQuery,
+): Promise<string[] | undefined> {
+  const ids = teamId === undefined ? undefined : [teamId];
+  if (!search) return ids;
+  const teams = await store.catalog.teams.list({ ids });
+  return teams
+    .filter(({ name, shortName }) => matchesSearchQuery(`${name} ${shortName}`, search))
+    .map(({ id }) => id);
+}
+
+export async function toMatchFilter(store: Repositories, query: MatchQuery): Promise<MatchFilter> {
+  return {
+    kickoffFrom: query.from,
+    kickoffBefore: query.to,
+    statuses: query.status && [query.status],
+    competitionId: query.competitionId,
+    stadiumId: query.stadiumId,
+    teamIds: await resolveTeamIds(store, query),
+    round: query.round,
+    order: query.order,
+  };
+}
+
+export async function attachCrews(
+  { store, now }: SystemContext,
+  matches: readonly MatchView[],
+): Promise<MatchListItem[]> {
+  const crewRows = await store.assignments.listCrewRows(matches.map(({ id }) => id));
+  const rowsByMatchId = groupBy(crewRows, ({ matchId }) => matchId);
+  return matches.map((match) => ({
+    ...match,
+    status: getMatchStatus(match, now),
+    crew: summarizeCrew(rowsByMatchId[match.id] ?? [], now),
+  }));
+}
+
+export async function listMatches(
+  context: SystemContext,
+  query: MatchQuery,
+): Promise<Page<MatchListItem>> {
+  const { store } = context;
+  const filter = await toMatchFilter(store, query);
+  const page = await readPage(query, (pageFilter) =>
+    store.matches.listViews({ ...filter, ...pageFilter }),
+  );
+  return { ...page, items: await attachCrews(context, page.items) };
+}
+
+export async function getMatch(
+  { store, actor, now }: UseCaseContext,
+  matchId: string,
+): Promise<MatchDetail> {
+  const storedMatch = requireFirst(await store.matches.listViews({ ids: [matchId] }));
+  const match = { ...storedMatch, status: getMatchStatus(storedMatch, now) };
+  const records = await store.assignments.list({ matchIds: [matchId] });
+
+  if (actor.role === 'referee') {
+    const ownRecords = records.filter(({ refereeId }) => refereeId === actor.id);
+    if (ownRecords.length === 0) throw new DomainError('not_found');
+    return toRefereeMatch(
+      match,
+      ownRecords.some((record) => isAssignmentActive(record, now)),
+    );
+  }
+
+  const [referees, notifications] = await Promise.all([
+    store.users.list({ ids: records.map(({ refereeId }) => refereeId) }),
+    store.notifications.list({ assignmentIds: records.map(({ id }) => id) }),
+  ]);
+  const refereeById = indexById(referees);
+  const assignments = records.map((record) =>
+    toStaffAssignment(record, getRequired(refereeById, record.refereeId), notifications, now),
+  );
+  return { ...match, assignments };
+}

@@ -1,0 +1,74 @@
+import type { RefereeAssignment } from '@centrespot/domain/assignments/types';
+import { requireFirst } from '@centrespot/domain/common/errors';
+import type { Reminder } from '@centrespot/domain/reminders/types';
+import { partitionAssignments } from '@centrespot/domain/sync/assignment-lists';
+import type { SyncResponse } from '@centrespot/domain/sync/types';
+import { toUser } from '@centrespot/domain/users/user-record';
+import type { Services, UseCaseContext } from '../../services';
+import type { Caller } from '../../store/sessions';
+import { listReceivedAlerts } from '../alerts/received-alerts';
+import { loadRefereeAssignments } from '../assignments/referee-assignments';
+import { expireOverdueOffers } from '../crew/due-transitions';
+
+async function listAssignments(
+  context: UseCaseContext,
+  syncVersionAfter?: number,
+): Promise<RefereeAssignment[]> {
+  const records = await context.store.assignments.list({
+    refereeIds: [context.actor.id],
+    syncVersionAfter,
+  });
+  return loadRefereeAssignments(context, records);
+}
+
+async function listReminders({ store, actor }: UseCaseContext): Promise<Reminder[]> {
+  const records = await store.reminders.list({ refereeIds: [actor.id] });
+  return records.map(({ refereeId, ...reminder }) => reminder);
+}
+
+/**
+ * The cursor is the `syncVersion` that was read before any other row. A change that commits during
+ * the request has a greater version, so the next delta includes it.
+ */
+async function readChanges(
+  context: UseCaseContext,
+  since: number | undefined,
+): Promise<SyncResponse> {
+  const { actor, now } = context;
+  // A cursor ahead of the store comes from before a restore from backup.
+  const isComplete = since === undefined || since > actor.syncVersion;
+  const response: SyncResponse = {
+    serverTime: now,
+    cursor: String(actor.syncVersion),
+    isComplete,
+    user: toUser(actor),
+    inbox: [],
+    calendar: [],
+    history: [],
+    alerts: [],
+  };
+  if (since === actor.syncVersion) return response;
+
+  const syncVersionAfter = isComplete ? undefined : since;
+  const [assignments, alerts, reminders] = await Promise.all([
+    listAssignments(context, syncVersionAfter),
+    listReceivedAlerts(context, syncVersionAfter),
+    isComplete || since < actor.reminderSyncVersion ? listReminders(context) : undefined,
+  ]);
+  return { ...response, ...partitionAssignments(assignments), alerts, reminders };
+}
+
+export async function getSync(
+  services: Services,
+  caller: Caller,
+  cursor: string | undefined,
+): Promise<SyncResponse> {
+  const { store, clock } = services;
+  const now = clock.getNow();
+  let actor = caller.user;
+  if (caller.earliestDeadline !== null && caller.earliestDeadline <= now) {
+    await expireOverdueOffers(services, actor.id);
+    actor = requireFirst(await store.users.list({ ids: [actor.id] }));
+  }
+  return readChanges({ store, actor, now }, cursor === undefined ? undefined : Number(cursor));
+}

@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import type { AuditAction, AuditDetails, AuditDraft } from '@centrespot/domain/audit/types';
+import type { SystemContext } from '../../services';
+import type { Repositories } from '../../store/store';
+
+export function appendAuditEntries(
+  store: Repositories,
+  drafts: readonly AuditDraft[],
+): Promise<void> {
+  return store.audit.append(drafts.map((draft) => ({ ...draft, id: randomUUID() })));
+}
+
+export function appendUserAuditEntries(
+  { store, actor, now }: SystemContext,
+  action: AuditAction,
+  users: readonly { id: string }[],
+  details: AuditDetails = {},
+): Promise<void> {
+  const actorId = actor?.id ?? null;
+  return appendAuditEntries(
+    store,
+    users.map(({ id }) => ({
+      action,
+      occurredAt: now,
+      actorId,
+      matchId: null,
+      userId: id,
+      details,
+    })),
+  );
+}

@@ -1,0 +1,112 @@
+import type { Endpoint, PathParams } from '@centrespot/domain/common/endpoint';
+import { DomainError } from '@centrespot/domain/common/errors';
+import { isUuid } from '@centrespot/domain/common/fields';
+import { parseInput, type ValidationContext } from '@centrespot/domain/common/validation';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
+import type { Services, UseCaseContext } from '../services';
+import type { Repositories } from '../store/store';
+import { authenticateRequest, getCaller } from './authentication';
+import { runIdempotently } from './idempotency';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    endpoint?: Endpoint;
+  }
+}
+
+/** The validated parts of a request. */
+export interface RouteInput<Path extends string, Query, Body> {
+  params: PathParams<Path>;
+  query: Query;
+  body: Body;
+}
+
+export interface HttpExchange {
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
+type AddRoute<Context> = <Path extends string, Query, Body, Result>(
+  endpoint: Endpoint<Path, Query, Body, Result>,
+  handler: (context: Context, input: RouteInput<Path, Query, Body>) => Promise<NoInfer<Result>>,
+  options?: RouteShorthandOptions,
+) => void;
+
+/** Registers endpoints. Every route checks `endpoint.access` and validates its input. */
+export interface Router {
+  app: FastifyInstance;
+  /** A read by a signed-in user, outside a transaction. */
+  addQuery: AddRoute<UseCaseContext>;
+  /** A write by a signed-in user, in one transaction. */
+  addCommand: AddRoute<UseCaseContext>;
+  /** A route that is public, streams, or manages its own transactions. */
+  addRoute: AddRoute<HttpExchange>;
+}
+
+function parseRequest<Path extends string, Query, Body>(
+  endpoint: Endpoint<Path, Query, Body>,
+  request: FastifyRequest,
+  context: ValidationContext,
+): RouteInput<Path, Query, Body> {
+  const params = { ...(request.params as Record<string, string>) };
+  if (params.id !== undefined) {
+    params.id = params.id.toLowerCase();
+    if (!isUuid(params.id)) throw new DomainError('not_found');
+  }
+  return {
+    params: params as PathParams<Path>,
+    query: (endpoint.query && parseInput(endpoint.query, request.query, context)) as Query,
+    body: (endpoint.body && parseInput(endpoint.body, request.body ?? {}, context)) as Body,
+  };
+}
+
+export function createRouter(app: FastifyInstance, services: Services): Router {
+  const validationContext = { country: services.settings.association.country };
+
+  function createContext(request: FastifyRequest, store: Repositories): UseCaseContext {
+    return { store, actor: getCaller(request).user, now: services.clock.getNow() };
+  }
+
+  const addRoute: Router['addRoute'] = (endpoint, handler, options = {}) => {
+    const { method, path, access } = endpoint;
+    app.route({
+      ...options,
+      method,
+      url: path,
+      config: { ...options.config, endpoint },
+      // `onRequest` precedes body parsing, so the body of a refused request is never read.
+      onRequest:
+        access === 'public' ? [] : [(request) => authenticateRequest(services, request, access)],
+      handler: async (request, reply) => {
+        reply.header('Cache-Control', 'no-store');
+        return handler({ request, reply }, parseRequest(endpoint, request, validationContext));
+      },
+    });
+  };
+
+  const addQuery: Router['addQuery'] = (endpoint, handler, options) => {
+    addRoute(
+      endpoint,
+      ({ request }, input) => handler(createContext(request, services.store), input),
+      options,
+    );
+  };
+
+  const addCommand: Router['addCommand'] = (endpoint, handler, options) => {
+    addRoute(
+      endpoint,
+      ({ request }, input) =>
+        services.store.runTransaction((transaction) => {
+          const context = createContext(request, transaction);
+          const key = request.headers['idempotency-key'];
+          if (!endpoint.supportsIdempotencyKey || !key) return handler(context, input);
+          return runIdempotently(context, String(key), [endpoint.path, input], () =>
+            handler(context, input),
+          );
+        }),
+      options,
+    );
+  };
+
+  return { app, addRoute, addQuery, addCommand };
+}

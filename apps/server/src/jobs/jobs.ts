@@ -1,0 +1,20 @@
+import { MINUTE_MS, SECOND_MS } from '@centrespot/domain/common/time';
+import { sendDueCodeMail } from '../features/auth/code-mail';
+import { applyDueTransitions } from '../features/crew/due-transitions';
+import { sendDueReminders } from '../features/reminders/send-due-reminders';
+import { pruneExpiredRecords } from './prune';
+import type { Job } from './scheduler';
+
+const POLL_INTERVAL_MS = 2 * SECOND_MS;
+
+export const JOBS: readonly Job[] = [
+  {
+    name: 'code-mail',
+    intervalMs: POLL_INTERVAL_MS,
+    wakeEvent: 'code_requested',
+    runBatch: sendDueCodeMail,
+  },
+  { name: 'transitions', intervalMs: POLL_INTERVAL_MS, runBatch: applyDueTransitions },
+  { name: 'reminders', intervalMs: POLL_INTERVAL_MS, runBatch: sendDueReminders },
+  { name: 'prune', intervalMs: 10 * MINUTE_MS, runBatch: pruneExpiredRecords },
+];

@@ -1,0 +1,28 @@
+import type { FastifyInstance } from 'fastify';
+import { createHttpApp } from './http/app';
+import { JOBS } from './jobs/jobs';
+import { startScheduler } from './jobs/scheduler';
+import type { Services } from './services';
+
+export interface RunningServer {
+  url: string;
+  app: FastifyInstance;
+  /** Ends event streams, waits for running requests and jobs, and releases the services. */
+  close(): Promise<void>;
+}
+
+/** Starts the HTTP listener and timed work on the services that an entry point hands in. */
+export async function startServer(services: Services): Promise<RunningServer> {
+  const app = await createHttpApp(services);
+  const url = await app.listen({ host: services.settings.host, port: services.settings.port });
+  const scheduler = startScheduler(services, JOBS);
+  return {
+    url,
+    app,
+    async close() {
+      await Promise.all([app.close(), scheduler.stop()]);
+      services.mailer.close();
+      await services.store.close();
+    },
+  };
+}

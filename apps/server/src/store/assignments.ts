@@ -1,0 +1,31 @@
+import type {
+  AssignmentRecord,
+  AssignmentStatus,
+  CrewRow,
+} from '@centrespot/domain/assignments/types';
+import type { Timestamp } from '@centrespot/domain/common/time';
+
+export interface AssignmentFilter {
+  ids?: readonly string[];
+  matchIds?: readonly string[];
+  refereeIds?: readonly string[];
+  /** Stored statuses. An overdue offer is stored as pending until its match is next written. */
+  statuses?: readonly AssignmentStatus[];
+  /** Inclusive. */
+  kickoffFrom?: Timestamp;
+  /** Inclusive. */
+  kickoffUntil?: Timestamp;
+  syncVersionAfter?: number;
+  /** Matches the pending assignments whose `respondBy` or `nudgeAt` is at or before this. */
+  dueAt?: Timestamp;
+  limit?: number;
+}
+
+export interface AssignmentRepository {
+  /** Ordered by `creationIndex`, so the assignments of one match are in creation order. */
+  list(filter: AssignmentFilter): Promise<AssignmentRecord[]>;
+  /** Every assignment of the matches, ended ones included, ordered by `creationIndex`. */
+  listCrewRows(matchIds: readonly string[]): Promise<CrewRow[]>;
+  /** Writes in array order, so a withdrawal must precede the assignment that replaces it. */
+  save(assignments: readonly AssignmentRecord[]): Promise<void>;
+}

@@ -1,0 +1,1 @@
+export type ImportRepositories = Record<never, never>;

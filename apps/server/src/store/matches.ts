@@ -1,0 +1,27 @@
+import type { Timestamp } from '@centrespot/domain/common/time';
+import type { Match, MatchStatus, MatchView } from '@centrespot/domain/matches/types';
+import type { LockOptions, PageFilter } from './filters';
+
+export interface MatchFilter extends PageFilter {
+  ids?: readonly string[];
+  statuses?: readonly MatchStatus[];
+  /** Inclusive. */
+  kickoffFrom?: Timestamp;
+  /** Exclusive. */
+  kickoffBefore?: Timestamp;
+  competitionId?: string;
+  stadiumId?: string;
+  /** Matches the home team or the away team. */
+  teamIds?: readonly string[];
+  round?: string;
+  /** The direction of the order by kick-off and id. The default is ascending. */
+  order?: 'asc' | 'desc';
+}
+
+export interface MatchRepository {
+  list(filter: MatchFilter): Promise<Match[]>;
+  listViews(filter: MatchFilter): Promise<MatchView[]>;
+  /** Locks the matches in id order until the transaction ends, and returns them. */
+  lock(ids: readonly string[], options?: LockOptions): Promise<Match[]>;
+  save(matches: readonly Match[]): Promise<void>;
+}

@@ -1,0 +1,66 @@
+import { setTimeout as delay } from 'node:timers/promises';
+import { SECOND_MS } from '@centrespot/domain/common/time';
+import { chunk } from 'es-toolkit/array';
+import { sql } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { StoreEvent } from '../store';
+import type { Database } from './database';
+import { getClientConfig } from './pool';
+
+const CHANNEL = 'centrespot';
+const RECONNECT_DELAY_MS = SECOND_MS;
+/** A NOTIFY payload must be under 8,000 bytes, and an id takes 39. */
+const MAX_IDS_PER_PAYLOAD = 180;
+
+function splitEvent(event: StoreEvent): StoreEvent[] {
+  if (!('ids' in event)) return [event];
+  return chunk(event.ids, MAX_IDS_PER_PAYLOAD).map((ids) => ({ ...event, ids }));
+}
+
+export async function publishEvents(
+  database: Database,
+  events: readonly StoreEvent[],
+): Promise<void> {
+  const payloads = events.flatMap(splitEvent).map((event) => JSON.stringify(event));
+  await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`.execute(
+    database,
+  );
+}
+
+/** Listens on a dedicated connection, reconnecting as needed. Returns the function that stops. */
+export async function listenForEvents(
+  databaseUrl: string,
+  logger: Logger,
+  onEvent: (event: StoreEvent) => void,
+): Promise<() => Promise<void>> {
+  let client: pg.Client;
+  let isStopped = false;
+
+  async function connect(): Promise<void> {
+    client = new pg.Client(getClientConfig(databaseUrl));
+    client.on('error', (error) => logger.warn({ err: error }, 'event subscription lost'));
+    client.on('notification', ({ payload }) => onEvent(JSON.parse(payload ?? '') as StoreEvent));
+    await client.connect();
+    await client.query(`listen ${CHANNEL}`);
+    client.once('end', () => void reconnect());
+  }
+
+  async function reconnect(): Promise<void> {
+    while (!isStopped) {
+      try {
+        await connect();
+        onEvent({ type: 'subscription_restored' });
+        return;
+      } catch {
+        await delay(RECONNECT_DELAY_MS);
+      }
+    }
+  }
+
+  await connect();
+  return () => {
+    isStopped = true;
+    return client.end();
+  };
+}

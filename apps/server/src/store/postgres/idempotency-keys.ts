@@ -1,0 +1,23 @@
+import type { IdempotencyKeyRepository } from '../idempotency-keys';
+import { acquireAdvisoryLock } from './advisory-lock';
+import type { Database } from './database';
+import { writeRows } from './sql-helpers';
+
+export function createIdempotencyKeyRepository(database: Database): IdempotencyKeyRepository {
+  return {
+    async lock(keyHash) {
+      await acquireAdvisoryLock(database, `idempotency:${keyHash}`);
+      return database
+        .selectFrom('idempotency_keys')
+        .selectAll()
+        .where('keyHash', '=', keyHash)
+        .executeTakeFirst();
+    },
+
+    insert: (record) => writeRows(database, 'idempotency_keys', [record]),
+
+    async deleteCreatedBefore(cutoff) {
+      await database.deleteFrom('idempotency_keys').where('createdAt', '<', cutoff).execute();
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export const importsMigration = `select 1`;

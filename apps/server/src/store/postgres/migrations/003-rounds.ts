@@ -1,0 +1,1 @@
+export const roundsMigration = `select 1`;

@@ -1,0 +1,71 @@
+import { foldCase } from '@centrespot/domain/common/text';
+import type { UserRecord } from '@centrespot/domain/users/types';
+import { getUserSearchText } from '@centrespot/domain/users/user-record';
+import { sql, type SqlBool } from 'kysely';
+import type { UserRepository } from '../users';
+import type { Database, Tables } from './database';
+import { compareColumn, matchAll, matchAny, matchRowsAfter, writeRows } from './sql-helpers';
+
+export function toUserRecord({ licenceKey, searchText, ...user }: Tables['users']): UserRecord {
+  return user;
+}
+
+function toUserRow(user: UserRecord): Tables['users'] {
+  const licenceKey = user.licenceNo === null ? null : foldCase(user.licenceNo);
+  return { ...user, licenceKey, searchText: getUserSearchText(user) };
+}
+
+export function createUserRepository(database: Database): UserRepository {
+  return {
+    async list(filter) {
+      const rows = await database
+        .selectFrom('users')
+        .selectAll()
+        .where(
+          matchAll([
+            matchAny('id', filter.ids),
+            matchAny('email', filter.emails),
+            matchAny('licenceKey', filter.licenceNos?.map(foldCase)),
+            matchAny('role', filter.roles),
+            compareColumn('active', '=', filter.active),
+            compareColumn('category', '=', filter.category),
+            compareColumn('calendarFeedTokenHash', '=', filter.calendarFeedTokenHash),
+            // A search term holds only letters and digits, so it cannot contain a wildcard.
+            filter.searchTerms &&
+              sql<SqlBool>`"searchText" like all(${filter.searchTerms.map((term) => `%${term}%`)})`,
+            matchRowsAfter('users', 'searchText', 'asc', filter.afterId),
+          ]),
+        )
+        .orderBy('searchText')
+        .orderBy('id')
+        .limit(filter.limit ?? null)
+        .execute();
+      return rows.map(toUserRecord);
+    },
+
+    async lock(ids, { skipLocked = false } = {}) {
+      const rows = await database
+        .selectFrom('users')
+        .selectAll()
+        .where(matchAll([matchAny('id', ids)]))
+        .orderBy('id')
+        .forNoKeyUpdate()
+        .$if(skipLocked, (query) => query.skipLocked())
+        .execute();
+      return rows.map(toUserRecord);
+    },
+
+    save: (users) => writeRows(database, 'users', users.map(toUserRow), ['id']),
+
+    async incrementSyncVersions(ids, reminderUserIds = []) {
+      const { rows } = await sql<Pick<UserRecord, 'id' | 'syncVersion'>>`
+        update users
+        set "syncVersion" = "syncVersion" + 1,
+            "reminderSyncVersion" = case when id = any(${reminderUserIds})
+              then "syncVersion" + 1 else "reminderSyncVersion" end
+        where id = any(array(select id from users where id = any(${ids}) order by id for no key update))
+        returning id, "syncVersion"`.execute(database);
+      return new Map(rows.map(({ id, syncVersion }) => [id, syncVersion]));
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export type RoundRepositories = Record<never, never>;
