@@ -1,0 +1,54 @@
+import type { Match, MatchView } from '@centrespot/domain/matches/types';
+import type { MatchFilter, MatchRepository } from '@centrespot/server/store/matches';
+import { pick } from 'es-toolkit/object';
+import { isAtLeast, isEqualTo, isLessThan, isOneOf } from './conditions';
+import { getReferencedRow, type SharedTables } from './tables';
+
+export function createMatchRepository({
+  matches,
+  competitions,
+  teams,
+  stadiums,
+}: SharedTables): MatchRepository {
+  function selectMatches(filter: MatchFilter): Match[] {
+    return matches.select(
+      (match) =>
+        isOneOf(match.id, filter.ids) &&
+        isOneOf(match.status, filter.statuses) &&
+        isAtLeast(match.kickoffAt, filter.kickoffFrom) &&
+        isLessThan(match.kickoffAt, filter.kickoffBefore) &&
+        isEqualTo(match.competitionId, filter.competitionId) &&
+        isEqualTo(match.stadiumId, filter.stadiumId) &&
+        isEqualTo(match.round, filter.round) &&
+        (isOneOf(match.homeTeamId, filter.teamIds) || isOneOf(match.awayTeamId, filter.teamIds)),
+      { ...filter, getSortKey: ({ kickoffAt }) => kickoffAt },
+    );
+  }
+
+  function toMatchView(match: Match): MatchView {
+    return {
+      ...match,
+      competition: pick(getReferencedRow(competitions, match.competitionId), [
+        'name',
+        'season',
+        'roles',
+      ]),
+      homeTeam: pick(getReferencedRow(teams, match.homeTeamId), ['name', 'shortName']),
+      awayTeam: pick(getReferencedRow(teams, match.awayTeamId), ['name', 'shortName']),
+      stadium: pick(getReferencedRow(stadiums, match.stadiumId), [
+        'name',
+        'city',
+        'address',
+        'lat',
+        'lng',
+      ]),
+    };
+  }
+
+  return {
+    list: async (filter) => selectMatches(filter),
+    listViews: async (filter) => selectMatches(filter).map(toMatchView),
+    lock: async (ids) => matches.select(({ id }) => ids.includes(id)),
+    save: async (records) => matches.save(records),
+  };
+}

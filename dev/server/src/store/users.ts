@@ -1,0 +1,37 @@
+import { foldCase } from '@centrespot/domain/common/text';
+import { getUserSearchText } from '@centrespot/domain/users/user-record';
+import type { UserRepository } from '@centrespot/server/store/users';
+import { isEqualTo, isOneOf } from './conditions';
+import type { SharedTables } from './tables';
+
+export function createUserRepository({ users }: SharedTables): UserRepository {
+  return {
+    list: async (filter) =>
+      users.select(
+        (user) =>
+          isOneOf(user.id, filter.ids) &&
+          isOneOf(user.email, filter.emails) &&
+          isOneOf(user.licenceNo && foldCase(user.licenceNo), filter.licenceNos?.map(foldCase)) &&
+          isOneOf(user.role, filter.roles) &&
+          isEqualTo(user.active, filter.active) &&
+          isEqualTo(user.category, filter.category) &&
+          isEqualTo(user.calendarFeedTokenHash, filter.calendarFeedTokenHash) &&
+          (filter.searchTerms ?? []).every((term) => getUserSearchText(user).includes(term)),
+        { ...filter, getSortKey: getUserSearchText },
+      ),
+
+    lock: async (ids) => users.select(({ id }) => ids.includes(id)),
+
+    save: async (records) => users.save(records),
+
+    async incrementSyncVersions(ids, reminderUserIds = []) {
+      const records = users.select(({ id }) => ids.includes(id));
+      for (const user of records) {
+        user.syncVersion += 1;
+        if (reminderUserIds.includes(user.id)) user.reminderSyncVersion = user.syncVersion;
+      }
+      users.save(records);
+      return new Map(records.map(({ id, syncVersion }) => [id, syncVersion]));
+    },
+  };
+}
