@@ -1,0 +1,30 @@
+import type { Locale } from 'date-fns';
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { format } from 'date-fns/format';
+import { formatDistance } from 'date-fns/formatDistance';
+import { enGB } from 'date-fns/locale/en-GB';
+import { es } from 'date-fns/locale/es';
+import type { Timestamp } from '../common/time';
+import type { Catalog } from './en';
+import type { Language } from './languages';
+import { getTranslator } from './translator';
+
+export type DateFormatName = keyof Catalog['common']['dateFormats'];
+export type FormatDate = (instant: Timestamp | Date, formatName: DateFormatName) => string;
+
+const LOCALES: Record<Language, Locale> = { en: enGB, es };
+
+/** Returns a formatter for `timeZone`, or for the device's zone when it is omitted. */
+export function createDateFormatter(language: Language, timeZone?: string): FormatDate {
+  const patterns = getTranslator(language)('common.dateFormats', { returnObjects: true });
+  const options = { locale: LOCALES[language] };
+  return (instant, formatName) =>
+    timeZone === undefined
+      ? format(instant, patterns[formatName], options)
+      : formatInTimeZone(instant, timeZone, patterns[formatName], options);
+}
+
+/** Returns a phrase such as "5 minutes ago". */
+export function formatRelativeTime(instant: Timestamp, now: Timestamp, language: Language): string {
+  return formatDistance(instant, now, { locale: LOCALES[language], addSuffix: true });
+}
