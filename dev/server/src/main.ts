@@ -1,0 +1,27 @@
+import { once } from 'node:events';
+import { formatBanner } from './banner';
+import { startDevServer } from './dev-server';
+import { startMetro } from './metro';
+import { readDevOptions } from './options';
+
+async function runDevEnvironment(): Promise<void> {
+  const options = readDevOptions(process.argv.slice(2), process.env);
+  console.log('Starting Centrespot…');
+  const server = await startDevServer(options, console.log);
+  const metro = options.isBuilt ? null : startMetro(options);
+  console.log(formatBanner(options, server.logins));
+
+  const signals = ['SIGINT', 'SIGTERM', 'SIGHUP'].map((signal) => once(process, signal));
+  try {
+    await Promise.race(metro ? [...signals, metro.exited] : signals);
+  } finally {
+    await Promise.all([metro?.stop(), server.close()]);
+  }
+}
+
+try {
+  await runDevEnvironment();
+} catch (error) {
+  console.error((error as Error).message);
+  process.exit(1);
+}
