@@ -1,6 +1,8 @@
 import { parseArgs } from 'node:util';
+import { DomainError } from '@centrespot/domain/common/errors';
 import { createObjectSchema } from '@centrespot/domain/common/fields';
 import { validateInput } from '@centrespot/domain/common/validation';
+import { getTranslator, translateFieldErrors } from '@centrespot/domain/messages/translator';
 import { emailField, fullNameField } from '@centrespot/domain/users/schemas';
 import { restoreAdmin } from './features/users/restore-admin';
 import { createLogger } from './logger';
@@ -33,6 +35,15 @@ async function runCreateCommand(options: unknown): Promise<void> {
   }
 }
 
+function describeError(error: Error): string {
+  if (!(error instanceof DomainError)) return error.message;
+  const t = getTranslator('en');
+  const { fields } = error.details;
+  return fields
+    ? Object.values(translateFieldErrors(fields, t)).join('\n')
+    : t(`errors.${error.code}`);
+}
+
 try {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
@@ -41,6 +52,6 @@ try {
   if (positionals.join(' ') !== 'create') throw new Error(USAGE);
   await runCreateCommand(values);
 } catch (error) {
-  console.error((error as Error).message);
+  console.error(describeError(error as Error));
   process.exitCode = 1;
 }

@@ -14,7 +14,10 @@ export interface RunningServer {
 /** Starts the HTTP listener and timed work on the services that an entry point hands in. */
 export async function startServer(services: Services): Promise<RunningServer> {
   const app = await createHttpApp(services);
-  const url = await app.listen({ host: services.settings.host, port: services.settings.port });
+  const { host, port } = services.settings;
+  const url = await app.listen({ host, port }).catch((cause: Error) => {
+    throw new Error(`Cannot listen on HOST ${host} and PORT ${port}: ${cause.message}`, { cause });
+  });
   const scheduler = startScheduler(services, JOBS);
   return {
     url,

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { isSupportedCountry } from 'libphonenumber-js/min';
 import type { Association } from '@centrespot/domain/association/types';
 import { LANGUAGES } from '@centrespot/domain/messages/languages';
@@ -75,6 +76,22 @@ function splitList(value: string): string[] {
   return value.split(/[\s,]+/).filter(Boolean);
 }
 
+function isAddressRange(value: string): boolean {
+  const [, address = '', prefixLength = '1'] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(value) ?? [];
+  const ipVersion = isIP(address);
+  return ipVersion !== 0 && Number(prefixLength) <= (ipVersion === 4 ? 32 : 128);
+}
+
+function createListSetting(
+  expected: string,
+  isValidItem: (item: string) => boolean,
+): StringSchema<string | undefined, object, string, 'd'> {
+  const message = `\${path} is invalid; expected a comma-separated list of ${expected}`;
+  return string()
+    .default('')
+    .test('format', message, (value) => splitList(value).every(isValidItem));
+}
+
 const databaseSchema = object({
   DATABASE_URL: createSetting('a postgres:// URL', (value) => /^postgres(ql)?:\/\//.test(value)),
 });
@@ -95,8 +112,8 @@ const environmentSchema = databaseSchema.shape({
   ASSOCIATION_LANGUAGE: string().lowercase().oneOf(LANGUAGES).default('en'),
   HOST: string().default('127.0.0.1'),
   PORT: createIntegerSetting(0, 65_535, 3000),
-  CORS_ORIGINS: string().default(''),
-  TRUSTED_PROXIES: string().default(''),
+  CORS_ORIGINS: createListSetting('origins', isOrigin),
+  TRUSTED_PROXIES: createListSetting('IP addresses or CIDR ranges', isAddressRange),
   RATE_LIMIT_PER_MINUTE: createIntegerSetting(1, 1e9, 6000),
   LOG_LEVEL: string().oneOf(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
@@ -133,7 +150,7 @@ export function readSettings(
       country: values.ASSOCIATION_COUNTRY,
       language: values.ASSOCIATION_LANGUAGE,
     },
-    corsOrigins: splitList(values.CORS_ORIGINS),
+    corsOrigins: splitList(values.CORS_ORIGINS).map((url) => new URL(url).origin),
     trustedProxies: splitList(values.TRUSTED_PROXIES),
     rateLimitPerMinute: values.RATE_LIMIT_PER_MINUTE,
     webDirectory,

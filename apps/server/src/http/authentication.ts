@@ -12,27 +12,30 @@ declare module 'fastify' {
   }
 }
 
-/** Sets `request.caller` from the bearer token, or throws `unauthorized` or `forbidden`. */
+/** Sets `request.caller` if the request has the bearer token of a current session. */
 export async function authenticateRequest(
   { store, clock }: Services,
   request: FastifyRequest,
-  access: Access,
 ): Promise<void> {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  const caller =
-    token === undefined ? undefined : await store.sessions.findCaller(hashSha256(token));
+  if (token === undefined) return;
+  const caller = await store.sessions.findCaller(hashSha256(token));
   const now = clock.getNow();
-  if (!caller?.user.active || isSessionExpired(caller.session, now)) {
-    throw new DomainError('unauthorized');
-  }
+  if (!caller?.user.active || isSessionExpired(caller.session, now)) return;
   request.caller = caller;
-  if (!hasAccess(caller.user.role, access)) throw new DomainError('forbidden');
-  if (isLastUseOutdated(caller.session, now))
+  if (isLastUseOutdated(caller.session, now)) {
     await store.sessions.setLastUsedAt(caller.session.id, now);
+  }
+}
+
+export function assertAccess({ caller }: FastifyRequest, access: Access): void {
+  if (!caller) throw new DomainError('unauthorized');
+  if (!hasAccess(caller.user.role, access)) throw new DomainError('forbidden');
 }
 
 export function getCaller(request: FastifyRequest): Caller {
-  if (!request.caller)
+  if (!request.caller) {
     throw new Error(`Route ${request.routeOptions.url} is public and has no caller`);
+  }
   return request.caller;
 }

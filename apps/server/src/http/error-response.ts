@@ -57,6 +57,7 @@ export function sendErrorResponse(
   const { code, details } = toDomainError(error);
   const status = STATUS_BY_CODE[code];
   if (status >= 500) request.log.error({ err: error }, 'request failed');
+  if (status === 401) reply.header('WWW-Authenticate', 'Bearer');
   if (details.retryAfterMs !== undefined) {
     reply.header('Retry-After', Math.ceil(details.retryAfterMs / SECOND_MS));
   }

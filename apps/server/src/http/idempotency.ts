@@ -19,8 +19,9 @@ export async function runIdempotently<Result>(
   const requestHash = hashSha256(JSON.stringify(request));
   const record = await store.idempotencyKeys.lock(keyHash);
   if (record) {
-    if (record.requestHash !== requestHash)
+    if (record.requestHash !== requestHash) {
       throw createFieldError('Idempotency-Key', 'idempotencyKeyReused');
+    }
     return record.response as Result;
   }
   const response = await command();

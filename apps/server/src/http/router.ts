@@ -2,10 +2,12 @@ import type { Endpoint, PathParams } from '@centrespot/domain/common/endpoint';
 import { DomainError } from '@centrespot/domain/common/errors';
 import { isUuid } from '@centrespot/domain/common/fields';
 import { parseInput, type ValidationContext } from '@centrespot/domain/common/validation';
+import type { Access } from '@centrespot/domain/users/abilities';
+import { omitBy } from 'es-toolkit/object';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import type { Services, UseCaseContext } from '../services';
 import type { Repositories } from '../store/store';
-import { authenticateRequest, getCaller } from './authentication';
+import { assertAccess, authenticateRequest, getCaller } from './authentication';
 import { runIdempotently } from './idempotency';
 
 declare module 'fastify' {
@@ -53,10 +55,27 @@ function parseRequest<Path extends string, Query, Body>(
     params.id = params.id.toLowerCase();
     if (!isUuid(params.id)) throw new DomainError('not_found');
   }
+  // Forms and scripts send `?since=` for a parameter that has no value.
+  const query = omitBy(request.query as Record<string, unknown>, (value) => value === '');
   return {
     params: params as PathParams<Path>,
-    query: (endpoint.query && parseInput(endpoint.query, request.query, context)) as Query,
+    query: (endpoint.query && parseInput(endpoint.query, query, context)) as Query,
     body: (endpoint.body && parseInput(endpoint.body, request.body ?? {}, context)) as Body,
+  };
+}
+
+/**
+ * The rate limiter runs between these hooks, so it also counts the requests that are refused.
+ * Both precede body parsing, so the body of a refused request is never read.
+ */
+function createAccessHooks(services: Services, access: Access): RouteShorthandOptions {
+  if (access === 'public') return {};
+  return {
+    onRequest: [(request) => authenticateRequest(services, request)],
+    preParsing(request, _reply, _payload, done) {
+      assertAccess(request, access);
+      done();
+    },
   };
 }
 
@@ -71,12 +90,10 @@ export function createRouter(app: FastifyInstance, services: Services): Router {
     const { method, path, access } = endpoint;
     app.route({
       ...options,
+      ...createAccessHooks(services, access),
       method,
       url: path,
       config: { ...options.config, endpoint },
-      // `onRequest` precedes body parsing, so the body of a refused request is never read.
-      onRequest:
-        access === 'public' ? [] : [(request) => authenticateRequest(services, request, access)],
       handler: async (request, reply) => {
         reply.header('Cache-Control', 'no-store');
         return handler({ request, reply }, parseRequest(endpoint, request, validationContext));

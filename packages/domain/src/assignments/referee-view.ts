@@ -1,4 +1,5 @@
 import type { Timestamp } from '../common/time';
+import { getMatchStatus } from '../matches/lifecycle';
 import type { MatchView } from '../matches/types';
 import { isAssignmentActive } from './status';
 import {
@@ -31,11 +32,9 @@ export function toAssignment(record: AssignmentRecord): Assignment {
   };
 }
 
-function toCrewMember(row: CrewRow, viewer: Assignment, match: MatchView): CrewMember {
+function toCrewMember(row: CrewRow, canReadPhone: boolean): CrewMember {
   const member: CrewMember = { role: row.role, fullName: row.fullName };
-  const areBothAccepted = row.status === 'accepted' && viewer.status === 'accepted';
-  const isPhoneVisible =
-    row.sharesPhone && areBothAccepted && match.status === 'scheduled' && row.id !== viewer.id;
+  const isPhoneVisible = canReadPhone && row.sharesPhone && row.status === 'accepted';
   return isPhoneVisible && row.phone !== null ? { ...member, phone: row.phone } : member;
 }
 
@@ -50,13 +49,17 @@ export function toRefereeAssignment(
   crewRows: readonly CrewRow[],
   now: Timestamp,
 ): RefereeAssignment {
+  const isOnCrew = isAssignmentActive(record, now);
+  const canReadPhones = record.status === 'accepted' && getMatchStatus(match, now) === 'scheduled';
   const crew = crewRows
     .filter((row) => isAssignmentActive(row, now))
     .sort((first, second) => CREW_ROLES.indexOf(first.role) - CREW_ROLES.indexOf(second.role))
-    .map((row) => toCrewMember(row, record, match));
+    .map((row) => toCrewMember(row, canReadPhones && row.id !== record.id));
   return {
     ...toAssignment(record),
-    match: toRefereeMatch(match, isAssignmentActive(record, now)),
+    // The snapshot holds the notes too.
+    seenMatchSnapshot: isOnCrew ? record.seenMatchSnapshot : null,
+    match: toRefereeMatch(match, isOnCrew),
     crew,
   };
 }

@@ -5,12 +5,11 @@ import {
   createEnumField,
   createIntegerField,
   createLineField,
-  createListField,
   createNumberField,
   createObjectSchema,
   createPatchSchema,
+  createSetField,
   idField,
-  removeDuplicates,
 } from '../common/fields';
 import { CATEGORIES } from '../users/types';
 
@@ -42,9 +41,10 @@ export type CreateTeamInput = InferType<typeof createTeamSchema>;
 const competitionFields = {
   name: nameField,
   season: createIntegerField(1900, 2200).required(),
-  roles: createListField(createEnumField(CREW_ROLES).required(), CREW_ROLES.length)
-    .transform(removeDuplicates)
-    .min(1, 'chooseOne'),
+  roles: createSetField(createEnumField(CREW_ROLES).required(), CREW_ROLES.length).min(
+    1,
+    'chooseOne',
+  ),
   minimumCategories: createObjectSchema({
     main: minimumCategoryField,
     assistant1: minimumCategoryField,

@@ -15,6 +15,7 @@ import {
 import { countCharacters } from './text';
 
 // Every field is optional until a schema calls `required()`. Messages are `ValidationKey`s.
+// OpenAPI takes its keywords from tests named `min` and `max`, and from `meta.jsonSchema`.
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const ISO_INSTANT_PATTERN =
@@ -33,13 +34,13 @@ export const stringField = string()
 export function createTextField(max: number, min = 1): StringSchema {
   return stringField
     .test({
-      name: 'minLength',
+      name: 'min',
       message: 'tooShort',
       params: { min },
       test: (value) => !value || countCharacters(value) >= min,
     })
     .test({
-      name: 'maxLength',
+      name: 'max',
       message: 'tooLong',
       params: { max },
       test: (value) => !value || countCharacters(value) <= max,
@@ -78,6 +79,7 @@ export function createNumberField(min: number, max: number): NumberSchema {
   return number()
     .transform(castNumber)
     .typeError('invalidNumber')
+    .meta({ jsonSchema: { minimum: min, maximum: max } })
     .test({
       name: 'range',
       message: 'outOfRange',
@@ -98,6 +100,16 @@ export function createListField<Item>(
   return array<AnyObject, Item>(itemField)
     .transform((value: unknown) => (Array.isArray(value) ? value.slice(0, max + 1) : value))
     .max(max, 'tooMany');
+}
+
+/** A list of at most `max` distinct items, from which repeats are removed. */
+export function createSetField<Item>(
+  itemField: ISchema<Item>,
+  max: number,
+): ArraySchema<Item[] | undefined, AnyObject> {
+  return createListField(itemField, max).transform((value: unknown, original: unknown) =>
+    Array.isArray(original) ? [...new Set(original)].slice(0, max + 1) : value,
+  );
 }
 
 /** An object that drops unknown keys before casting: yup throws on a key named `constructor`. */
@@ -134,7 +146,8 @@ export function castLowerCase(value: unknown): unknown {
 /** A UUID of any version; yup's `uuid()` refuses version 7. */
 export const idField = stringField
   .transform(castLowerCase)
-  .test('uuid', 'invalidValue', (value) => value == null || isUuid(value));
+  .meta({ jsonSchema: { format: 'uuid' } })
+  .test('id', 'invalidValue', (value) => value == null || isUuid(value));
 
 function parseIsoInstant(text: string): Date | null {
   const date = parseISO(text);
@@ -146,4 +159,5 @@ export const timestampField = stringField
   .transform((value: unknown) =>
     typeof value === 'string' ? (parseIsoInstant(value)?.toISOString() ?? value) : value,
   )
+  .meta({ jsonSchema: { format: 'date-time' } })
   .test('instant', 'invalidTimestamp', (value) => value == null || parseIsoInstant(value) !== null);

@@ -14,11 +14,10 @@ export function assertWarningsOverridden(
   throw new DomainError(hasClash ? 'clash' : 'ineligible', { warnings: blockingWarnings });
 }
 
-/** Adds an audit entry for each of `warnings` that concerns the match of `change`. */
+/** Adds an audit entry for each of `warnings`, which concern the match of `change`. */
 export function recordOverrides(change: CrewChange, warnings: readonly CrewWarning[]): CrewChange {
   let next = change;
   for (const { refereeId, fullName, slot, ...problem } of warnings) {
-    if (slot.matchId !== change.match.id) continue;
     const details = { role: slot.role, problem };
     next = addAuditEntry(next, 'warning_overridden', { userId: refereeId, details });
   }

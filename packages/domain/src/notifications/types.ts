@@ -17,7 +17,8 @@ type RefereeNotificationKind =
   | 'corrected';
 
 /** Sent to the staff member who created the assignment. */
-type StaffNotificationKind = 'declined' | 'expired' | 'release_requested';
+export const STAFF_NOTIFICATION_KINDS = ['declined', 'expired', 'release_requested'] as const;
+type StaffNotificationKind = (typeof STAFF_NOTIFICATION_KINDS)[number];
 
 export type AssignmentNotificationKind = RefereeNotificationKind | StaffNotificationKind;
 export type NotificationKind = AssignmentNotificationKind | 'alert' | 'invitation';

@@ -5,11 +5,10 @@ import {
   castLowerCase,
   createEnumField,
   createLineField,
-  createListField,
   createObjectSchema,
   createPatchSchema,
+  createSetField,
   idField,
-  removeDuplicates,
 } from '../common/fields';
 import { pageFields } from '../common/page';
 import { LANGUAGES } from '../messages/languages';
@@ -29,9 +28,10 @@ const phoneField = createLineField(40)
   .test('phone', 'invalidPhone', (value) => !value || parsePhoneNumber(value) === value);
 
 const preferenceFields = {
-  reminderLeadHours: createListField(number().oneOf(REMINDER_LEAD_HOURS).required(), 10)
-    .transform(removeDuplicates)
-    .min(1, 'chooseOne'),
+  reminderLeadHours: createSetField(
+    number().oneOf(REMINDER_LEAD_HOURS).required(),
+    REMINDER_LEAD_HOURS.length,
+  ).min(1, 'chooseOne'),
   language: allowBlank(createEnumField(LANGUAGES)),
 };
 
@@ -42,12 +42,10 @@ const userFields = {
   phone: phoneField.required(),
   licenceNo: allowBlank(createLineField(40)),
   category: categoryField,
-  duties: createListField(createEnumField(DUTIES).required(), DUTIES.length)
-    .transform(removeDuplicates)
-    .min(1, 'chooseOne'),
+  duties: createSetField(createEnumField(DUTIES).required(), DUTIES.length).min(1, 'chooseOne'),
   homeLat: latitudeField.nullable(),
   homeLng: longitudeField.nullable(),
-  excludedTeamIds: createListField(idField.required(), 100).transform(removeDuplicates),
+  excludedTeamIds: createSetField(idField.required(), 100),
   ...preferenceFields,
 };
 

@@ -35,6 +35,12 @@ export function buildUserRecord(fields: NewUserFields, now: Timestamp): UserReco
   return applyPatch(defaults, fields);
 }
 
+/** Deactivation discards the feed address and push token, so that reactivation revives neither. */
+export function applyUserPatch(record: UserRecord, patch: Partial<User>): UserRecord {
+  const user = applyPatch(record, patch);
+  return user.active ? user : { ...user, calendarFeedTokenHash: null, pushToken: null };
+}
+
 /** Removes the fields that never leave the server. */
 export function toUser(record: UserRecord): User {
   const { syncVersion, reminderSyncVersion, calendarFeedTokenHash, ...user } = record;

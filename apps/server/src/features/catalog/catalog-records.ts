@@ -51,8 +51,14 @@ async function saveRecord<Kind extends CatalogKind>(
 async function isRecordInUse(store: Repositories, kind: CatalogKind, id: string): Promise<boolean> {
   const matches = await store.matches.list({ ...getUsageFilter(kind, id), limit: 1 });
   if (matches.length > 0) return true;
-  const teams = kind === 'stadiums' ? await store.catalog.teams.list({}) : [];
-  return teams.some(({ homeStadiumId }) => homeStadiumId === id);
+  switch (kind) {
+    case 'stadiums':
+      return (await store.catalog.teams.list({})).some((team) => team.homeStadiumId === id);
+    case 'teams':
+      return (await store.users.list({})).some((user) => user.excludedTeamIds.includes(id));
+    case 'competitions':
+      return false;
+  }
 }
 
 export async function listRecords<Kind extends CatalogKind>(

@@ -7,7 +7,8 @@ import {
 import type { CrewChange } from '@centrespot/domain/crew/crew-change';
 import { assertAppointableReferees } from '@centrespot/domain/crew/new-assignment';
 import { assertWarningsOverridden, recordOverrides } from '@centrespot/domain/crew/override';
-import { uniq } from 'es-toolkit/array';
+import { canReceiveNotification } from '@centrespot/domain/notifications/recipients';
+import { groupBy, uniq } from 'es-toolkit/array';
 import type { SystemContext } from '../../services';
 import { queueNotifications } from '../notifications/queue-notifications';
 import { rebuildReminders } from '../reminders/rebuild-reminders';
@@ -49,10 +50,19 @@ export async function commitCrewChanges(
     })),
   );
   await rebuildReminders(context, reminderAssignments, userById);
-  await queueNotifications(context, notifications, syncVersions);
+  await queueNotifications(
+    context,
+    notifications.filter(({ kind, userId }) =>
+      canReceiveNotification(getRequired(userById, userId), kind),
+    ),
+    syncVersions,
+  );
+  const warningsByMatchId = groupBy(warnings, ({ slot }) => slot.matchId);
   await appendAuditEntries(
     store,
-    changes.flatMap((change) => recordOverrides(change, warnings).auditEntries),
+    changes.flatMap(
+      (change) => recordOverrides(change, warningsByMatchId[change.match.id] ?? []).auditEntries,
+    ),
   );
   await store.publish([
     { type: 'sync_advanced', ids: userIds },

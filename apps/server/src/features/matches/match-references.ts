@@ -15,8 +15,11 @@ export async function assertMatchReferences(
   match: Match,
   storedMatch?: Match,
 ): Promise<void> {
-  const storedIds = REFERENCES.map(({ field }) => storedMatch?.[field]);
   for (const { field, kind } of REFERENCES) {
+    // Compared by kind, so that the home team and the away team can be swapped.
+    const storedIds = REFERENCES.filter((reference) => reference.kind === kind).map(
+      (reference) => storedMatch?.[reference.field],
+    );
     if (!storedIds.includes(match[field])) await assertSelectable(store, kind, match[field], field);
   }
 }

@@ -1,6 +1,6 @@
 import { requireFirst } from '@centrespot/domain/common/errors';
 import { getRequired, indexById } from '@centrespot/domain/common/lookup';
-import type { CrewChange } from '@centrespot/domain/crew/crew-change';
+import { listActiveAssignments, type CrewChange } from '@centrespot/domain/crew/crew-change';
 import { editMatch, type MatchEdit } from '@centrespot/domain/crew/match-edit';
 import type { UpdateMatchInput } from '@centrespot/domain/matches/schemas';
 import { toMatchSnapshot } from '@centrespot/domain/matches/snapshot';
@@ -52,12 +52,16 @@ export async function previewMatchEdit(
   input: UpdateMatchInput,
 ): Promise<MatchEditPreview> {
   const change = await planMatchEdit(context, matchId, input);
-  const ids = change.notifications
+  const referees = await context.store.users.list({
+    ids: listActiveAssignments(change).map(({ refereeId }) => refereeId),
+  });
+  const notifiedIds = change.notifications
     .filter(({ kind }) => kind === 'kickoff_changed' || kind === 'details_changed')
     .map(({ userId }) => userId);
-  const referees = await context.store.users.list({ ids });
   return {
-    notifiedReferees: referees.map(({ id, fullName }) => ({ refereeId: id, fullName })),
+    notifiedReferees: referees
+      .filter(({ id }) => notifiedIds.includes(id))
+      .map(({ id, fullName }) => ({ refereeId: id, fullName })),
     warnings: await findCrewWarnings(context, [change], indexById(referees)),
   };
 }

@@ -22,8 +22,9 @@ export async function getResumeSequence(
   user: UserRecord,
   lastEventId: string | null,
 ): Promise<number> {
-  if (lastEventId !== null && /^\d+$/.test(lastEventId))
+  if (lastEventId !== null && /^\d+$/.test(lastEventId)) {
     return Math.min(Number(lastEventId), user.syncVersion);
+  }
   const [oldestRecord] = await listUndeliveredRecords(store, user);
   return oldestRecord ? oldestRecord.sequence - 1 : user.syncVersion;
 }
@@ -41,6 +42,11 @@ export async function acknowledgeMessages(
   cursor: string,
 ): Promise<void> {
   const filter = { userIds: [actor.id], isDelivered: false, sequenceUntil: Number(cursor) };
-  const updatedCount = await store.notifications.update(filter, { deliveredAt: now });
-  if (updatedCount > 0) await store.publish([{ type: 'staff_data_changed', topic: 'matches' }]);
+  const records = await store.notifications.list(filter);
+  if (records.length === 0) return;
+  await store.notifications.update(filter, { deliveredAt: now });
+  // Only assignments have receipts. Announcing an alert's would flood staff with invalidations.
+  if (records.some(({ assignmentId }) => assignmentId !== null)) {
+    await store.publish([{ type: 'staff_data_changed', topic: 'matches' }]);
+  }
 }

@@ -16,6 +16,7 @@ export class EventHub {
   private readonly staffStreams = new Set<EventStream>();
   private readonly pendingStreams = new Set<EventStream>();
   private isDelivering = false;
+  private isShutDown = false;
 
   constructor(private readonly services: Services) {
     services.store.subscribe((event) => this.handleEvent(event));
@@ -34,14 +35,21 @@ export class EventHub {
     const [oldestStream] = userStreams;
     if (userStreams.size > MAX_STREAMS_PER_USER) oldestStream?.close();
     stream.sendEvent({ type: 'ready' });
-    this.scheduleDelivery([stream]);
+    if (this.isShutDown) stream.close();
+    else this.scheduleDelivery([stream]);
   }
 
   listStreams(userIds: Iterable<string> = this.streamsByUserId.keys()): EventStream[] {
     return [...userIds].flatMap((userId) => [...(this.streamsByUserId.get(userId) ?? [])]);
   }
 
-  closeStreams(streams: EventStream[] = this.listStreams()): void {
+  /** Closes every stream, and any that is still opening: one would keep the server from closing. */
+  shutDown(): void {
+    this.isShutDown = true;
+    this.closeStreams();
+  }
+
+  private closeStreams(streams: EventStream[] = this.listStreams()): void {
     for (const stream of streams) stream.close();
   }
 
@@ -57,8 +65,9 @@ export class EventHub {
         this.scheduleDelivery(this.listStreams());
         break;
       case 'staff_data_changed':
-        for (const stream of this.staffStreams)
+        for (const stream of this.staffStreams) {
           stream.sendEvent({ type: 'invalidate', topic: event.topic });
+        }
         break;
       case 'sessions_revoked':
         this.closeStreams(

@@ -10,7 +10,7 @@ export function registerNotificationRoutes(router: Router, services: Services): 
   const { store } = services;
   const hub = new EventHub(services);
   router.app.addHook('preClose', (done) => {
-    hub.closeStreams();
+    hub.shutDown();
     done();
   });
 
@@ -20,7 +20,8 @@ export function registerNotificationRoutes(router: Router, services: Services): 
       const caller = getCaller(request);
       const sequence = await getResumeSequence(store, caller.user, reply.sse.lastEventId);
       const stream = createEventStream(reply, caller, sequence);
-      hub.addStream(stream);
+      // A connection that closed during the query above would never leave the hub.
+      if (reply.sse.isConnected) hub.addStream(stream);
       // The hub has not seen a revocation that committed between authentication and `addStream`.
       const sessions = await store.sessions.list({ id: caller.session.id }).catch(() => []);
       if (sessions.length === 0) stream.close();

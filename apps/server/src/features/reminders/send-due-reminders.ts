@@ -21,7 +21,10 @@ async function sendReminders(
   const refereeIds = uniq(reminders.map(({ refereeId }) => refereeId));
   const syncVersions = await store.users.incrementSyncVersions(refereeIds, refereeIds);
   await store.reminders.save(reminders.map((reminder) => ({ ...reminder, sent: true })));
-  const drafts = selectDeliverableReminders(reminders, now).map(
+  // A deactivated referee keeps their reminder rows, because deactivation can be undone.
+  const activeIds = new Set(referees.filter(({ active }) => active).map(({ id }) => id));
+  const activeReminders = reminders.filter(({ refereeId }) => activeIds.has(refereeId));
+  const drafts = selectDeliverableReminders(activeReminders, now).map(
     ({ refereeId, assignmentId, leadHours }) => ({
       kind: 'reminder' as const,
       userId: refereeId,

@@ -1,5 +1,5 @@
 import { createFieldError, DomainError } from '@centrespot/domain/common/errors';
-import { applyPatch, listChangedFields } from '@centrespot/domain/common/patch';
+import { listChangedFields } from '@centrespot/domain/common/patch';
 import {
   listActiveAssignments,
   markCrewAffected,
@@ -7,8 +7,9 @@ import {
 } from '@centrespot/domain/crew/crew-change';
 import { withdrawDeactivatedReferee } from '@centrespot/domain/crew/withdrawal';
 import type { User, UserRecord } from '@centrespot/domain/users/types';
-import { toUser } from '@centrespot/domain/users/user-record';
+import { applyUserPatch, toUser } from '@centrespot/domain/users/user-record';
 import { difference, intersection } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
 import type { SystemContext } from '../../services';
 import { revokeSessions } from '../auth/sessions';
 import { commitCrewChanges } from '../crew/commit-crew-changes';
@@ -78,13 +79,16 @@ export async function saveUserPatch(
   { withdrawAccepted = false }: { withdrawAccepted?: boolean } = {},
 ): Promise<User> {
   const { store } = context;
-  const fields = listChangedFields(knownUser, patch);
-  if (fields.length === 0) return toUser(knownUser);
+  const requestedFields = listChangedFields(knownUser, patch);
+  if (requestedFields.length === 0) return toUser(knownUser);
 
-  const locked = await lockUserWithCrews(context, knownUser.id, fields);
+  const locked = await lockUserWithCrews(context, knownUser.id, requestedFields);
   if (locked.user.anonymisedAt !== null) throw new DomainError('user_anonymised');
   if (locked.user.role !== knownUser.role) throw new DomainError('forbidden');
-  const user = applyPatch(locked.user, patch);
+  // The other fields of `patch` would undo a concurrent edit without applying their effects.
+  const changes = pick(patch, requestedFields);
+  const fields = listChangedFields(locked.user, changes);
+  const user = applyUserPatch(locked.user, changes);
   await validateUser(store, user);
   await store.users.save([user]);
   await auditUserPatch(context, user, fields);

@@ -25,10 +25,12 @@ function getStatementName(text: string): string {
   return name;
 }
 
-function throwStoreError(error: Error): never {
+function throwStoreError(error: Error & { code?: string }): never {
   const isOutage =
     !(error instanceof pg.DatabaseError) || OUTAGE_CODE_PATTERN.test(error.code ?? '');
-  throw isOutage ? new StoreUnavailableError(error.message, { cause: error }) : error;
+  if (!isOutage) throw error;
+  // The `AggregateError` for a host name with several addresses has a code but no message.
+  throw new StoreUnavailableError(error.message || error.code, { cause: error });
 }
 
 /** Runs each parameterised query as a prepared statement, which a connection parses once. */

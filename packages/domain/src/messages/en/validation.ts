@@ -6,6 +6,7 @@ export const validation = {
   tooShort: 'Write at least {{min}} characters',
   tooLong: 'Use at most {{max}} characters',
   tooMany: 'Choose at most {{max}}',
+  tooDeep: 'Nest JSON at most {{max}} levels deep',
   chooseOne: 'Choose at least one',
   invalidNumber: 'Enter a number',
   invalidInteger: 'Enter a whole number',
@@ -32,4 +33,18 @@ export const validation = {
   inactiveUser: 'Reactivate this account first',
   roleHasAssignments: 'Withdraw this referee’s upcoming matches before changing their role',
   idempotencyKeyReused: 'This key was already used for a different request',
+  fileTooLarge: 'The file is larger than {{max}} MB. Split it and import each part.',
+  fileTooManyRows: 'The file has more than {{max}} rows. Split it and import each part.',
+  fileTooManyColumns: 'The file has more than {{max}} columns. Delete those that are not needed.',
+  workbookTooLarge: 'The workbook is too large once unpacked. Save the sheet that you need as CSV.',
+  fileEmpty: 'The file has no rows to import',
+  fileUnreadable:
+    'This file cannot be read. Save it as CSV or as an Excel workbook (.xlsx) without a password.',
+  fileUnclosedQuote: 'A quotation mark on line {{line}} is never closed',
+  fileNotBinary: 'Send the bytes of the file as application/octet-stream',
+  unknownColumn: 'The file has no column headed “{{name}}”',
+  unknownSheet: 'The workbook has no sheet named “{{name}}”',
+  invalidTimeZone: 'Enter a time zone, such as Europe/London',
+  exportTooLarge:
+    'This covers more than {{max}} matches. Choose a shorter period or one competition.',
 };
