@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@centrespot/domain/common/time';
 import { sendDueCodeMail } from '../features/auth/code-mail';
 import { applyDueTransitions } from '../features/crew/due-transitions';
+import { sendDueNotificationMail } from '../features/mail/notification-mail';
 import { sendDueReminders } from '../features/reminders/send-due-reminders';
 import { pruneExpiredRecords } from './prune';
 import type { Job } from './scheduler';
@@ -16,5 +17,6 @@ export const JOBS: readonly Job[] = [
   },
   { name: 'transitions', intervalMs: POLL_INTERVAL_MS, runBatch: applyDueTransitions },
   { name: 'reminders', intervalMs: POLL_INTERVAL_MS, runBatch: sendDueReminders },
+  { name: 'notification-mail', intervalMs: SECOND_MS, runBatch: sendDueNotificationMail },
   { name: 'prune', intervalMs: 10 * MINUTE_MS, runBatch: pruneExpiredRecords },
 ];

@@ -10,3 +10,6 @@ export interface Mailer {
   sendMail(message: MailMessage): Promise<void>;
   close(): void;
 }
+
+/** The relay refused this recipient or message for good. Any other error is worth a retry. */
+export class MailRefusedError extends Error {}

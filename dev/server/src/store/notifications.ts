@@ -3,6 +3,7 @@ import type {
   NotificationFilter,
   NotificationRepository,
 } from '@centrespot/server/store/notifications';
+import { minBy, sortBy } from 'es-toolkit/array';
 import { isAtMost, isEqualTo, isLessThan, isOneOf } from './conditions';
 import type { MemoryDatabase } from './memory-database';
 import { getId } from './tables';
@@ -21,6 +22,10 @@ function matchesFilter(record: NotificationRecord, filter: NotificationFilter): 
   );
 }
 
+function findOldestRecord(records: NotificationRecord[]): NotificationRecord | undefined {
+  return minBy(records, ({ createdAt }) => Date.parse(createdAt));
+}
+
 export function createNotificationRepository(database: MemoryDatabase): NotificationRepository {
   const notifications = database.createTable<NotificationRecord>(getId);
   return {
@@ -35,6 +40,51 @@ export function createNotificationRepository(database: MemoryDatabase): Notifica
           ),
         SEQUENCE_ORDER,
       ),
+
+    async claimDueMail({ now, leaseUntil, kindOrder, limit }) {
+      const queuedRecords = notifications.select(({ mailStatus }) => mailStatus === 'queued');
+      const dueRecords = sortBy(
+        queuedRecords.filter(({ mailDueAt }) => mailDueAt <= now),
+        [({ kind }) => kindOrder.indexOf(kind), 'mailDueAt'],
+      );
+      const userIds = dueRecords.slice(0, limit).map(({ userId }) => userId);
+      const claimedRecords = queuedRecords
+        .filter(({ userId }) => userIds.includes(userId))
+        .filter(({ mailDueAt, mailAttemptCount }) => mailDueAt <= now || mailAttemptCount === 0)
+        .map((record) => ({
+          ...record,
+          mailDueAt: leaseUntil,
+          mailAttemptCount: record.mailAttemptCount + 1,
+        }));
+      notifications.save(claimedRecords);
+      return claimedRecords;
+    },
+
+    async listUnresolvedFailures() {
+      const hasLaterSentRecord = (failure: NotificationRecord): boolean =>
+        notifications.select(
+          ({ userId, sequence, mailStatus }) =>
+            userId === failure.userId && sequence > failure.sequence && mailStatus === 'sent',
+        ).length > 0;
+      return notifications.select(
+        (record) => record.mailStatus === 'failed' && !hasLaterSentRecord(record),
+        SEQUENCE_ORDER,
+      );
+    },
+
+    async summarizeMailQueue() {
+      const queuedRecords = notifications.select(({ mailStatus }) => mailStatus === 'queued');
+      const delayedRecords = queuedRecords.filter(({ mailError }) => mailError !== null);
+      const oldestDelayedRecord = findOldestRecord(delayedRecords);
+      return {
+        queuedCount: queuedRecords.length,
+        oldestQueuedAt: findOldestRecord(queuedRecords)?.createdAt ?? null,
+        delayedCount: delayedRecords.length,
+        oldestDelayedAt: oldestDelayedRecord?.createdAt ?? null,
+        delayError: oldestDelayedRecord?.mailError ?? null,
+        failedCount: notifications.select(({ mailStatus }) => mailStatus === 'failed').length,
+      };
+    },
 
     insert: async (records) => notifications.save(records),
 

@@ -30,7 +30,10 @@ function isNotificationCurrent(
       return isUpcoming && assignment.status === 'accepted' && !hasOpenReleaseRequest(assignment);
     case 'declined':
     case 'expired':
-      return !assignment.crew.some(({ role }) => role === assignment.role);
+      return (
+        assignment.match.status === 'scheduled' &&
+        !assignment.crew.some(({ role }) => role === assignment.role)
+      );
     case 'withdrawn':
     case 'released':
     case 'cancelled':
@@ -52,6 +55,7 @@ export function resolveNotificationKind(
 ): AssignmentNotificationKind | null {
   let kind = queuedKind;
   if (kind === 'offer' && assignment.status === 'accepted') kind = 'confirmation';
+  if (kind === 'postponed' && assignment.match.status === 'cancelled') kind = 'cancelled';
   if (kind === 'postponed' && assignment.match.status !== 'postponed') kind = 'withdrawn';
   return isNotificationCurrent(kind, assignment, now) ? kind : null;
 }

@@ -4,12 +4,14 @@ import type { Database } from './database';
 import { appointmentsMigration } from './migrations/001-appointments';
 import { importsMigration } from './migrations/002-imports';
 import { roundsMigration } from './migrations/003-rounds';
+import { deliveryMigration } from './migrations/004-delivery';
 
 /** Append only: a released migration is never edited, renamed or removed. */
 const MIGRATION_SCRIPTS: Record<string, string> = {
   '001-appointments': appointmentsMigration,
   '002-imports': importsMigration,
   '003-rounds': roundsMigration,
+  '004-delivery': deliveryMigration,
 };
 
 function toMigration(script: string): Migration {

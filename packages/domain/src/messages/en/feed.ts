@@ -1,1 +1,4 @@
-export const feed = {};
+export const feed = {
+  calendarName: '{{association}} appointments',
+  summary: '{{fixture}} ({{role}})',
+};

@@ -1,0 +1,16 @@
+import { addDuration, MINUTE_MS, SECOND_MS, type Timestamp } from '../common/time';
+
+/** A claimed mail falls due again after this, unless its process is alive and renews the lease. */
+export const MAIL_LEASE_MS = 30 * SECOND_MS;
+
+const FIRST_RETRY_DELAY_MS = 4 * SECOND_MS;
+const MAX_RETRY_DELAY_MS = MINUTE_MS;
+/** About three days at `MAX_RETRY_DELAY_MS`, which outlasts an outage over a weekend. */
+const MAX_ATTEMPTS = 3 * 24 * 60;
+
+/** Returns when to try again after `attemptCount` failures, or null to give up. */
+export function getRetryTime(attemptCount: number, now: Timestamp): Timestamp | null {
+  if (attemptCount >= MAX_ATTEMPTS) return null;
+  const delayMs = FIRST_RETRY_DELAY_MS * 2 ** (attemptCount - 1);
+  return addDuration(now, Math.min(delayMs, MAX_RETRY_DELAY_MS));
+}
