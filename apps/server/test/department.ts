@@ -9,9 +9,9 @@ import type {
 import { addDuration, DAY_MS } from '@centrespot/domain/common/time';
 import { crewEndpoints } from '@centrespot/domain/crew/endpoints';
 import { matchEndpoints } from '@centrespot/domain/matches/endpoints';
-import type { CreateMatchInput } from '@centrespot/domain/matches/schemas';
+import type { CreateMatchInput, UpdateMatchInput } from '@centrespot/domain/matches/schemas';
 import { userEndpoints } from '@centrespot/domain/users/endpoints';
-import type { CreateUserInput } from '@centrespot/domain/users/schemas';
+import type { CreateUserInput, UpdateUserInput } from '@centrespot/domain/users/schemas';
 import type { User } from '@centrespot/domain/users/types';
 import { createSession } from '../src/features/auth/sessions';
 import { restoreAdmin } from '../src/features/users/restore-admin';
@@ -77,6 +77,10 @@ export class Department {
     });
   }
 
+  updateUser(user: Reference, body: UpdateUserInput) {
+    return this.admin.api.call(userEndpoints.updateUser, { params: { id: user.id }, body });
+  }
+
   createStadium(fields: Partial<CreateStadiumInput> = {}) {
     const name = `Stadium ${++this.recordCount}`;
     const body = { name, city: 'Harwick', address: '1 Quay Road', lat: 53.4, lng: -2.9, ...fields };
@@ -112,6 +116,24 @@ export class Department {
   async getMatch(match: Reference) {
     const detail = await this.admin.api.call(matchEndpoints.getMatch, { params: { id: match.id } });
     return { ...detail, assignments: detail.assignments! };
+  }
+
+  updateMatch(match: Reference, body: UpdateMatchInput) {
+    return this.admin.api.call(matchEndpoints.updateMatch, { params: { id: match.id }, body });
+  }
+
+  cancelMatch(match: Reference, reason = 'Waterlogged pitch') {
+    const input = { params: { id: match.id }, body: { reason } };
+    return this.admin.api.call(matchEndpoints.cancelMatch, input);
+  }
+
+  postponeMatch(match: Reference, reason = 'Frozen pitch') {
+    const input = { params: { id: match.id }, body: { reason } };
+    return this.admin.api.call(matchEndpoints.postponeMatch, input);
+  }
+
+  withdrawAssignment({ id }: Reference) {
+    return this.admin.api.call(assignmentEndpoints.withdrawAssignment, { params: { id } });
   }
 
   async sendOffer(match: Reference, referee: Reference, role: CrewRole = 'main') {

@@ -2,12 +2,19 @@ import { test as baseTest } from 'vitest';
 import { openPostgresStore } from '../src/store/postgres/postgres-store';
 import { createTestDatabase, runSql, truncateTables, type TestDatabase } from './database';
 import { Department } from './department';
-import { startTestServer, testLogger, type TestServer } from './test-server';
+import {
+  startTestServer,
+  testLogger,
+  type TestServer,
+  type TestServerOptions,
+} from './test-server';
 
 interface Fixtures {
   database: TestDatabase;
   server: TestServer;
   department: Department;
+  /** Starts another server on the database and the clock of `server`. */
+  startPeerServer: (options?: TestServerOptions) => Promise<TestServer>;
 }
 
 /** Gives each test a server on empty PostgreSQL tables, and a department with one admin. */
@@ -29,5 +36,15 @@ export const test = baseTest.extend<Fixtures>({
   },
   department: async ({ server }, provide) => {
     await provide(await Department.create(server));
+  },
+  startPeerServer: async ({ database, server }, provide) => {
+    const peers: TestServer[] = [];
+    await provide(async (options) => {
+      const store = await openPostgresStore(database.url, options?.logger ?? testLogger);
+      const peer = await startTestServer(store, { clock: server.clock, ...options });
+      peers.push(peer);
+      return peer;
+    });
+    for (const peer of peers) await peer.close();
   },
 });

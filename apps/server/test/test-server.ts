@@ -24,17 +24,19 @@ export const TEST_ENVIRONMENT = {
 
 export const testLogger = createLogger('error', process.stderr);
 
+export interface TestServerOptions extends Partial<Pick<Services, 'mailer' | 'logger'>> {
+  environment?: Environment;
+  clock?: FakeClock;
+  webDirectory?: string;
+}
+
 /** Starts the HTTP app on `store`. Timed work runs only when a test calls `runDueJobs`. */
 export async function startTestServer(
   store: Store,
-  {
-    environment,
-    ...overrides
-  }: Partial<Pick<Services, 'mailer' | 'logger'>> & { environment?: Environment } = {},
+  { environment, clock = new FakeClock(), webDirectory, ...overrides }: TestServerOptions = {},
 ) {
-  const clock = new FakeClock();
   const mailer = new RecordingMailer();
-  const settings = readSettings({ ...TEST_ENVIRONMENT, ...environment }, null);
+  const settings = readSettings({ ...TEST_ENVIRONMENT, ...environment }, webDirectory ?? null);
   const services: Services = { settings, store, clock, mailer, logger: testLogger, ...overrides };
   const app = await createHttpApp(services);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });

@@ -1,6 +1,17 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { memoize } from 'es-toolkit/function';
 import { toTimestamp, type Timestamp } from './time';
+
+// `formatInTimeZone` of date-fns-tz shifts a time of day that the process's own zone skips.
+const getTimeOfDayFormat = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-GB', {
+      timeZone,
+      hourCycle: 'h23',
+      hour: '2-digit',
+      minute: '2-digit',
+    }),
+);
 
 export function isTimeZone(name: string): boolean {
   try {
@@ -18,6 +29,6 @@ export function isTimeZone(name: string): boolean {
 export function parseLocalDateTime(localDateTime: string, timeZone: string): Timestamp | null {
   const instant = fromZonedTime(localDateTime, timeZone);
   if (Number.isNaN(instant.getTime())) return null;
-  const roundTrip = formatInTimeZone(instant, timeZone, "yyyy-MM-dd'T'HH:mm");
-  return roundTrip === localDateTime ? toTimestamp(instant) : null;
+  const timeOfDay = getTimeOfDayFormat(timeZone).format(instant);
+  return localDateTime.endsWith(`T${timeOfDay}`) ? toTimestamp(instant) : null;
 }
