@@ -1,0 +1,58 @@
+import { buildFeedEvent, type FeedEvent } from '@centrespot/domain/calendar-feed/feed-event';
+import { requireFirst } from '@centrespot/domain/common/errors';
+import { getRequired } from '@centrespot/domain/common/lookup';
+import { getTranslator } from '@centrespot/domain/messages/translator';
+import { ICalCalendar, ICalEventStatus, type ICalEventData } from 'ical-generator';
+import { hashSha256 } from '../../secrets';
+import type { Services } from '../../services';
+
+const REFRESH_INTERVAL_SECONDS = 3600;
+
+function toCalendarEvent(event: FeedEvent): ICalEventData {
+  const { coordinates } = event;
+  return {
+    id: event.uid,
+    sequence: event.sequence,
+    stamp: event.modifiedAt,
+    start: event.startAt,
+    end: event.endAt,
+    summary: event.summary,
+    description: event.description,
+    location: {
+      title: event.location,
+      geo: coordinates ? { lat: coordinates.lat, lon: coordinates.lng } : undefined,
+    },
+    url: event.url,
+    status: ICalEventStatus.CONFIRMED,
+  };
+}
+
+/** The text depends on stored data only, never on the time, so its hash can serve as an ETag. */
+export async function renderFeed({ store, settings }: Services, token: string): Promise<string> {
+  const { association, publicUrl } = settings;
+  const user = requireFirst(
+    await store.users.list({
+      calendarFeedTokenHash: hashSha256(token),
+      roles: ['referee'],
+      active: true,
+    }),
+  );
+  const assignments = await store.assignments.list({
+    refereeIds: [user.id],
+    statuses: ['accepted'],
+  });
+  const assignmentByMatchId = new Map(assignments.map((record) => [record.matchId, record]));
+  const matches = await store.matches.listViews({ ids: [...assignmentByMatchId.keys()] });
+
+  const t = getTranslator(user.language ?? association.language);
+  const events = matches.map((match) =>
+    buildFeedEvent(getRequired(assignmentByMatchId, match.id), match, publicUrl, t),
+  );
+  const calendar = new ICalCalendar({
+    prodId: { company: 'Centrespot', product: 'Appointments' },
+    name: t('feed.calendarName', { association: association.name }),
+    ttl: REFRESH_INTERVAL_SECONDS,
+    events: events.map(toCalendarEvent),
+  });
+  return `${calendar.toString()}\r\n`;
+}
