@@ -24,6 +24,8 @@ export interface ServerSettings {
   /** Addresses or CIDR ranges of the proxies whose `X-Forwarded-For` header is trusted. */
   trustedProxies: string[];
   rateLimitPerMinute: number;
+  /** The bearer token of `GET /metrics`, or null to serve no metrics. */
+  metricsToken: string | null;
   /** The directory of the web build, or null to serve the API alone. */
   webDirectory: string | null;
 }
@@ -115,6 +117,10 @@ const environmentSchema = databaseSchema.shape({
   CORS_ORIGINS: createListSetting('origins', isOrigin),
   TRUSTED_PROXIES: createListSetting('IP addresses or CIDR ranges', isAddressRange),
   RATE_LIMIT_PER_MINUTE: createIntegerSetting(1, 1e9, 6000),
+  METRICS_TOKEN: string().matches(
+    /^[!-~]{16,}$/,
+    'METRICS_TOKEN is invalid; expected at least 16 ASCII characters without spaces',
+  ),
   LOG_LEVEL: string().oneOf(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
@@ -153,6 +159,7 @@ export function readSettings(
     corsOrigins: splitList(values.CORS_ORIGINS).map((url) => new URL(url).origin),
     trustedProxies: splitList(values.TRUSTED_PROXIES),
     rateLimitPerMinute: values.RATE_LIMIT_PER_MINUTE,
+    metricsToken: values.METRICS_TOKEN ?? null,
     webDirectory,
   };
 }

@@ -8,6 +8,7 @@ import { MINUTE_MS } from '@centrespot/domain/common/time';
 import { HEARTBEAT_INTERVAL_MS } from '@centrespot/domain/notifications/endpoints';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { registerFeatureRoutes } from '../features/routes';
+import { registerMetrics } from '../metrics/register-metrics';
 import type { Services } from '../services';
 import type { ServerSettings } from '../settings';
 import { sendErrorResponse } from './error-response';
@@ -106,6 +107,7 @@ export async function createHttpApp(services: Services): Promise<FastifyInstance
   await app.register(sse, { heartbeatInterval: HEARTBEAT_INTERVAL_MS });
   await registerOpenApi(app, settings);
 
+  registerMetrics(app, services);
   registerFeatureRoutes(createRouter(app, services), services);
   if (settings.webDirectory !== null) await registerWebApp(app, settings.webDirectory);
   return app;

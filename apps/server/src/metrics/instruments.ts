@@ -1,7 +1,13 @@
 import { getDurationMs, SECOND_MS, type Timestamp } from '@centrespot/domain/common/time';
-import { Counter, Histogram } from 'prom-client';
+import { Counter, Gauge, Histogram } from 'prom-client';
 
 // These count per process, whether or not `registerMetrics` exposes them.
+
+export const openStreamGauge = new Gauge({
+  name: 'centrespot_event_streams',
+  help: 'Open event streams',
+  registers: [],
+});
 
 export const mailAttemptCounter = new Counter({
   name: 'centrespot_mail_attempts_total',

@@ -8,5 +8,6 @@ export interface CodeRepository {
   lockDueMail(now: Timestamp, limit: number): Promise<OneTimeCodeRecord[]>;
   save(records: readonly OneTimeCodeRecord[]): Promise<void>;
   delete(email: string): Promise<void>;
+  deleteByUser(userId: string): Promise<void>;
   deleteExpiredBefore(cutoff: Timestamp): Promise<void>;
 }

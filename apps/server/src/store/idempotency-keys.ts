@@ -12,5 +12,7 @@ export interface IdempotencyKeyRepository {
   /** Locks the key, whether or not it has a record, and returns the record. */
   lock(keyHash: string): Promise<IdempotencyRecord | undefined>;
   insert(record: IdempotencyRecord): Promise<void>;
+  /** Deletes the records whose response contains `id`. */
+  deleteMentioning(id: string): Promise<void>;
   deleteCreatedBefore(cutoff: Timestamp): Promise<void>;
 }

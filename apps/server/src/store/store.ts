@@ -1,6 +1,7 @@
 import type { StaffTopic } from '@centrespot/domain/notifications/types';
 import type { AlertRepository } from './alerts';
 import type { AssignmentRepository } from './assignments';
+import type { AttentionRepository } from './attention';
 import type { AuditRepository } from './audit';
 import type { CatalogRepositories } from './catalog';
 import type { CodeRepository } from './codes';
@@ -38,6 +39,7 @@ export interface Repositories extends ImportRepositories, RoundRepositories {
   reminders: ReminderRepository;
   alerts: AlertRepository;
   notifications: NotificationRepository;
+  attention: AttentionRepository;
   audit: AuditRepository;
   idempotencyKeys: IdempotencyKeyRepository;
   /** In a transaction, subscribers receive `events` when and only if it commits. */

@@ -19,6 +19,10 @@ export function createCodeRepository(database: MemoryDatabase): CodeRepository {
       codes.delete((record) => record.email === email);
     },
 
+    async deleteByUser(userId) {
+      codes.delete((record) => record.userId === userId);
+    },
+
     async deleteExpiredBefore(cutoff) {
       codes.delete(({ expiresAt }) => expiresAt < cutoff);
     },

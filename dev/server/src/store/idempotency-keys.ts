@@ -11,6 +11,10 @@ export function createIdempotencyKeyRepository(database: MemoryDatabase): Idempo
 
     insert: async (record) => records.save([record]),
 
+    async deleteMentioning(id) {
+      records.delete(({ response }) => JSON.stringify(response).includes(id));
+    },
+
     async deleteCreatedBefore(cutoff) {
       records.delete(({ createdAt }) => createdAt < cutoff);
     },

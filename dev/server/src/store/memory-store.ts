@@ -2,6 +2,7 @@ import type { Repositories, Store, StoreEvent } from '@centrespot/server/store/s
 import { Mutex } from 'es-toolkit/promise';
 import { createAlertRepository } from './alerts';
 import { createAssignmentRepository } from './assignments';
+import { createAttentionRepository } from './attention';
 import { createAuditRepository } from './audit';
 import { createCatalogRepositories } from './catalog';
 import { createCodeRepository } from './codes';
@@ -28,6 +29,7 @@ function createRepositories(database: MemoryDatabase): Omit<Repositories, 'publi
     reminders: createReminderRepository(database),
     alerts: createAlertRepository(database),
     notifications: createNotificationRepository(database),
+    attention: createAttentionRepository(tables),
     audit: createAuditRepository(database),
     idempotencyKeys: createIdempotencyKeyRepository(database),
     ...createImportRepositories(database, tables),

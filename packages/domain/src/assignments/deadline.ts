@@ -13,7 +13,7 @@ const RESPONSE_WINDOW_MS = 48 * HOUR_MS;
 const KICKOFF_MARGIN_MS = 6 * HOUR_MS;
 const MIN_RESPONSE_WINDOW_MS = 30 * MINUTE_MS;
 const LATE_RESPONSE_WINDOW_MS = HOUR_MS;
-const URGENT_WINDOW_MS = 6 * HOUR_MS;
+export const URGENT_WINDOW_MS = 6 * HOUR_MS;
 
 /**
  * Returns the earlier of 48 h after `sentAt` and 6 h before `kickoffAt`. If that is less than

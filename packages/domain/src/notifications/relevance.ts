@@ -4,7 +4,7 @@ import {
   isAssignmentActive,
 } from '../assignments/status';
 import type { RefereeAssignment } from '../assignments/types';
-import type { Timestamp } from '../common/time';
+import { getDurationMs, HOUR_MS, type Timestamp } from '../common/time';
 import { canOfferMatch } from '../matches/lifecycle';
 import type { AssignmentNotificationKind } from './types';
 
@@ -52,7 +52,12 @@ export function resolveNotificationKind(
   queuedKind: AssignmentNotificationKind,
   assignment: RefereeAssignment,
   now: Timestamp,
+  leadHours: number | null = null,
 ): AssignmentNotificationKind | null {
+  // A reminder is premature if the kick-off has moved later since it was queued.
+  const remainingMs = getDurationMs(now, assignment.match.kickoffAt);
+  if (leadHours !== null && remainingMs > leadHours * HOUR_MS) return null;
+
   let kind = queuedKind;
   if (kind === 'offer' && assignment.status === 'accepted') kind = 'confirmation';
   if (kind === 'postponed' && assignment.match.status === 'cancelled') kind = 'cancelled';

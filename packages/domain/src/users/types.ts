@@ -47,5 +47,7 @@ export interface UserRecord extends User {
   syncVersion: number;
   /** The `syncVersion` at which the user's reminders last changed. */
   reminderSyncVersion: number;
+  /** An older cursor may describe changes that a restore from backup has undone. */
+  minSyncCursor: number;
   calendarFeedTokenHash: string | null;
 }

@@ -30,6 +30,7 @@ export function buildUserRecord(fields: NewUserFields, now: Timestamp): UserReco
     anonymisedAt: null,
     syncVersion: 0,
     reminderSyncVersion: 0,
+    minSyncCursor: 0,
     calendarFeedTokenHash: null,
   };
   return applyPatch(defaults, fields);
@@ -43,7 +44,8 @@ export function applyUserPatch(record: UserRecord, patch: Partial<User>): UserRe
 
 /** Removes the fields that never leave the server. */
 export function toUser(record: UserRecord): User {
-  const { syncVersion, reminderSyncVersion, calendarFeedTokenHash, ...user } = record;
+  const { syncVersion, reminderSyncVersion, minSyncCursor, calendarFeedTokenHash, ...user } =
+    record;
   return user;
 }
 

@@ -1,4 +1,5 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy, uniqBy } from 'es-toolkit/array';
+import { observeDeliveryLag, openStreamGauge } from '../../metrics/instruments';
 import type { Services } from '../../services';
 import type { StoreEvent } from '../../store/store';
 import type { EventStream } from './event-stream';
@@ -26,7 +27,9 @@ export class EventHub {
     const userStreams = this.streamsByUserId.get(stream.userId) ?? new Set();
     this.streamsByUserId.set(stream.userId, userStreams.add(stream));
     if (stream.isStaff) this.staffStreams.add(stream);
+    openStreamGauge.inc();
     stream.onClose(() => {
+      openStreamGauge.dec();
       this.staffStreams.delete(stream);
       userStreams.delete(stream);
       if (userStreams.size === 0) this.streamsByUserId.delete(stream.userId);
@@ -131,4 +134,10 @@ async function deliverNotifications(
     stream.sequence = Math.max(stream.sequence, lastSequenceByUserId.get(stream.userId) ?? 0);
     if (messages.length > 0) stream.sendEvent({ type: 'notification', messages });
   }
+  // One sample per transaction keeps the measurement out of the cost of a broadcast.
+  observeDeliveryLag(
+    'stream',
+    uniqBy(records, ({ createdAt }) => createdAt),
+    clock.getNow(),
+  );
 }

@@ -60,7 +60,7 @@ export async function resolveNotifications(
       assignmentById,
       record.assignmentId,
     );
-    const kind = resolveNotificationKind(record.kind, assignment, now);
+    const kind = resolveNotificationKind(record.kind, assignment, now, record.leadHours);
     const refereeName = getRequired(refereeById, assignment.refereeId).fullName;
     return kind === null ? [] : [{ record, kind, assignment, refereeName }];
   });

@@ -35,8 +35,9 @@ async function readChanges(
   since: number | undefined,
 ): Promise<SyncResponse> {
   const { actor, now } = context;
-  // A cursor ahead of the store comes from before a restore from backup.
-  const isComplete = since === undefined || since > actor.syncVersion;
+  // A cursor outside this range comes from before a restore from backup.
+  const isComplete =
+    since === undefined || since < actor.minSyncCursor || since > actor.syncVersion;
   const response: SyncResponse = {
     serverTime: now,
     cursor: String(actor.syncVersion),

@@ -13,6 +13,7 @@ import { pick } from 'es-toolkit/object';
 import type { SystemContext } from '../../services';
 import { revokeSessions } from '../auth/sessions';
 import { commitCrewChanges } from '../crew/commit-crew-changes';
+import { requeueFailedMail } from '../mail/requeue-failed-mail';
 import { rebuildUserReminders } from '../reminders/rebuild-reminders';
 import { appendUserAuditEntries } from '../timeline/audit-log';
 import { lockUserWithCrews } from './lock-user';
@@ -107,6 +108,7 @@ export async function saveUserPatch(
   }
   await commitCrewChanges(context, crews);
   if (fields.includes('reminderLeadHours')) await rebuildUserReminders(context, user);
+  if (fields.includes('email')) await requeueFailedMail(context, user.id);
   await announceUserPatch(context, user.id, fields);
   return toUser(user);
 }

@@ -32,6 +32,10 @@ export function createCodeRepository(database: Database): CodeRepository {
       await database.deleteFrom('one_time_codes').where('email', '=', email).execute();
     },
 
+    async deleteByUser(userId) {
+      await database.deleteFrom('one_time_codes').where('userId', '=', userId).execute();
+    },
+
     async deleteExpiredBefore(cutoff) {
       await database.deleteFrom('one_time_codes').where('expiresAt', '<', cutoff).execute();
     },

@@ -1,3 +1,4 @@
+import { sql, type SqlBool } from 'kysely';
 import type { IdempotencyKeyRepository } from '../idempotency-keys';
 import { acquireAdvisoryLock } from './advisory-lock';
 import type { Database } from './database';
@@ -15,6 +16,13 @@ export function createIdempotencyKeyRepository(database: Database): IdempotencyK
     },
 
     insert: (record) => writeRows(database, 'idempotency_keys', [record]),
+
+    async deleteMentioning(id) {
+      await database
+        .deleteFrom('idempotency_keys')
+        .where(sql<SqlBool>`strpos(response::text, ${id}) > 0`)
+        .execute();
+    },
 
     async deleteCreatedBefore(cutoff) {
       await database.deleteFrom('idempotency_keys').where('createdAt', '<', cutoff).execute();

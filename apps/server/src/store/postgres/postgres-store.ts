@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Repositories, Store, StoreEvent } from '../store';
 import { createAlertRepository } from './alerts';
 import { createAssignmentRepository } from './assignments';
+import { createAttentionRepository } from './attention';
 import { createAuditRepository } from './audit';
 import { createCatalogRepositories } from './catalog';
 import { createCodeRepository } from './codes';
@@ -38,6 +39,7 @@ function createRepositories(database: Database): Repositories {
     reminders: createReminderRepository(database),
     alerts: createAlertRepository(database),
     notifications: createNotificationRepository(database),
+    attention: createAttentionRepository(database),
     audit: createAuditRepository(database),
     idempotencyKeys: createIdempotencyKeyRepository(database),
     ...createImportRepositories(database),

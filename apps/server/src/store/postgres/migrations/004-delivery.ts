@@ -8,5 +8,6 @@ create index notifications_failed on notifications ("userId", sequence)
 create index assignments_unsettled on assignments ("kickoffAt")
   where status <> 'accepted' or "releaseRequest" is not null or "seenMatchSnapshot" is not null;
 
+alter table users add column "minSyncCursor" integer not null default 0;
 create table restore_marker (fingerprint text primary key);
 `;
