@@ -1,0 +1,143 @@
+import { authEndpoints } from '@centrespot/domain/auth/endpoints';
+import { expect, onTestFinished } from 'vitest';
+import type { Store } from '../src/store/store';
+import { runSql } from '../test/database';
+import { countQueuedMail, test } from '../test/drill-fixtures';
+import { openEventClient } from '../test/event-client';
+import { MixedLoad } from '../test/mixed-load';
+import type { SmtpListener } from '../test/smtp-listener';
+
+/** A withdrawal never becomes untrue, so unlike an offer it must always be mailed. */
+async function listUnmailedWithdrawals(store: Store, relay: SmtpListener) {
+  const withdrawals = await store.assignments.list({ statuses: ['withdrawn'] });
+  const sections = relay.messages
+    .flatMap(({ text }) => text.split('----'))
+    .filter((section) => section.includes('Assignment withdrawn'));
+  return withdrawals.filter(({ id }) => !sections.some((section) => section.includes(id)));
+}
+
+test('twenty kill -9 under load lose no acknowledged write or its mail', async ({
+  department,
+  insertReferees,
+  relay,
+  server,
+  store,
+}) => {
+  const load = new MixedLoad(department, await insertReferees(41), [server.url]);
+  onTestFinished(() => load.stop());
+  await load.start();
+
+  for (let killCount = 0; killCount < 20; killCount += 1) {
+    await load.waitForWrites(30);
+    await server.stop('SIGKILL');
+    await server.start();
+  }
+  await load.stop();
+
+  expect(await load.listLostWrites(store)).toEqual([]);
+  await expect.poll(() => countQueuedMail(store)).toBe(0);
+  expect(await listUnmailedWithdrawals(store, relay)).toEqual([]);
+});
+
+function dropConnections(databaseUrl: string) {
+  return runSql(
+    databaseUrl,
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = current_database() and usename = current_user and pid <> pg_backend_pid()`,
+  );
+}
+
+test('dropped database connections cause only 503s and lose nothing', async ({
+  database,
+  department,
+  insertReferees,
+  relay,
+  server,
+  store,
+}) => {
+  const load = new MixedLoad(department, await insertReferees(41), [server.url]);
+  onTestFinished(() => load.stop());
+  await load.start();
+
+  for (let dropCount = 0; dropCount < 20; dropCount += 1) {
+    await dropConnections(database.url);
+    await load.waitForWrites(40);
+  }
+  await load.stop();
+
+  expect(load.statuses).toEqual(new Set([200, 409, 503]));
+  expect(await load.listLostWrites(store)).toEqual([]);
+  await expect.poll(() => countQueuedMail(store)).toBe(0);
+  expect(await listUnmailedWithdrawals(store, relay)).toEqual([]);
+});
+
+test('events flow again after the database dropped every connection', async ({
+  database,
+  department,
+  insertReferees,
+}) => {
+  const [referee] = await insertReferees(1);
+  const match = await department.createMatch();
+  const interruptedClient = await openEventClient(referee.api);
+
+  await dropConnections(database.url);
+  await expect.poll(() => interruptedClient.isOpen).toBe(false);
+
+  const client = await openEventClient(referee.api, interruptedClient.lastEventId);
+  await department.sendOffer(match, referee);
+  await expect.poll(client.listMessages).toMatchObject([{ kind: 'offer' }]);
+});
+
+test('SIGTERM under load ends open streams and exits cleanly', async ({
+  department,
+  insertReferees,
+  server,
+  store,
+}) => {
+  const referees = await insertReferees(101);
+  const clients = await Promise.all(referees.map(({ api }) => openEventClient(api)));
+  const load = new MixedLoad(department, referees, [server.url]);
+  onTestFinished(() => load.stop());
+  await load.start();
+  await load.waitForWrites(50);
+
+  // As a service manager does when its stop timeout has passed.
+  const killTimer = setTimeout(() => void server.stop('SIGKILL'), 10_000);
+  const exitCode = await server.stop('SIGTERM');
+  clearTimeout(killTimer);
+  await load.stop();
+
+  expect(exitCode).toBe(0);
+  expect(load.statuses).not.toContain(500);
+  expect(await load.listLostWrites(store)).toEqual([]);
+  await expect.poll(() => clients.filter(({ isOpen }) => isOpen)).toEqual([]);
+});
+
+test('old codes, sessions and notifications are pruned', async ({
+  database,
+  department,
+  server,
+  store,
+}) => {
+  const { referee } = await department.createPendingAssignment();
+  await referee.api.call(authEndpoints.requestCode, { body: { email: referee.email } });
+  await expect.poll(() => countQueuedMail(store)).toBe(0);
+  await server.stop('SIGTERM');
+  await runSql(
+    database.url,
+    `update one_time_codes set "expiresAt" = now() - interval '2 hours';
+     update sessions set "lastUsedAt" = now() - interval '31 days' where "userId" = '${referee.id}';
+     update notifications set "retainUntil" = now() where kind = 'invitation'`,
+  );
+
+  await server.start();
+
+  const countRows = () =>
+    runSql(
+      database.url,
+      `select (select count(*)::int from one_time_codes) as codes,
+        (select count(*)::int from sessions) as sessions,
+        (select count(*)::int from notifications) as notifications`,
+    );
+  await expect.poll(countRows).toEqual([{ codes: 0, sessions: 1, notifications: 1 }]);
+});
