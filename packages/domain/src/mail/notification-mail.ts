@@ -59,6 +59,7 @@ export function buildNotificationMail(
   const [firstSection, ...otherSections] = sections;
   if (!firstSection) throw new Error('notices is empty');
   const { label, title } = firstSection;
+  const awaitsAnswer = notices.some(({ kind }) => kind === 'offer' || kind === 'nudge');
   const count = otherSections.length;
   return {
     language,
@@ -69,7 +70,7 @@ export function buildNotificationMail(
     sections,
     footer: [
       t('mail.footer.sender', { name: recipient.fullName, association: name }),
-      t('mail.footer.noReply'),
+      ...(awaitsAnswer ? [t('mail.footer.noReply')] : []),
     ],
   };
 }

@@ -1,4 +1,5 @@
 import { uniqBy } from 'es-toolkit/array';
+import type { Assignment } from '../assignments/types';
 import type { NotificationKind } from '../notifications/types';
 import type { User } from '../users/types';
 import type { Notice } from './types';
@@ -50,6 +51,7 @@ const WITHDRAWAL_KINDS: readonly NotificationKind[] = [
   'postponed',
 ];
 
+type Slot = Pick<Assignment, 'matchId' | 'refereeId' | 'role'>;
 type Recipient = Pick<User, 'active' | 'anonymisedAt' | 'receivesReminderMail'>;
 
 function isMailedTo(recipient: Recipient, kind: NotificationKind): boolean {
@@ -58,11 +60,24 @@ function isMailedTo(recipient: Recipient, kind: NotificationKind): boolean {
   return kind !== 'reminder' || recipient.receivesReminderMail;
 }
 
+/** A withdrawal is no longer true once the same slot has been offered to the referee again. */
+function isWithdrawalUndone(notice: Notice, activeSlots: readonly Slot[]): boolean {
+  if (!('assignment' in notice) || !WITHDRAWAL_KINDS.includes(notice.kind)) return false;
+  const { matchId, refereeId, role } = notice.assignment;
+  return activeSlots.some(
+    (slot) => slot.matchId === matchId && slot.refereeId === refereeId && slot.role === role,
+  );
+}
+
+/** `activeSlots` holds the active assignments of the matches that `notices` refer to. */
 export function selectMailedNotices<Item extends Notice>(
   notices: readonly Item[],
   recipient: Recipient,
+  activeSlots: readonly Slot[],
 ): Item[] {
-  return notices.filter(({ kind }) => isMailedTo(recipient, kind));
+  return notices.filter(
+    (notice) => isMailedTo(recipient, notice.kind) && !isWithdrawalUndone(notice, activeSlots),
+  );
 }
 
 function getTopicKey(notice: Notice): string {

@@ -117,6 +117,32 @@ describe('notification mail', () => {
     expect(text).not.toContain('New assignment');
   });
 
+  test('leaves out a withdrawal that a new offer has undone', async ({ department, server }) => {
+    const { assignment, match, referee } = await department.createPendingAssignment();
+    await department.admin.api.call(withdrawAssignment, { params: { id: assignment.id } });
+    await department.sendOffer(match, referee);
+
+    const [{ text }] = await deliverMail(server);
+
+    expect(text).not.toContain('Assignment withdrawn');
+  });
+
+  test('leaves out a reminder whose match has moved later', async ({ department, server }) => {
+    const { match } = await department.createAcceptedAssignment();
+    server.clock.setNow(addDuration(match.kickoffAt, -DAY_MS));
+    await server.runDueJobs();
+    await department.admin.api.call(matchEndpoints.updateMatch, {
+      params: { id: match.id },
+      body: { kickoffAt: addDuration(match.kickoffAt, DAY_MS) },
+    });
+
+    await deliverMail(server);
+
+    expect(await server.store.notifications.list({ mailStatus: 'skipped' })).toMatchObject([
+      { kind: 'reminder' },
+    ]);
+  });
+
   test('reports a postponed match as cancelled once it is', async ({ department, server }) => {
     const { match } = await department.createAcceptedAssignment();
     await deliverMail(server);

@@ -1,3 +1,4 @@
+import { ACTIVE_STATUSES, type AssignmentRecord } from '@centrespot/domain/assignments/types';
 import { addDuration, type Timestamp } from '@centrespot/domain/common/time';
 import { buildNotificationMail } from '@centrespot/domain/mail/notification-mail';
 import { getRetryTime, MAIL_LEASE_MS } from '@centrespot/domain/mail/retry';
@@ -8,6 +9,7 @@ import { difference, uniq } from 'es-toolkit/array';
 import { renderMail } from '../../mail/render-mail';
 import { observeDeliveryLag } from '../../metrics/instruments';
 import type { Services } from '../../services';
+import type { Repositories } from '../../store/store';
 import {
   resolveNotifications,
   type ResolvedNotification,
@@ -51,6 +53,18 @@ async function saveMailState(
   }
 }
 
+async function listActiveSlots(
+  store: Repositories,
+  notifications: readonly ResolvedNotification[],
+): Promise<AssignmentRecord[]> {
+  const matchIds = notifications.flatMap((notification) =>
+    'assignment' in notification ? notification.assignment.matchId : [],
+  );
+  return matchIds.length === 0
+    ? []
+    : store.assignments.list({ matchIds, statuses: ACTIVE_STATUSES });
+}
+
 async function mailRecipient(
   services: Services,
   user: UserRecord,
@@ -58,7 +72,11 @@ async function mailRecipient(
   notifications: readonly ResolvedNotification[],
 ): Promise<void> {
   const { store, settings, clock } = services;
-  const notices = selectMailedNotices(notifications, user);
+  const notices = selectMailedNotices(
+    notifications,
+    user,
+    await listActiveSlots(store, notifications),
+  );
   const records = notices.map(({ record }) => record);
   await saveMailState(services, difference(claimedRecords, records), {
     mailStatus: 'skipped',
