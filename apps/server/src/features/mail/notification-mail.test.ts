@@ -129,6 +129,7 @@ describe('notification mail', () => {
 
   test('leaves out a reminder whose match has moved later', async ({ department, server }) => {
     const { match } = await department.createAcceptedAssignment();
+    await deliverMail(server);
     server.clock.setNow(addDuration(match.kickoffAt, -DAY_MS));
     await server.runDueJobs();
     await department.admin.api.call(matchEndpoints.updateMatch, {
