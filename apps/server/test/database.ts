@@ -50,10 +50,14 @@ export async function createTestDatabase() {
 
 export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
 
+/** Deletes in one statement, because `truncate` takes far longer on tables this small. */
 export async function truncateTables(databaseUrl: string) {
   const tables = await runSql(
     databaseUrl,
-    `select tablename from pg_tables where schemaname = 'public' and tablename not like 'kysely%'`,
+    `select tablename from pg_tables where schemaname = 'public' and tablename !~ '^(kysely|audit_entries)'`,
   );
-  await runSql(databaseUrl, `truncate ${tables.map(({ tablename }) => tablename).join(', ')}`);
+  const deletions = tables.map(
+    ({ tablename }) => `${tablename}_rows as (delete from ${tablename})`,
+  );
+  await runSql(databaseUrl, `truncate audit_entries; with ${deletions.join(', ')} select`);
 }

@@ -47,6 +47,6 @@ export async function receiveMessages({ api }: TestUser) {
 /** Runs the mail jobs and returns the latest one-time code that was sent to `email`. */
 export async function receiveCode(server: TestServer, email: string) {
   await server.runDueJobs();
-  const mail = server.mailer.listMessagesTo(email).findLast(({ subject }) => /code/i.test(subject));
+  const mail = server.mailer.listMessagesTo(email).findLast(({ text }) => /\b\d{6}\b/.test(text));
   return extractCode(mail?.text);
 }
