@@ -32,7 +32,7 @@ function createRepositories(database: MemoryDatabase): Omit<Repositories, 'publi
     attention: createAttentionRepository(tables),
     audit: createAuditRepository(database),
     idempotencyKeys: createIdempotencyKeyRepository(database),
-    ...createImportRepositories(database, tables),
+    ...createImportRepositories(database),
     ...createRoundRepositories(database, tables),
   };
 }

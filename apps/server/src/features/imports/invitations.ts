@@ -1,0 +1,21 @@
+import type { UserRecord } from '@centrespot/domain/users/types';
+import type { SystemContext } from '../../services';
+import { sendInvitations } from '../users/create-user';
+import { writeInBatches } from './time-slices';
+
+function isUninvited({ active, invitedAt }: UserRecord): boolean {
+  return active && invitedAt === null;
+}
+
+export async function listUninvitedReferees({ store }: SystemContext): Promise<UserRecord[]> {
+  return (await store.users.list({ roles: ['referee'], active: true })).filter(isUninvited);
+}
+
+/** Returns the number of invitations. A repeated or concurrent call invites nobody twice. */
+export async function inviteUninvitedReferees(context: SystemContext): Promise<number> {
+  const candidates = await listUninvitedReferees(context);
+  const lockedUsers = await context.store.users.lock(candidates.map(({ id }) => id));
+  const referees = lockedUsers.filter(isUninvited);
+  await writeInBatches(referees, (batch) => sendInvitations(context, batch));
+  return referees.length;
+}
