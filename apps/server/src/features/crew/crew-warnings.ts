@@ -1,62 +1,47 @@
-import { ACTIVE_STATUSES, type AssignmentRecord } from '@centrespot/domain/assignments/types';
-import { getRequired } from '@centrespot/domain/common/lookup';
-import {
-  addDuration,
-  getEarlierTimestamp,
-  getLaterTimestamp,
-} from '@centrespot/domain/common/time';
-import { listNewBookings } from '@centrespot/domain/crew/change-diff';
-import type { CrewChange } from '@centrespot/domain/crew/crew-change';
-import { CLASH_WINDOW_MS, findClashes } from '@centrespot/domain/eligibility/clash';
+import { getRequired, indexById } from '@centrespot/domain/common/lookup';
+import { listActiveAssignments, type CrewChange } from '@centrespot/domain/crew/crew-change';
+import { buildSlot, findEligibilityProblems } from '@centrespot/domain/eligibility/judge';
+import { isProblemNew, listAssignmentsToJudge } from '@centrespot/domain/eligibility/new-problems';
+import { getSchedule } from '@centrespot/domain/eligibility/schedules';
 import type { CrewWarning } from '@centrespot/domain/eligibility/types';
 import type { User } from '@centrespot/domain/users/types';
-import { groupBy, uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array';
 import type { SystemContext } from '../../services';
-import type { Repositories } from '../../store/store';
+import { loadSchedules } from '../availability/load-schedules';
 
-/** Lists the assignments that can clash with `newBookings`, as they will be after `changes`. */
-async function listNearbyBookings(
-  store: Repositories,
-  changes: readonly CrewChange[],
-  newBookings: readonly AssignmentRecord[],
-): Promise<AssignmentRecord[]> {
-  const kickoffs = newBookings.map(({ kickoffAt }) => kickoffAt);
-  const storedBookings = await store.assignments.list({
-    refereeIds: uniq(newBookings.map(({ refereeId }) => refereeId)),
-    statuses: ACTIVE_STATUSES,
-    kickoffFrom: addDuration(kickoffs.reduce(getEarlierTimestamp), -CLASH_WINDOW_MS),
-    kickoffUntil: addDuration(kickoffs.reduce(getLaterTimestamp), CLASH_WINDOW_MS),
-  });
-  const changedMatchIds = new Set(changes.map(({ match }) => match.id));
-  return [
-    ...storedBookings.filter(({ matchId }) => !changedMatchIds.has(matchId)),
-    ...changes.flatMap(({ assignments }) => assignments),
-  ];
-}
-
-/** Evaluates each new offer and each assignment whose kick-off moves. It writes nothing. */
+/** Lists the problems that the offers and match edits in `changes` cause. It writes nothing. */
 export async function findCrewWarnings(
-  { store, now }: SystemContext,
+  context: SystemContext,
   changes: readonly CrewChange[],
   refereeById: ReadonlyMap<string, User>,
 ): Promise<CrewWarning[]> {
-  const newBookings = changes.flatMap(listNewBookings);
-  if (newBookings.length === 0) return [];
-  const bookings = await listNearbyBookings(store, changes, newBookings);
-  const bookingsByRefereeId = groupBy(bookings, ({ refereeId }) => refereeId);
+  const subjects = changes.flatMap((change) =>
+    listAssignmentsToJudge(change).map((assignment) => ({ change, assignment })),
+  );
+  if (subjects.length === 0) return [];
+  const schedules = await loadSchedules(context, {
+    kickoffs: subjects.map(({ change }) => change.match.kickoffAt),
+    refereeIds: uniq(subjects.map(({ assignment }) => assignment.refereeId)),
+    extraBookings: changes.flatMap(listActiveAssignments),
+    supersededMatchIds: new Set(changes.map(({ match }) => match.id)),
+  });
+  const competitionIds = uniq(subjects.map(({ change }) => change.match.competitionId));
+  const competitionById = indexById(
+    await context.store.catalog.competitions.list({ ids: competitionIds }),
+  );
 
-  return newBookings.flatMap(({ refereeId, matchId, role, kickoffAt }) => {
-    const { fullName } = getRequired(refereeById, refereeId);
-    const problems = findClashes(
-      { id: matchId, kickoffAt },
-      bookingsByRefereeId[refereeId] ?? [],
-      now,
-    );
-    return problems.map((problem) => ({
-      ...problem,
-      refereeId,
-      fullName,
-      slot: { matchId, role },
-    }));
+  return subjects.flatMap(({ change, assignment }) => {
+    const { refereeId, matchId, role } = assignment;
+    const referee = getRequired(refereeById, refereeId);
+    const competition = getRequired(competitionById, change.match.competitionId);
+    const slot = buildSlot(change.match, role, competition);
+    return findEligibilityProblems(referee, getSchedule(schedules, refereeId), slot)
+      .filter((problem) => isProblemNew(change, assignment, problem))
+      .map((problem) => ({
+        ...problem,
+        refereeId,
+        fullName: referee.fullName,
+        slot: { matchId, role },
+      }));
   });
 }

@@ -1,0 +1,35 @@
+import { sql, type Expression, type SqlBool } from 'kysely';
+import type { AvailabilityFilter, AvailabilityRepository } from '../rounds';
+import type { Database } from './database';
+import { compareColumn, matchAll, matchAny, writeRows } from './sql-helpers';
+
+function matchBlocks(filter: AvailabilityFilter): Expression<SqlBool> {
+  return matchAll([
+    matchAny('id', filter.ids),
+    matchAny('refereeId', filter.refereeIds),
+    compareColumn('startDate', '<=', filter.startDateUntil),
+    compareColumn('endDate', '<', filter.endDateBefore),
+    filter.endDateFrom === undefined
+      ? undefined
+      : sql<SqlBool>`("endDate" is null or "endDate" >= ${filter.endDateFrom})`,
+  ]);
+}
+
+export function createAvailabilityRepository(database: Database): AvailabilityRepository {
+  return {
+    list: (filter) =>
+      database
+        .selectFrom('availability_blocks')
+        .selectAll()
+        .where(matchBlocks(filter))
+        .orderBy('startDate')
+        .orderBy('id')
+        .execute(),
+
+    save: (blocks) => writeRows(database, 'availability_blocks', blocks, ['id']),
+
+    async delete(filter) {
+      await database.deleteFrom('availability_blocks').where(matchBlocks(filter)).execute();
+    },
+  };
+}

@@ -1,0 +1,98 @@
+import { isAssignmentActive } from '@centrespot/domain/assignments/status';
+import type { AssignmentRecord } from '@centrespot/domain/assignments/types';
+import { getEarlierTimestamp, type Timestamp } from '@centrespot/domain/common/time';
+import type { Match } from '@centrespot/domain/matches/types';
+import type { LoadCount, RosterRepository } from '@centrespot/server/store/rounds';
+import { groupBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
+import { pick } from 'es-toolkit/object';
+import { isEqualTo, isOneOf } from './conditions';
+import { getId, type SharedTables } from './tables';
+
+function toLoadCounts(records: readonly AssignmentRecord[]): LoadCount[] {
+  const counts = new Map<string, LoadCount>();
+  for (const { refereeId, role, status, respondBy } of records) {
+    const key = `${refereeId}:${role}`;
+    const count = counts.get(key) ?? { refereeId, role, matchCount: 0, earliestRespondBy: null };
+    count.matchCount += 1;
+    if (status === 'pending') {
+      count.earliestRespondBy = getEarlierTimestamp(
+        count.earliestRespondBy ?? respondBy,
+        respondBy,
+      );
+    }
+    counts.set(key, count);
+  }
+  return [...counts.values()];
+}
+
+export function createRosterRepository({
+  users,
+  competitions,
+  matches,
+  assignments,
+}: SharedTables): RosterRepository {
+  function selectMatches(
+    seasons: readonly number[] | undefined,
+    predicate: (match: Match) => boolean = () => true,
+  ): Match[] {
+    const competitionIds = competitions.select(({ season }) => isOneOf(season, seasons)).map(getId);
+    return matches.select(
+      (match) => competitionIds.includes(match.competitionId) && predicate(match),
+      { getSortKey: ({ kickoffAt }) => kickoffAt },
+    );
+  }
+
+  function selectCrews(selectedMatches: readonly Match[], now: Timestamp): AssignmentRecord[] {
+    const matchIds = new Set(selectedMatches.map(getId));
+    return assignments.select(
+      (record) => matchIds.has(record.matchId) && isAssignmentActive(record, now),
+      { getSortKey: ({ creationIndex }) => creationIndex },
+    );
+  }
+
+  return {
+    listSyncVersions: async () =>
+      users.select(() => true).map((user) => pick(user, ['id', 'syncVersion'])),
+
+    getRevision: async () =>
+      sumBy(
+        users.select(() => true),
+        ({ syncVersion }) => syncVersion + 1,
+      ),
+
+    countLoads: async ({ seasons, refereeIds }, now) =>
+      toLoadCounts(
+        selectCrews(selectMatches(seasons), now).filter(({ refereeId }) =>
+          isOneOf(refereeId, refereeIds),
+        ),
+      ),
+
+    listBookings: async ({ kickoffFrom, kickoffUntil, refereeIds }, now) =>
+      assignments
+        .select(
+          (record) =>
+            record.kickoffAt >= kickoffFrom &&
+            record.kickoffAt <= kickoffUntil &&
+            isOneOf(record.refereeId, refereeIds) &&
+            isAssignmentActive(record, now),
+          { getSortKey: ({ kickoffAt }) => kickoffAt },
+        )
+        .map((record) => pick(record, ['matchId', 'role', 'refereeId', 'kickoffAt'])),
+
+    async listFixtures({ competitionId, seasons, teamIds }, now) {
+      const selectedMatches = selectMatches(
+        seasons,
+        (match) =>
+          (match.status === 'scheduled' || match.status === 'completed') &&
+          isEqualTo(match.competitionId, competitionId) &&
+          (isOneOf(match.homeTeamId, teamIds) || isOneOf(match.awayTeamId, teamIds)),
+      );
+      const crewByMatchId = groupBy(selectCrews(selectedMatches, now), ({ matchId }) => matchId);
+      return selectedMatches.map((match) => ({
+        ...pick(match, ['id', 'kickoffAt', 'homeTeamId', 'awayTeamId', 'round']),
+        crew: (crewByMatchId[match.id] ?? []).map((record) => pick(record, ['refereeId', 'role'])),
+      }));
+    },
+  };
+}
