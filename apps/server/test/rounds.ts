@@ -1,0 +1,41 @@
+import type { CrewRole } from '@centrespot/domain/assignments/types';
+import { availabilityEndpoints } from '@centrespot/domain/availability/endpoints';
+import type { AvailabilityBlockInput } from '@centrespot/domain/availability/schemas';
+import { boardEndpoints } from '@centrespot/domain/board/endpoints';
+import type { Department } from './department';
+
+type Reference = { id: string };
+
+/** The first weekend after `START_TIME`. London is on UTC then. */
+export const SATURDAY = '2030-03-09';
+export const SUNDAY = '2030-03-10';
+
+export function toKickoff(date: string, time = '15:00') {
+  return `${date}T${time}:00.000Z`;
+}
+
+export function createBlock(
+  { admin }: Department,
+  referee: Reference,
+  body: AvailabilityBlockInput,
+) {
+  return admin.api.call(availabilityEndpoints.createBlock, { params: { id: referee.id }, body });
+}
+
+export async function placeDraft(
+  { admin }: Department,
+  match: Reference,
+  referee: Reference,
+  role: CrewRole = 'main',
+) {
+  const { drafts } = await admin.api.call(boardEndpoints.setDrafts, {
+    body: { drafts: [{ matchId: match.id, role, refereeId: referee.id }] },
+  });
+  return drafts[0]!;
+}
+
+/** Lists the drafts of all upcoming matches, in kick-off and role order. */
+export async function listDrafts({ admin }: Department) {
+  const { matches } = await admin.api.call(boardEndpoints.getBoard);
+  return matches.flatMap(({ slots }) => slots.flatMap(({ draft }) => draft ?? []));
+}
