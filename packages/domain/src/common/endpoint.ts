@@ -21,6 +21,10 @@ export interface Endpoint<
   query?: Schema<Query>;
   body?: Schema<Body>;
   response: TypeMarker<Result>;
+  /** For OpenAPI: the media type of a request body that is not JSON. */
+  requestMediaType?: string;
+  /** For OpenAPI: the media type of a response that is not JSON. */
+  responseMediaType?: string;
   /** A request repeated with the same `Idempotency-Key` header returns the first response. */
   supportsIdempotencyKey?: boolean;
 }

@@ -14,6 +14,7 @@ export const notificationEndpoints = {
     access: 'user',
     summary: 'Open a Server-Sent Events stream, which resumes after `Last-Event-ID`',
     response: declareType<undefined>(),
+    responseMediaType: 'text/event-stream',
   }),
   listUndeliveredMessages: defineEndpoint({
     method: 'GET',
