@@ -4,7 +4,7 @@ import { format } from 'date-fns/format';
 import { formatDistance } from 'date-fns/formatDistance';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
-import type { Timestamp } from '../common/time';
+import { getLaterTimestamp, type Timestamp } from '../common/time';
 import type { Catalog } from './en';
 import type { Language } from './languages';
 import { getTranslator } from './translator';
@@ -24,7 +24,10 @@ export function createDateFormatter(language: Language, timeZone?: string): Form
       : formatInTimeZone(instant, timeZone, patterns[formatName], options);
 }
 
-/** Returns a phrase such as "5 minutes ago". */
+/** Returns a phrase such as "5 minutes ago" for a past `instant`, which `now` may lag behind. */
 export function formatRelativeTime(instant: Timestamp, now: Timestamp, language: Language): string {
-  return formatDistance(instant, now, { locale: LOCALES[language], addSuffix: true });
+  return formatDistance(instant, getLaterTimestamp(instant, now), {
+    locale: LOCALES[language],
+    addSuffix: true,
+  });
 }

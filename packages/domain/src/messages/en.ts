@@ -25,6 +25,7 @@ import { picker } from './en/picker';
 import { profile } from './en/profile';
 import { proposal } from './en/proposal';
 import { push } from './en/push';
+import { sentAlerts } from './en/sent-alerts';
 import { statistics } from './en/statistics';
 import { timeline } from './en/timeline';
 import { validation } from './en/validation';
@@ -57,6 +58,7 @@ export const en = {
   profile,
   proposal,
   push,
+  sentAlerts,
   statistics,
   timeline,
   validation,

@@ -1,1 +1,15 @@
-export const auth = {};
+export const auth = {
+  tagline: 'Referee appointments',
+  emailLabel: 'E-mail address',
+  emailHint: 'Use the address that the referee department has for you.',
+  sendCode: 'Send code',
+  codeTitle: 'Check your e-mail',
+  codeSentTo: 'We sent a six-digit code to',
+  codeLabel: 'One-time code',
+  codeHint: 'The code works once and lasts 10 minutes.',
+  codeResent: 'A new code is on its way',
+  resendCode: 'Resend code',
+  changeEmail: 'Change address',
+  signIn: 'Sign in',
+  signOut: 'Sign out',
+};

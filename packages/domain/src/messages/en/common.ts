@@ -1,8 +1,10 @@
 export const common = {
   appName: 'Centrespot',
+  languageName: 'English',
   fixture: '{{homeTeam}} v {{awayTeam}}',
   round: 'Round {{round}}',
   notSet: 'Not set',
+  unread: 'Unread',
   roles: {
     main: 'Main referee',
     assistant1: 'Assistant 1',
@@ -46,6 +48,7 @@ export const common = {
     moreOptions: 'Type to search {{count}} more',
     date: '{{label}} date',
     time: '{{label}} time',
+    dateAndTimeRequired: 'Choose a date and a time',
     discardTitle: 'Discard your changes?',
     discardBody: 'What you entered has not been saved.',
     discard: 'Discard',
@@ -54,8 +57,8 @@ export const common = {
   states: {
     loading: 'Loading',
     loadFailed: 'This could not be loaded',
-    offline: 'Offline',
     offlineSince: 'Offline — last updated {{time}}',
+    offlineSinceDate: 'Offline — last updated {{time}}, {{date}}',
     unreachable: 'The server cannot be reached. Check your connection and try again.',
     timeout: 'The server took too long to answer. Try again.',
   },
@@ -71,7 +74,9 @@ export const common = {
     weekday: 'EEEE',
     shortWeekday: 'EEE',
     shortMonth: 'LLL',
+    narrowMonth: 'LLLLL',
     dayAndMonth: 'd MMM',
+    dayMonthAndYear: 'd MMM yyyy',
     monthAndYear: 'LLLL yyyy',
     shortDate: 'EEE d MMM',
     date: 'EEE d MMM yyyy',

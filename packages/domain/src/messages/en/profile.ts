@@ -1,1 +1,61 @@
-export const profile = {};
+export const profile = {
+  categoryPill: '{{category}} category',
+  details: {
+    title: 'Your details',
+    licence: 'Licence number',
+    email: 'E-mail address',
+    phone: 'Phone number',
+  },
+  phone: { title: 'Change phone number', done: 'Phone number saved' },
+  email: {
+    title: 'Change e-mail address',
+    label: 'New e-mail address',
+    hint: 'We send a code there to check that it is yours.',
+    noCode: 'No code? Check the address and resend',
+    codeHint: 'Sent to {{email}}',
+    done: 'E-mail address changed',
+  },
+  notifications: {
+    title: 'Notifications',
+    device: 'On this device',
+    allowed: 'Notifications are on',
+    leadTime: 'Remind me before kick-off',
+    leadHours: '{{hours}} h',
+    both: 'Both',
+    reminderMail: 'Reminders by e-mail',
+    reminderMailHint: 'Assignments, changes and alerts are always mailed.',
+  },
+  sharing: {
+    title: 'Sharing',
+    phone: 'Share my number with my crew',
+    phoneHint: 'Crewmates who have accepted can call you until the match is over.',
+  },
+  feed: {
+    title: 'Calendar feed',
+    description: 'See your matches in your own calendar app',
+    introduction:
+      'Create a private address, then subscribe to it in Apple Calendar, Google Calendar or Outlook.',
+    enabled: 'Your feed is on. Its address is shown only once. A new address stops the old one.',
+    create: 'Create address',
+    replace: 'New address',
+    turnOff: 'Turn feed off',
+    turnedOff: 'Calendar feed turned off',
+    warning: 'Anyone with this address can see your matches. Copy it now: it is shown only once.',
+    copy: 'Copy address',
+    copied: 'Copied',
+    subscribe: 'Open in calendar app',
+  },
+  department: {
+    title: 'Department',
+    sentAlerts: 'Sent alerts',
+    sentAlertsHint: 'What was sent and who has read it',
+    fairness: 'Fairness',
+    fairnessHint: 'How matches and teams are spread over referees',
+    staff: 'Staff accounts',
+    staffHint: 'Assigners and admins',
+  },
+  signOut: {
+    title: 'Sign out?',
+    message: 'Your matches and reminders are removed from this device until you sign in again.',
+  },
+};

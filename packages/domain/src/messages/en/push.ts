@@ -1,1 +1,31 @@
-export const push = {};
+export const push = {
+  titles: {
+    offer: 'New assignment',
+    nudge: 'Your answer is due soon',
+    confirmation: 'Your assignment',
+    reminder: 'Match reminder',
+    kickoff_changed: 'New kick-off time',
+    details_changed: 'Match updated',
+    withdrawn: 'Assignment withdrawn',
+    released: 'You have been released',
+    release_refused: 'Release refused: you are still appointed',
+    cancelled: 'Match cancelled',
+    postponed: 'Match postponed',
+    corrected: 'Crew record corrected',
+    declined: '{{name}} declined',
+    expired: '{{name}} did not answer in time',
+    release_requested: '{{name}} asks to be released',
+  },
+  body: '{{homeTeam}} v {{awayTeam}} · {{kickoff}} · {{stadium}} · {{role}}',
+  offerSummary: '{{count}} new assignments',
+  updateSummary: '{{count}} updates',
+  channels: { appointments: 'Assignments and alerts', reminders: 'Match reminders' },
+  permission: {
+    title: 'Notifications are off',
+    message: 'Turn them on to hear about assignments and changes at once.',
+    action: 'Open settings',
+    instructionsTitle: 'Allow notifications',
+    instructions:
+      'Open the site settings beside your browser’s address bar and set Notifications to Allow. On an iPhone or iPad, add Centrespot to the Home Screen first.',
+  },
+};

@@ -1,0 +1,43 @@
+import { getYear } from 'date-fns/getYear';
+import type { CrewRole, RefereeAssignment } from '../assignments/types';
+
+/** History and statistics count the two assistant roles as one. */
+export const ROLE_GROUPS = ['main', 'assistant', 'fourth'] as const;
+export type RoleGroup = (typeof ROLE_GROUPS)[number];
+
+export type HistoryStatus = 'completed' | 'cancelled' | 'declined' | 'expired' | 'withdrawn';
+
+export interface HistoryFilter {
+  roleGroup?: RoleGroup;
+  /** By name, because each season of a competition is a record of its own. */
+  competitionName?: string;
+  year?: string;
+}
+
+export function getRoleGroup(role: CrewRole): RoleGroup {
+  return role === 'assistant1' || role === 'assistant2' ? 'assistant' : role;
+}
+
+/** Returns how the assignment ended, or its own status while it is still active. */
+export function getOutcome(assignment: RefereeAssignment): HistoryStatus | 'pending' | 'accepted' {
+  const { status, withdrawalCause, match } = assignment;
+  if (status === 'accepted' && match.status === 'completed') return 'completed';
+  return withdrawalCause === 'cancellation' ? 'cancelled' : status;
+}
+
+/** In the device's time zone. */
+export function getKickoffYear({ match }: RefereeAssignment): string {
+  return String(getYear(match.kickoffAt));
+}
+
+export function filterHistory(
+  history: readonly RefereeAssignment[],
+  { roleGroup, competitionName, year }: HistoryFilter,
+): RefereeAssignment[] {
+  return history.filter(
+    (assignment) =>
+      (roleGroup === undefined || getRoleGroup(assignment.role) === roleGroup) &&
+      (competitionName === undefined || assignment.match.competition.name === competitionName) &&
+      (year === undefined || getKickoffYear(assignment) === year),
+  );
+}
