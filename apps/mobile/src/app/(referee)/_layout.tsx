@@ -1,0 +1,1 @@
+export { RefereeStack as default } from '@/features/navigation/components/RoleStack';

@@ -1,0 +1,1 @@
+export { StaffStack as default } from '@/features/navigation/components/RoleStack';

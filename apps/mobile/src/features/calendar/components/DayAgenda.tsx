@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AssignmentRow } from '@/features/assignment/components/AssignmentRow';
+import { SectionHeading } from '@/shared/components/ui/SectionHeading';
+import { Text } from '@/shared/components/ui/Text';
+import { useFormatDate } from '@/shared/i18n/useFormatDate';
+import type { CalendarDay } from '../hooks/useCalendarPeriod';
+
+export function DayAgenda({ day }: { day: CalendarDay }): ReactNode {
+  const { t } = useTranslation();
+  const formatDate = useFormatDate();
+  return (
+    <>
+      <SectionHeading title={formatDate(day.date, 'longDate')} />
+      {day.events.length === 0 && (
+        <Text size="secondary" tone="grey">
+          {t('calendar.emptyDay')}
+        </Text>
+      )}
+      {day.events.map((assignment) => (
+        <AssignmentRow key={assignment.id} assignment={assignment} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import type { RefereeAssignment } from '@centrespot/domain/assignments/types';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Dot } from '@/shared/components/ui/Dot';
+import { Text } from '@/shared/components/ui/Text';
+import { useFormatDate } from '@/shared/i18n/useFormatDate';
+import { getTint, ROLE_TONES } from '@/shared/styles/theme';
+import type { CalendarDay } from '../hooks/useCalendarPeriod';
+
+interface MonthCellProps {
+  day: CalendarDay;
+  /** Replaces each event's dot by its time and home team. */
+  showsTitles: boolean;
+  onPress: () => void;
+}
+
+function EventTitle({ assignment: { match, role } }: { assignment: RefereeAssignment }): ReactNode {
+  const formatDate = useFormatDate();
+  return (
+    <View
+      className="rounded-md px-1.5 py-0.5"
+      style={{ backgroundColor: getTint(ROLE_TONES[role]) }}
+    >
+      <Text size="caption" weight="semibold" tone={ROLE_TONES[role]} numberOfLines={1}>
+        {formatDate(match.kickoffAt, 'time')} {match.homeTeam.shortName}
+      </Text>
+    </View>
+  );
+}
+
+export function MonthCell({ day, showsTitles, onPress }: MonthCellProps): ReactNode {
+  const { t } = useTranslation();
+  const formatDate = useFormatDate();
+  const { date, events, isToday, isSelected, isInPeriod } = day;
+  const restingTone = isInPeriod ? 'white' : 'faint';
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${formatDate(date, 'longDate')}, ${t('calendar.matchCount', { count: events.length })}`}
+      onPress={onPress}
+      className={`flex-1 gap-1 rounded-xl border p-1 active:opacity-70 ${showsTitles ? 'min-h-[68px]' : 'min-h-12'} ${isSelected ? 'border-lime' : 'border-transparent'}`}
+    >
+      <Text
+        size="secondary"
+        weight={isToday ? 'extrabold' : 'medium'}
+        tone={isToday ? 'lime' : restingTone}
+        maxFontSizeMultiplier={1.4}
+        className="mt-0.5 text-center"
+      >
+        {date.getDate()}
+      </Text>
+      <View className={showsTitles ? 'gap-0.5' : 'flex-row flex-wrap justify-center gap-0.5'}>
+        {events.map((event) =>
+          showsTitles ? (
+            <EventTitle key={event.id} assignment={event} />
+          ) : (
+            <Dot key={event.id} tone={ROLE_TONES[event.role]} size={7} />
+          ),
+        )}
+      </View>
+    </Pressable>
+  );
+}

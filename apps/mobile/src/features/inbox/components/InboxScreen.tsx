@@ -1,0 +1,62 @@
+import { partitionAssignments } from '@centrespot/domain/sync/assignment-lists';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AlertBell } from '@/features/alerts/components/AlertBell';
+import { AssignmentCard } from '@/features/assignment/components/AssignmentCard';
+import { AssignmentRow } from '@/features/assignment/components/AssignmentRow';
+import { AssignmentSplitView } from '@/features/assignment/components/AssignmentSplitView';
+import { useAssignmentSelection } from '@/features/assignment/hooks/useAssignmentSelection';
+import { PermissionBanner } from '@/features/push/components/PermissionBanner';
+import { EmptyState } from '@/shared/components/feedback/EmptyState';
+import { HomeHeader } from '@/shared/components/layout/HomeHeader';
+import { Screen } from '@/shared/components/layout/Screen';
+import { ScrollArea } from '@/shared/components/layout/ScrollArea';
+import { SectionHeading } from '@/shared/components/ui/SectionHeading';
+import { useAssignments } from '@/shared/sync/useAssignments';
+import { UnreadAlerts } from './UnreadAlerts';
+
+const UPCOMING_MATCH_COUNT = 3;
+
+export function InboxScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { inbox, calendar } = partitionAssignments(useAssignments());
+  const { selectedId, selectItem } = useAssignmentSelection();
+
+  return (
+    <AssignmentSplitView hasPlaceholder={inbox.length + calendar.length > 0}>
+      <Screen header={<HomeHeader title={t('navigation.tabs.inbox')} actions={<AlertBell />} />}>
+        <ScrollArea>
+          <PermissionBanner />
+          {inbox.length === 0 ? (
+            <EmptyState
+              icon="checkmark-done-outline"
+              title={t('inbox.emptyTitle')}
+              message={t('inbox.emptyMessage')}
+            />
+          ) : (
+            <SectionHeading title={t('inbox.pendingTitle')} />
+          )}
+          {inbox.map((offer) => (
+            <AssignmentCard
+              key={offer.id}
+              assignment={offer}
+              isSelected={offer.id === selectedId}
+              onPress={() => selectItem(offer.id)}
+            />
+          ))}
+          {calendar.length > 0 && (
+            <SectionHeading
+              title={t('inbox.upcomingTitle')}
+              link={{ label: t('inbox.upcomingLink'), onPress: () => router.navigate('/calendar') }}
+            />
+          )}
+          {calendar.slice(0, UPCOMING_MATCH_COUNT).map((assignment) => (
+            <AssignmentRow key={assignment.id} assignment={assignment} />
+          ))}
+          <UnreadAlerts />
+        </ScrollArea>
+      </Screen>
+    </AssignmentSplitView>
+  );
+}

@@ -1,0 +1,25 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { usePushEvents } from '@/features/push/hooks/usePushEvents';
+import { usePushTokenUpload } from '@/features/push/hooks/usePushTokenUpload';
+import { ToastHost } from '@/shared/components/feedback/ToastHost';
+import { useIsWideScreen } from '@/shared/components/layout/useIsWideScreen';
+import { SideRail } from './SideRail';
+
+export function SignedInLayout(): ReactNode {
+  const isWideScreen = useIsWideScreen();
+  usePushEvents();
+  usePushTokenUpload();
+  return (
+    <View className="flex-1 flex-row">
+      {isWideScreen && <SideRail />}
+      <View role="main" className="flex-1">
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+        </Stack>
+        <ToastHost />
+      </View>
+    </View>
+  );
+}

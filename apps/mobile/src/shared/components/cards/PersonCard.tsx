@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Tone } from '../../styles/theme';
+import { InitialsDisc } from '../ui/InitialsDisc';
+import { Text } from '../ui/Text';
+import { PressableCard } from './PressableCard';
+
+interface PersonCardProps {
+  name: string;
+  subtitle: string;
+  /** The pills of the second line, such as role and status. */
+  badges: ReactNode;
+  tone?: Tone;
+  isSelected?: boolean;
+  /** A card with `onPress` is one button, so its `children` must hold no controls. */
+  onPress?: () => void;
+  children?: ReactNode;
+}
+
+export function PersonCard({
+  name,
+  subtitle,
+  badges,
+  tone,
+  isSelected,
+  onPress,
+  children,
+}: PersonCardProps): ReactNode {
+  return (
+    <PressableCard
+      onPress={onPress}
+      className={`gap-3 rounded-3xl border bg-card p-4 ${isSelected ? 'border-lime' : 'border-raised'}`}
+    >
+      <View className="flex-row items-center gap-3">
+        <InitialsDisc name={name} tone={tone} />
+        <View className="flex-1">
+          <Text weight="extrabold" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text size="secondary" tone="grey" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        </View>
+      </View>
+      <View className="flex-row flex-wrap items-center gap-2">{badges}</View>
+      {children}
+    </PressableCard>
+  );
+}

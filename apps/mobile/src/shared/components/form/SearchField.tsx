@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { getColor } from '../../styles/theme';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { getFieldBoxClasses } from './FieldFrame';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export function SearchField({ label, value, onChange }: SearchFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View className={getFieldBoxClasses({ isFocused })}>
+      <Icon name="search-outline" size={18} />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        maxLength={120}
+        autoCorrect={false}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        keyboardAppearance="dark"
+        placeholderTextColor={getColor('faint')}
+        cursorColor={getColor('lime')}
+        className="min-w-0 flex-1 py-3 font-regular text-input text-white"
+      />
+      {value !== '' && (
+        <View className="-mr-2">
+          <IconButton
+            icon="close-outline"
+            label={t('common.actions.clear')}
+            onPress={() => onChange('')}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

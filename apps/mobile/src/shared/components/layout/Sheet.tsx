@@ -1,0 +1,123 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import type { Tone } from '../../styles/theme';
+import { Banner } from '../feedback/Banner';
+import { ErrorBanner } from '../feedback/ErrorBanner';
+import { Button, type ButtonProps } from '../ui/Button';
+import type { IconName } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
+import { Text } from '../ui/Text';
+import { SheetFrame } from './SheetFrame';
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  onClose: () => void;
+  /** The footer's right button. Without it, the footer has only Close. */
+  action?: ButtonProps;
+  cancelLabel?: string;
+  /** Shows a spinner on `action`, and prevents dismissal. */
+  isBusy?: boolean;
+  /** Makes dismissal ask before it discards the input. */
+  isDirty?: boolean;
+  /** Shown above the buttons, where it cannot scroll out of view. */
+  error?: Error | null;
+  /** Stays above the scrolling content, and fixes the height so that results do not resize it. */
+  searchField?: ReactNode;
+  children?: ReactNode;
+}
+
+function FooterButtons({
+  cancel,
+  action,
+}: {
+  cancel: ButtonProps;
+  action?: ButtonProps;
+}): ReactNode {
+  return (
+    <View className="flex-row gap-3">
+      <Button size="large" variant="secondary" className="flex-1" {...cancel} />
+      {action && <Button size="large" className="flex-1" {...action} />}
+    </View>
+  );
+}
+
+/** The app's only modal. It is open while mounted, so each opening starts with fresh state. */
+export function Sheet(props: SheetProps): ReactNode {
+  const {
+    title,
+    subtitle,
+    icon,
+    tone,
+    onClose,
+    action,
+    cancelLabel,
+    isBusy,
+    isDirty,
+    error,
+    searchField,
+    children,
+  } = props;
+  const { t } = useTranslation();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose(): void {
+    if (isBusy) return;
+    if (isDirty) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
+  return (
+    <SheetFrame title={title} isTall={Boolean(searchField)} onDismiss={requestClose}>
+      <View className="flex-row items-center gap-3 px-5 py-3">
+        {icon && <IconTile icon={icon} tone={tone} isRound />}
+        <View className="flex-1">
+          <Text role="heading" aria-level={2} size="header" weight="extrabold" numberOfLines={3}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text size="secondary" tone="grey" numberOfLines={3}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+      </View>
+      {searchField && <View className="gap-2 px-5 pb-2">{searchField}</View>}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-4 px-5 pb-5 pt-2"
+      >
+        {children}
+      </ScrollView>
+      <View className="gap-3 border-t border-raised px-5 py-4">
+        {isConfirmingDiscard ? (
+          <>
+            <Banner title={t('common.form.discardTitle')} />
+            <FooterButtons
+              cancel={{
+                label: t('common.form.keepEditing'),
+                onPress: () => setIsConfirmingDiscard(false),
+              }}
+              action={{ label: t('common.form.discard'), variant: 'danger', onPress: onClose }}
+            />
+          </>
+        ) : (
+          <>
+            <ErrorBanner error={error} />
+            <FooterButtons
+              cancel={{
+                label: cancelLabel ?? t(action ? 'common.actions.cancel' : 'common.actions.close'),
+                isDisabled: isBusy,
+                onPress: requestClose,
+              }}
+              action={action && { ...action, isBusy }}
+            />
+          </>
+        )}
+      </View>
+    </SheetFrame>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Motion } from '../ui/Motion';
+import { useIsWideScreen } from './useIsWideScreen';
+
+interface SheetFrameProps {
+  title: string;
+  isTall: boolean;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** The modal surface of `Sheet`: at the bottom of a phone, and centred on a wide screen. */
+export function SheetFrame({ title, isTall, onDismiss, children }: SheetFrameProps): ReactNode {
+  const isWideScreen = useIsWideScreen();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/65">
+        <View
+          className={`flex-1 items-center ${isWideScreen ? 'justify-center' : 'justify-end'}`}
+          style={{ paddingTop: insets.top }}
+        >
+          {/* Not a Pressable, which would take the dialog's initial focus. */}
+          <View
+            className="absolute inset-0"
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onDismiss}
+          />
+          <Motion
+            animation={isWideScreen ? 'scaleIn' : 'slideUp'}
+            style={{
+              width: '100%',
+              maxWidth: 560,
+              maxHeight: '90%',
+              height: isTall ? 760 : undefined,
+            }}
+          >
+            <View
+              onAccessibilityEscape={onDismiss}
+              className={`shrink grow overflow-hidden border border-raised bg-card ${isWideScreen ? 'rounded-sheet pt-3' : 'rounded-t-sheet border-b-0'}`}
+              style={{ paddingBottom: isWideScreen ? 0 : insets.bottom }}
+            >
+              {!isWideScreen && (
+                <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-edge" />
+              )}
+              {children}
+            </View>
+          </Motion>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,80 @@
+import type { MatchView } from '@centrespot/domain/matches/types';
+import { formatCompetitionAndRound, formatFixture } from '@centrespot/domain/messages/match-text';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormatDate } from '../../i18n/useFormatDate';
+import type { Tone } from '../../styles/theme';
+import { PressableCard } from '../cards/PressableCard';
+import { InitialsDisc } from '../ui/InitialsDisc';
+import { Text } from '../ui/Text';
+
+interface FixtureRowProps {
+  match: MatchView;
+  onPress?: () => void;
+  isSelected?: boolean;
+  /** Pills or dots beneath the venue. */
+  footer?: ReactNode;
+  /** What `footer` shows, in words, for the row's accessible name. */
+  footerDescription?: string;
+}
+
+function TeamLine({ name, tone }: { name: string; tone: Tone }): ReactNode {
+  return (
+    <View className="flex-row items-center gap-2.5">
+      <InitialsDisc name={name} size={30} tone={tone} />
+      <Text weight="medium" numberOfLines={2} className="flex-1">
+        {name}
+      </Text>
+    </View>
+  );
+}
+
+export function FixtureRow({
+  match,
+  onPress,
+  isSelected,
+  footer,
+  footerDescription,
+}: FixtureRowProps): ReactNode {
+  const { t } = useTranslation();
+  const formatDate = useFormatDate();
+  const { kickoffAt, stadium } = match;
+  const nameParts = [
+    formatFixture(match, t),
+    formatDate(kickoffAt, 'dateTime'),
+    stadium.name,
+    footerDescription,
+  ];
+  return (
+    <PressableCard
+      onPress={onPress}
+      accessibleName={nameParts.filter(Boolean).join(', ')}
+      className={`flex-row items-center gap-3 rounded-xl border bg-card p-3.5 ${isSelected ? 'border-lime' : 'border-card'}`}
+    >
+      <View className="flex-1 gap-1.5">
+        <TeamLine name={match.homeTeam.name} tone="lime" />
+        <TeamLine name={match.awayTeam.name} tone="cyan" />
+        <Text size="caption" tone="faint" numberOfLines={2}>
+          {formatCompetitionAndRound(match, t)} · {stadium.name}
+        </Text>
+        {footer && <View className="mt-0.5 flex-row flex-wrap items-center gap-2">{footer}</View>}
+      </View>
+      <View className="h-14 w-px bg-raised" />
+      <View className="min-w-12 items-center">
+        <Text size="caption" tone="grey" className="uppercase">
+          {formatDate(kickoffAt, 'shortWeekday')}
+        </Text>
+        <Text size="title" weight="bold">
+          {formatDate(kickoffAt, 'dayOfMonth')}
+        </Text>
+        <Text size="caption" tone="grey" className="uppercase">
+          {formatDate(kickoffAt, 'shortMonth')}
+        </Text>
+        <Text size="secondary" weight="bold" tone="lime" className="mt-1">
+          {formatDate(kickoffAt, 'time')}
+        </Text>
+      </View>
+    </PressableCard>
+  );
+}

@@ -1,0 +1,16 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
+import { getColor, type Tone } from '../../styles/theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+}
+
+/** Decorative: the control or text beside it carries the name. */
+export function Icon({ name, size = 20, tone = 'grey' }: IconProps): ReactNode {
+  return <Ionicons name={name} size={size} color={getColor(tone)} aria-hidden />;
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { Tone } from '../../styles/theme';
+
+const SIZE_CLASSES = {
+  caption: 'text-xs',
+  secondary: 'text-sm',
+  body: 'text-base',
+  section: 'text-lg',
+  header: 'text-xl',
+  title: 'text-2xl',
+  figure: 'text-figure',
+};
+
+const WEIGHT_CLASSES = {
+  regular: 'font-regular',
+  medium: 'font-medium',
+  semibold: 'font-semibold',
+  bold: 'font-bold',
+  extrabold: 'font-extrabold',
+};
+
+export interface TextProps extends NativeTextProps {
+  size?: keyof typeof SIZE_CLASSES;
+  weight?: keyof typeof WEIGHT_CLASSES;
+  tone?: Tone;
+}
+
+/** Size, weight and tone are props. Use `className` for layout, alignment and case. */
+export function Text({
+  size = 'body',
+  weight = 'regular',
+  tone = 'white',
+  className = '',
+  ...props
+}: TextProps): ReactNode {
+  return (
+    <NativeText
+      {...props}
+      className={`${SIZE_CLASSES[size]} ${WEIGHT_CLASSES[weight]} text-${tone} ${className}`}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+module.exports = require('@centrespot/mobile/create-metro-config')(__dirname);
