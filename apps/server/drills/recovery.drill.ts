@@ -1,4 +1,5 @@
 import { authEndpoints } from '@centrespot/domain/auth/endpoints';
+import { uniqBy } from 'es-toolkit/array';
 import { expect, onTestFinished } from 'vitest';
 import type { Store } from '../src/store/store';
 import { runSql } from '../test/database';
@@ -7,9 +8,12 @@ import { openEventClient } from '../test/event-client';
 import { MixedLoad } from '../test/mixed-load';
 import type { SmtpListener } from '../test/smtp-listener';
 
-/** A withdrawal never becomes untrue, so unlike an offer it must always be mailed. */
+/** A withdrawal stays true, and must be mailed, unless the referee got the same slot again. */
 async function listUnmailedWithdrawals(store: Store, relay: SmtpListener) {
-  const withdrawals = await store.assignments.list({ statuses: ['withdrawn'] });
+  const withdrawals = uniqBy(
+    (await store.assignments.list({})).reverse(),
+    ({ matchId, role, refereeId }) => `${matchId} ${role} ${refereeId}`,
+  ).filter(({ status }) => status === 'withdrawn');
   const sections = relay.messages
     .flatMap(({ text }) => text.split('----'))
     .filter((section) => section.includes('Assignment withdrawn'));

@@ -2,6 +2,7 @@ import type { ReceivedAlert } from '../alerts/types';
 import type { RefereeAssignment } from '../assignments/types';
 import type { AuditEntry } from '../audit/types';
 import type { SessionRecord } from '../auth/types';
+import type { AvailabilityBlock } from '../availability/types';
 import type { Timestamp } from '../common/time';
 import type { NotificationRecord } from '../notifications/types';
 import type { Reminder } from '../reminders/types';
@@ -21,6 +22,7 @@ export interface PersonalData {
   sessions: DeviceSession[];
   assignments: Omit<RefereeAssignment, 'crew'>[];
   reminders: Reminder[];
+  availability: AvailabilityBlock[];
   alerts: ReceivedAlert[];
   notifications: NotificationRecord[];
   timeline: Omit<AuditEntry, 'actorId'>[];

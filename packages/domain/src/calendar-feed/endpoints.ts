@@ -28,5 +28,6 @@ export const calendarFeedEndpoints = {
     access: 'public',
     summary: "Download a referee's accepted matches as iCalendar; supports HEAD and If-None-Match",
     response: declareType<string>(),
+    responseMediaType: 'text/calendar',
   }),
 };

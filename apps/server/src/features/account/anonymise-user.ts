@@ -37,6 +37,8 @@ export async function anonymiseUser(
   );
   const anonymousUser = await saveUserPatch(context, user, buildAnonymousUser(user, t, now));
 
+  await store.availability.delete({ refereeIds: [userId] });
+  await store.imports.deleteHistory(userId);
   // SMTP errors quote the address, and stored responses can hold the whole user.
   await store.notifications.delete({ userIds: [userId] });
   await store.idempotencyKeys.deleteMentioning(userId);

@@ -1,6 +1,7 @@
 import { accountEndpoints } from '@centrespot/domain/account/endpoints';
 import { assignmentEndpoints } from '@centrespot/domain/assignments/endpoints';
 import { timelineEndpoints } from '@centrespot/domain/audit/endpoints';
+import { availabilityEndpoints } from '@centrespot/domain/availability/endpoints';
 import { calendarFeedEndpoints } from '@centrespot/domain/calendar-feed/endpoints';
 import { addDuration, DAY_MS } from '@centrespot/domain/common/time';
 import { syncEndpoints } from '@centrespot/domain/sync/endpoints';
@@ -36,6 +37,15 @@ async function createLeaver(department: Department, server: TestServer) {
     params: { id: accepted.id },
     body: { reason: 'Zelda has a funeral' },
   });
+  await api.call(availabilityEndpoints.createBlock, {
+    params: { id: leaver.id },
+    body: { startDate: '2030-06-01', note: "Zelda's wedding" },
+  });
+  await department.admin.api.fetchPath('/imports/referees', {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/octet-stream' },
+    body: 'Name,Email,Phone,Licence,Category\nZelda Quist,zelda@example.org,+447700900777,ZELDA-1,second',
+  });
   await api.call(calendarFeedEndpoints.createFeed);
   await api.call(profileEndpoints.updateProfile, { body: { pushToken: 'zelda-phone' } });
   await api.call(profileEndpoints.requestEmailChange, { body: { email: 'zelda2@example.org' } });
@@ -55,8 +65,9 @@ describe("the download of one's data", () => {
     const { api } = await createLeaver(department, server);
 
     expect(await api.call(exportPersonalData)).toMatchObject({
-      user: { fullName: 'Zelda Quist', homeLat: 53.900777 },
+      user: { fullName: 'Zelda Quist', category: 'second', homeLat: 53.900777 },
       hasCalendarFeed: true,
+      availability: [{ note: "Zelda's wedding" }],
       sessions: [{ isCurrent: true }],
       assignments: [
         { declineReason: 'Zelda is in hospital' },

@@ -23,6 +23,7 @@ export async function exportPersonalData(
     sessions: await listDeviceSessions(context, actor.id, currentSessionId),
     assignments: assignments.map(({ crew, ...assignment }) => assignment),
     reminders: reminders.map(({ refereeId, ...reminder }) => reminder),
+    availability: await store.availability.list({ refereeIds: userIds }),
     alerts: await listReceivedAlerts(context),
     notifications: await store.notifications.list({ userIds }),
     timeline: auditEntries.map(({ actorId, ...entry }) => entry),
