@@ -23,6 +23,7 @@ export const exportEndpoints = {
     access: 'staff',
     summary: 'Download a printable PDF of the matches of a filter, without contact details',
     query: appointmentSheetQuerySchema,
+    responseMediaType: 'application/pdf',
     response: declareType<Uint8Array>(),
   }),
   exportReferees: defineEndpoint({

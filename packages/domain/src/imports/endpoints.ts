@@ -9,6 +9,7 @@ export const importEndpoints = {
     access: 'staff',
     summary: 'Import fixtures, referees, stadiums or teams from the CSV or XLSX bytes in the body',
     query: importQuerySchema,
+    requestMediaType: 'application/octet-stream',
     response: declareType<ImportReport>(),
   }),
   importEncodedFile: defineEndpoint({

@@ -9,7 +9,11 @@ import { FixtureReader, type FixtureRow } from '@centrespot/domain/imports/fixtu
 import { HomeStadiumFactory } from '@centrespot/domain/imports/fixtures/home-stadium-factory';
 import { KickoffReader } from '@centrespot/domain/imports/fixtures/kickoff-reader';
 import { listNewCatalogRecords } from '@centrespot/domain/imports/fixtures/new-catalog-records';
-import { inferStadiums, inferTeams } from '@centrespot/domain/imports/fixtures/schedule-evidence';
+import {
+  createNamesakeResolver,
+  inferStadiums,
+  inferTeams,
+} from '@centrespot/domain/imports/fixtures/schedule-evidence';
 import type { SourceTable } from '@centrespot/domain/imports/table/source-table';
 import type { Match } from '@centrespot/domain/matches/types';
 import type { Repositories } from '../../store/store';
@@ -80,12 +84,13 @@ export const planFixtureImport: PlanImport = async (context, table) => {
   const { store, options, t } = context;
   const kickoffs = await createKickoffReader(context, table);
   const reader = await createFixtureReader(context, table);
-  const fixtureRows = await mapInTimeSlices(table.rows, (row) =>
+  const readRows = await mapInTimeSlices(table.rows, (row) =>
     reader.readRow(row, kickoffs.readKickoff(row.cells)),
   );
 
-  const matches = await listStoredMatches(store, fixtureRows);
+  const matches = await listStoredMatches(store, readRows);
   const histories = await loadHistories(store, matches);
+  const fixtureRows = await mapInTimeSlices(readRows, createNamesakeResolver(matches));
   inferTeams(fixtureRows, matches, reader.teams);
   const pairingByRow = await runInTimeSlices(pairFixtures(fixtureRows, matches, context.now));
   inferStadiums(fixtureRows, pairingByRow, reader.stadiums);

@@ -1,4 +1,4 @@
-const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
+const NUMBER = String.raw`\d+(?:[.,]\d+)?(?:e[+-]\d+)?`;
 const COORDINATE_PATTERN = new RegExp(
   String.raw`^([nsew+-]?) ?(${NUMBER}|[.,]\d+) ?(?:° ?(?:(${NUMBER}) ?['′’] ?(?:(${NUMBER}) ?(?:["”]|['′’]{2}))?)?)? ?([nsew]?)$`,
 );

@@ -14,6 +14,10 @@ const TEXT_FORMULA_PATTERN = /^="(.*)"$/;
 const EMPTY_VALUE_PATTERN =
   /^([-–—?.]+|n\/a|N\/A|null|NULL|NaN|nan|None|#N\/A|#(REF|VALUE|DIV\/0|NUM|NULL)!|#NAME\?)$/;
 
+const EXPONENT_PATTERN = /^(\d)(?:[.,](\d+))?e\+(\d{1,2})$/i;
+/** The significant digits that a spreadsheet keeps in exponent notation. */
+const DISPLAYED_DIGIT_COUNT = 6;
+
 const ROUND_WORDS =
   'match ?(?:day|week)|game ?week|week|jornada|fecha|rodada|journ[ée]e|giornata|spieltag|runde|ronde|kolejka|kolo';
 const NUMBERED_ROUND_PATTERN = new RegExp(
@@ -65,13 +69,23 @@ export function isUndecided(text: string): boolean {
   return UNDECIDED_KEYS.has(getNameKey(text));
 }
 
-/** Removes the `.0` that data tools append to whole numbers. */
-export function trimZeroFraction(text: string): string {
-  return text.replace(/^(\d+)[.,]0{1,2}$/, '$1');
+/** Restores a whole number that a tool wrote as `12.0` or `1.2E+01`. Other text is unchanged. */
+export function normalizeWholeNumber(text: string): string {
+  const plainText = text.normalize('NFKC');
+  const [, digit, fraction = '', exponent] = EXPONENT_PATTERN.exec(plainText) ?? [];
+  if (digit && (fraction.length >= Number(exponent) || Number(exponent) < DISPLAYED_DIGIT_COUNT)) {
+    return String(Number(`${digit}.${fraction}e${exponent}`));
+  }
+  return /^(\d+)(?:[.,]0{1,2})?$/.exec(plainText)?.[1] ?? text;
+}
+
+/** Whether a result of `normalizeWholeNumber` has lost its last digits, as `9.91202E+10` has. */
+export function isShortenedNumber(text = ''): boolean {
+  return EXPONENT_PATTERN.test(text);
 }
 
 /** Returns the number of "Round 3", "Jornada 3" or "3. Spieltag", and any other round as it is. */
 export function normalizeRound(text: string): string {
-  const match = NUMBERED_ROUND_PATTERN.exec(trimZeroFraction(text));
+  const match = NUMBERED_ROUND_PATTERN.exec(normalizeWholeNumber(text));
   return match?.[1] ?? match?.[2] ?? text;
 }

@@ -63,6 +63,7 @@ export function parseTimeCell(text: string): TimeOfDay | null {
     return isStartAmbiguous ? null : { minutes };
   }
   const zone = parseZone(suffix);
-  // "12-1" is a score.
-  return zone === null || /^\d+ ?[-+]/.test(plainText) ? null : { minutes, zone };
+  // "12-1" is a score and "11:00-1:00" a period on the 12-hour clock.
+  const isFalseOffset = /^[-+]/.test(remainder) && !/:.*[-+]\d\d/.test(plainText);
+  return zone === null || isFalseOffset ? null : { minutes, zone };
 }

@@ -4,7 +4,7 @@ import { validateInput } from '../../common/validation';
 import { updateUserSchema } from '../../users/schemas';
 import { CATEGORIES, DUTIES, type User, type UserRecord } from '../../users/types';
 import { buildUserRecord } from '../../users/user-record';
-import { cleanCell, trimZeroFraction } from '../cells/text';
+import { cleanCell, isShortenedNumber, normalizeWholeNumber } from '../cells/text';
 import { mergeFields, planMergedRow, startHistory, type FieldValues } from '../merge-fields';
 import type { NameResolver } from '../names/name-resolver';
 import type { HistoryIndex, PlanContext } from '../plan-context';
@@ -96,15 +96,17 @@ export class RefereePlanner {
     const contact = {
       fullName: readFullName(cells),
       email: cells.email?.replace(/^mailto:|^.*<|>$/gi, ''),
-      phone: cells.phone && trimZeroFraction(cells.phone),
-      licenceNo: cells.licenceNo && trimZeroFraction(cells.licenceNo),
+      phone: cells.phone && normalizeWholeNumber(cells.phone),
+      licenceNo: cells.licenceNo && normalizeWholeNumber(cells.licenceNo),
     };
     const names = cells.category
-      ? [this.categories.resolveName(trimZeroFraction(cells.category))]
+      ? [this.categories.resolveName(normalizeWholeNumber(cells.category))]
       : [];
     const row: RowBase = { line, values: contact, names };
     const shapeProblem = findShapeProblem(source);
     if (shapeProblem) return { row, input: {}, problem: shapeProblem };
+    const text = [contact.licenceNo, contact.phone].find(isShortenedNumber);
+    if (text) return { row, input: {}, problem: { key: 'shortenedNumber', text } };
 
     const result = validateInput(contactSchema, contact, { country: this.country });
     if (!result.isValid) {

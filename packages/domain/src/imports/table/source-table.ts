@@ -31,7 +31,7 @@ export type TableOptions = Pick<ImportOptions, 'sheet' | 'hasHeader' | 'columns'
 
 const DISPLAYED_SAMPLE_COUNT = 3;
 const TOTAL_PATTERN = /^((grand |sub)?totals?|totale|totaal|totalt|summe|gesamt|razem)\b[ :\d]*$/i;
-const COMMENT_PATTERN = /^(# |\/\/)|^[-=_*]{3,}$/;
+const COMMENT_PATTERN = /^(# |\/\/)|^[-=_*~`]{3,}$/;
 
 /** Identifies a layout whatever the order, case and spacing of its headers. */
 export function getLayoutKey(kind: ImportKind, fileColumns: readonly FileColumn[]): string {

@@ -39,6 +39,8 @@ export const importing = {
     missingColumn: 'No column was found for “{{field}}”. Choose one.',
     invalidCell: '{{field}} “{{text}}” cannot be used. {{reason}}',
     tooLong: '“{{field}}” is longer than {{max}} characters',
+    shortenedNumber:
+      'A spreadsheet has cut “{{text}}” short. Format the column as text and enter the numbers again.',
     repeatedRow: 'This repeats line {{otherLine}}',
     contradictingRow: 'Line {{otherLine}} lists this too, with other details',
     repeatedNumber: 'Line {{otherLine}} has the same fixture number',

@@ -16,6 +16,7 @@ function toWorkbookCell(cell: ExportCell): Cell {
 
 export function writeWorkbook({ sheetName, title, headers, rows }: ExportTable): Promise<Buffer> {
   const titleRows: Cell[][] = title === undefined ? [] : [[toWorkbookCell(title)]];
+  const headerRowNumber = titleRows.length + 1;
   const headerRow = headers.map((value): Cell => ({ value, fontWeight: 'bold' }));
   const columns = headers.map((header, index) => {
     const maxLength = rows.reduce((length, { [index]: cell }) => {
@@ -26,7 +27,10 @@ export function writeWorkbook({ sheetName, title, headers, rows }: ExportTable):
   return writeXlsxFile([...titleRows, headerRow, ...rows.map((row) => row.map(toWorkbookCell))], {
     sheet: sheetName,
     columns,
-    stickyRowsCount: titleRows.length + 1,
-    autoFilter: title === undefined && rows.length > 0,
+    stickyRowsCount: headerRowNumber,
+    autoFilter: {
+      from: { row: headerRowNumber, column: 1 },
+      to: { row: headerRowNumber + rows.length, column: headers.length },
+    },
   }).toBuffer();
 }
