@@ -1,7 +1,9 @@
 import { parseArgs } from 'node:util';
+import { DomainError } from '@centrespot/domain/common/errors';
 import { createObjectSchema } from '@centrespot/domain/common/fields';
 import { validateInput } from '@centrespot/domain/common/validation';
 import { buildTestMail } from '@centrespot/domain/mail/system-mail';
+import { getTranslator, translateFieldErrors } from '@centrespot/domain/messages/translator';
 import { emailField, fullNameField } from '@centrespot/domain/users/schemas';
 import type { Schema } from 'yup';
 import { restoreAdmin } from './features/users/restore-admin';
@@ -54,6 +56,15 @@ async function runTestMailCommand(options: unknown): Promise<void> {
   }
 }
 
+function describeError(error: Error): string {
+  if (!(error instanceof DomainError)) return error.message;
+  const t = getTranslator('en');
+  const { fields } = error.details;
+  return fields
+    ? Object.values(translateFieldErrors(fields, t)).join('\n')
+    : t(`errors.${error.code}`);
+}
+
 const COMMANDS = new Map([
   ['create', runCreateCommand],
   ['test-mail', runTestMailCommand],
@@ -68,6 +79,6 @@ try {
   if (!runCommand) throw new Error(USAGE);
   await runCommand(values);
 } catch (error) {
-  console.error((error as Error).message);
+  console.error(describeError(error as Error));
   process.exitCode = 1;
 }

@@ -2,6 +2,7 @@ import { CODE_RATE_WINDOW_MS } from '@centrespot/domain/auth/one-time-code';
 import { SESSION_IDLE_TIMEOUT_MS } from '@centrespot/domain/auth/session';
 import { addDuration } from '@centrespot/domain/common/time';
 import { revokeSessions } from '../features/auth/sessions';
+import { pruneRoundRecords } from '../features/board/prune-round-records';
 import { IDEMPOTENCY_KEY_LIFETIME_MS } from '../http/idempotency';
 import type { Services } from '../services';
 
@@ -11,5 +12,6 @@ export async function pruneExpiredRecords({ store, clock }: Services): Promise<b
   await revokeSessions(store, { lastUsedBefore: addDuration(now, -SESSION_IDLE_TIMEOUT_MS) });
   await store.idempotencyKeys.deleteCreatedBefore(addDuration(now, -IDEMPOTENCY_KEY_LIFETIME_MS));
   await store.notifications.delete({ retainUntilBefore: now });
+  await pruneRoundRecords({ store, now });
   return false;
 }

@@ -18,26 +18,35 @@ export async function requestCode(
   await store.publish([{ type: 'code_requested' }]);
 }
 
+/** Counts an attempt, and returns the hash to compare with if the subject has a usable code. */
+async function beginAttempt(
+  { store, now }: SystemContext,
+  subject: CodeSubject,
+): Promise<string | null> {
+  const record = await store.codes.lock(subject.email);
+  if (record?.userId !== subject.userId || record.purpose !== subject.purpose) return null;
+  await store.codes.save([recordCodeAttempt(record, now)]);
+  return isCodeUsable(record, now) ? record.codeHash : null;
+}
+
 /**
  * Returns whether `code` is the subject's current code, and invalidates it if so.
- * It runs in a transaction of its own, so that a failure is counted although the request fails.
+ * The slow hash runs between two short transactions, so that it occupies no database connection.
  */
-export function consumeCode(
+export async function consumeCode(
   { store, clock }: Services,
   subject: CodeSubject,
   code: string,
 ): Promise<boolean> {
-  return store.runTransaction(async ({ codes }) => {
-    const now = clock.getNow();
-    const record = await codes.lock(subject.email);
-    if (record?.userId !== subject.userId || record.purpose !== subject.purpose) return false;
+  const codeHash = await store.runTransaction((transaction) =>
+    beginAttempt({ store: transaction, now: clock.getNow() }, subject),
+  );
+  if (codeHash === null || !(await verifyCodeHash(code, codeHash))) return false;
 
-    const attemptedRecord = recordCodeAttempt(record, now);
-    const isMatch =
-      record.codeHash !== null &&
-      isCodeUsable(record, now) &&
-      (await verifyCodeHash(code, record.codeHash));
-    await (isMatch ? codes.delete(record.email) : codes.save([attemptedRecord]));
-    return isMatch;
+  return store.runTransaction(async ({ codes }) => {
+    // A concurrent request may have used or replaced the code.
+    const isCurrent = (await codes.lock(subject.email))?.codeHash === codeHash;
+    if (isCurrent) await codes.delete(subject.email);
+    return isCurrent;
   });
 }

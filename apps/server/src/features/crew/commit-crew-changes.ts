@@ -3,6 +3,7 @@ import {
   isMatchModified,
   listAffectedAssignments,
   listAssignmentsWithStaleReminders,
+  listNewAssignments,
 } from '@centrespot/domain/crew/change-diff';
 import type { CrewChange } from '@centrespot/domain/crew/crew-change';
 import { assertAppointableReferees } from '@centrespot/domain/crew/new-assignment';
@@ -49,6 +50,8 @@ export async function commitCrewChanges(
       syncVersion: getRequired(syncVersions, record.refereeId),
     })),
   );
+  const newAssignments = changes.flatMap(listNewAssignments);
+  if (newAssignments.length > 0) await store.drafts.delete({ keys: newAssignments });
   await rebuildReminders(context, reminderAssignments, userById);
   await queueNotifications(
     context,
