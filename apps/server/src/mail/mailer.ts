@@ -8,6 +8,7 @@ export interface MailMessage {
 export interface Mailer {
   /** Resolves once the relay has accepted the message. */
   sendMail(message: MailMessage): Promise<void>;
+  /** Also rejects the sends in progress. It may be called more than once. */
   close(): void;
 }
 

@@ -68,6 +68,12 @@ describe('the SMTP mailer', () => {
     expect(listener.messages).toEqual([message]);
   });
 
+  test('rejects a send in progress when it is closed', async () => {
+    const { mailer } = await startRelay({ onRcptTo: () => mailer.close() });
+
+    await expect(mailer.sendMail(message)).rejects.toThrow('closed');
+  });
+
   test('accepts a self-signed certificate on loopback', async () => {
     const { listener, mailer } = await startRelay({ disabledCommands: ['AUTH'] });
 

@@ -49,7 +49,7 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
     // The mail queue retries, after checking that the message is still true.
     maxRequeues: 0,
     dnsTimeout: 5 * SECOND_MS,
-    connectionTimeout: 5 * SECOND_MS,
+    connectionTimeout: 10 * SECOND_MS,
     greetingTimeout: 10 * SECOND_MS,
     socketTimeout: 20 * SECOND_MS,
   });
@@ -68,6 +68,6 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
         throw new MailRefusedError((error as Error).message, { cause: error });
       }
     },
-    close: () => transport.close(),
+    close: () => transport.close({ force: true }),
   };
 }
