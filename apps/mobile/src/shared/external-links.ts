@@ -32,3 +32,9 @@ export function dialPhoneNumber(phone: string): void {
 export function subscribeToCalendar(feedUrl: string): void {
   openURL(feedUrl.replace(/^https?:/, 'webcal:')).catch(reportLinkFailure);
 }
+
+export function composeEmail(address: string): void {
+  openURL(`mailto:${address.split('@').map(encodeURIComponent).join('@')}`).catch(
+    reportLinkFailure,
+  );
+}

@@ -20,3 +20,7 @@ export function StaffStack(): ReactNode {
 export function RefereeStack(): ReactNode {
   return <RoleStack access="referee" />;
 }
+
+export function AdminStack(): ReactNode {
+  return <RoleStack access="admin" />;
+}
