@@ -1,4 +1,5 @@
 import type { Href } from 'expo-router';
+import { CATALOG_ICONS } from '@/features/catalog/catalog-kinds';
 import type { IconName } from '@/shared/components/ui/Icon';
 
 /** Each step needs the records of those before it. */
@@ -10,16 +11,19 @@ export const SETUP_STEP_LINKS: Record<
   { icon: IconName; formHref: Href; importHref?: Href }
 > = {
   stadiums: {
-    icon: 'location-outline',
+    icon: CATALOG_ICONS.stadiums,
     formHref: '/catalog?kind=stadiums&edit=new',
     importHref: '/import?kind=stadiums',
   },
   teams: {
-    icon: 'shirt-outline',
+    icon: CATALOG_ICONS.teams,
     formHref: '/catalog?kind=teams&edit=new',
     importHref: '/import?kind=teams',
   },
-  competitions: { icon: 'trophy-outline', formHref: '/catalog?kind=competitions&edit=new' },
+  competitions: {
+    icon: CATALOG_ICONS.competitions,
+    formHref: '/catalog?kind=competitions&edit=new',
+  },
   referees: {
     icon: 'people-outline',
     formHref: '/referees/new',

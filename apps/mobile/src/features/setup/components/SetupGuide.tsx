@@ -8,7 +8,7 @@ import { SETUP_STEPS, type SetupStep } from '../setup-steps';
 import { SetupStepRow, type SetupStepRowProps } from './SetupStepRow';
 
 /** Leads staff from an empty database to their first match, and renders nothing afterwards. */
-export function SetupGuide({ isCompact = false }: { isCompact?: boolean }): ReactNode {
+export function SetupGuide(): ReactNode {
   const { t } = useTranslation();
   const remainingSteps = useRemainingSetupSteps();
   const [currentStep] = remainingSteps;
@@ -33,7 +33,7 @@ export function SetupGuide({ isCompact = false }: { isCompact?: boolean }): Reac
         </View>
         <ProgressBar fraction={doneCount / SETUP_STEPS.length} tone="lime" />
       </View>
-      {(isCompact ? [currentStep] : SETUP_STEPS).map((step) => (
+      {SETUP_STEPS.map((step) => (
         <SetupStepRow key={step} step={step} status={getStatus(step)} />
       ))}
     </View>
