@@ -1,18 +1,10 @@
 import { associationEndpoints } from '@centrespot/domain/association/endpoints';
-import { declareType, defineEndpoint } from '@centrespot/domain/common/endpoint';
+import { systemEndpoints } from '@centrespot/domain/system/endpoints';
 import type { Router } from '../../http/router';
 import type { Services } from '../../services';
 
-const healthEndpoint = defineEndpoint({
-  method: 'GET',
-  path: '/health',
-  access: 'public',
-  summary: 'Answer 200 when the store answers',
-  response: declareType<{ status: 'ok' }>(),
-});
-
 export function registerSystemRoutes(router: Router, { store, settings }: Services): void {
-  router.addRoute(healthEndpoint, async () => {
+  router.addRoute(systemEndpoints.getHealth, async () => {
     await store.checkHealth();
     return { status: 'ok' as const };
   });
