@@ -1,8 +1,9 @@
 import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished } from 'vitest';
 import { createTestDatabase, runSql } from '../test/database';
+import { test } from '../test/fixtures';
 import { startSmtpListener } from '../test/smtp-listener';
 import { TEST_ENVIRONMENT } from '../test/test-server';
 import type { Environment } from './settings';
@@ -31,6 +32,34 @@ describe('the admin command', () => {
     expect(await runSql(database.url, 'select email, role, active from users')).toEqual([
       { email: 'ana@example.org', role: 'admin', active: true },
     ]);
+  });
+
+  test('restores a deactivated account as an admin', async ({ database, department, server }) => {
+    const { id, email } = await department.createAssigner();
+    await department.updateUser({ id }, { active: false });
+
+    await runAdmin(['create', '--email', email, '--name', 'Ana Ruiz'], {
+      DATABASE_URL: database.url,
+    });
+
+    expect(await server.store.users.list({ emails: [email] })).toMatchObject([
+      { id, role: 'admin', active: true },
+    ]);
+  });
+
+  test('explains why it refuses a referee with an upcoming match', async ({
+    database,
+    department,
+  }) => {
+    const { referee } = await department.createAcceptedAssignment({
+      kickoffAt: '2199-01-01T15:00Z',
+    });
+
+    await expect(
+      runAdmin(['create', '--email', referee.email, '--name', 'Ana Ruiz'], {
+        DATABASE_URL: database.url,
+      }),
+    ).rejects.toThrow('upcoming matches');
   });
 
   test('sends a test mail without a database', async () => {
