@@ -1,8 +1,12 @@
+import { SECOND_MS } from '@centrespot/domain/common/time';
 import type { FastifyInstance } from 'fastify';
 import { createHttpApp } from './http/app';
 import { JOBS } from './jobs/jobs';
 import { startScheduler } from './jobs/scheduler';
 import type { Services } from './services';
+
+/** At shutdown, mail that is still being sent after this long is aborted and stays queued. */
+const MAIL_DRAIN_TIMEOUT_MS = 3 * SECOND_MS;
 
 export interface RunningServer {
   url: string;
@@ -23,7 +27,9 @@ export async function startServer(services: Services): Promise<RunningServer> {
     url,
     app,
     async close() {
+      const mailTimer = setTimeout(() => services.mailer.close(), MAIL_DRAIN_TIMEOUT_MS);
       await Promise.all([app.close(), scheduler.stop()]);
+      clearTimeout(mailTimer);
       services.mailer.close();
       await services.store.close();
     },

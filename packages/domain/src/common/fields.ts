@@ -135,10 +135,6 @@ export function isUuid(text: string): boolean {
   return UUID_PATTERN.test(text);
 }
 
-export function removeDuplicates(value: unknown): unknown {
-  return Array.isArray(value) ? [...new Set(value)] : value;
-}
-
 export function castLowerCase(value: unknown): unknown {
   return typeof value === 'string' ? value.toLowerCase() : value;
 }

@@ -1,14 +1,16 @@
 import { assignmentEndpoints } from '@centrespot/domain/assignments/endpoints';
 import { resendAssignment } from '@centrespot/domain/crew/offer';
 import { refuseRelease, requestRelease } from '@centrespot/domain/crew/release';
-import { acceptOffer, declineOffer, markAssignmentSeen } from '@centrespot/domain/crew/response';
+import { declineOffer, markAssignmentSeen } from '@centrespot/domain/crew/response';
 import { withdrawAssignment } from '@centrespot/domain/crew/withdrawal';
 import type { Router } from '../../http/router';
+import type { Services } from '../../services';
+import { acceptAssignment } from './accept-assignment';
 import { applyAssignmentRule } from './apply-assignment-rule';
 
-export function registerAssignmentRoutes(router: Router): void {
+export function registerAssignmentRoutes(router: Router, { clock }: Services): void {
   router.addCommand(assignmentEndpoints.acceptAssignment, (context, { params: { id }, body }) =>
-    applyAssignmentRule(context, id, (crew) => acceptOffer(crew, id, body.matchVersion)),
+    acceptAssignment(context, clock, id, body.matchVersion),
   );
   router.addCommand(assignmentEndpoints.declineAssignment, (context, { params: { id }, body }) =>
     applyAssignmentRule(context, id, (crew) => declineOffer(crew, id, body.reason)),

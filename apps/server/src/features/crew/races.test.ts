@@ -136,6 +136,23 @@ describe('an acceptance', () => {
     expect(response.body.code).toBe('match_changed');
   });
 
+  test('that waits for a lock until the deadline is refused', async ({
+    department,
+    database,
+    server,
+  }) => {
+    const { referee, assignment } = await department.createPendingAssignment();
+    const lock = await lockTable(database.url, 'users');
+    const response = requestAccept(referee, assignment);
+
+    await lock
+      .waitUntilBlocked(1)
+      .then(() => server.clock.setNow(assignment.respondBy))
+      .finally(lock.release);
+
+    expect((await response).body.code).toBe('no_longer_active');
+  });
+
   test('that races a new lead time ends with that lead time', async ({ department, database }) => {
     const { referee, assignment } = await department.createPendingAssignment();
 

@@ -22,6 +22,8 @@ export function createEventStream(
   sequence: number,
 ): EventStream {
   reply.sse.keepAlive();
+  // Each buffered event adds a `drain` listener. `MAX_BUFFERED_BYTES` bounds their number.
+  reply.raw.setMaxListeners(0);
   const stream: EventStream = {
     userId: caller.user.id,
     sessionId: caller.session.id,
