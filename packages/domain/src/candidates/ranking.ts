@@ -5,7 +5,7 @@ import { createLoadCostFunction, getTeamCost } from '../fairness/costs';
 import { getRoleGroup } from '../fairness/role-groups';
 import type { RosterEntry } from '../fairness/season';
 import type { MatchHistories } from '../fairness/team-history';
-import { getDistanceKm, getMeanDistanceKm, getTravelCost } from '../fairness/travel';
+import { estimateTrips, getTravelCost } from '../fairness/travel';
 
 /** From Friday evening to Monday evening, so that any two matches of a weekend are nearby. */
 export const NEARBY_WINDOW_MS = 72 * HOUR_MS;
@@ -23,8 +23,10 @@ export function rankRoster(
 ): RosterEntry[] {
   const roleGroup = getRoleGroup(slot.role);
   const getLoadCost = createLoadCostFunction(roster);
-  const distancesKm = roster.map(({ referee }) => getDistanceKm(referee, stadium));
-  const meanDistanceKm = getMeanDistanceKm(distancesKm);
+  const { tripsKm, meanKm } = estimateTrips(
+    roster.map(({ referee }) => referee),
+    stadium,
+  );
 
   const scoredEntries = roster.map((entry, index) => {
     const { referee } = entry;
@@ -34,7 +36,7 @@ export function rankRoster(
       getLoadCost(entry, roleGroup) +
       getTeamCost(histories.home.get(referee.id), roleGroup) +
       getTeamCost(histories.away.get(referee.id), roleGroup) +
-      getTravelCost(distancesKm[index] ?? meanDistanceKm, meanDistanceKm);
+      getTravelCost(tripsKm[index] ?? 0, meanKm);
     return { entry, tier: isQualified ? 0 : 1, cost };
   });
   return scoredEntries

@@ -18,10 +18,23 @@ export function getDistanceKm(
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
-/** The mean of the known distances, or 0 if there is none. It stands in for an unknown one. */
+/** The mean of the known distances, or 0 if there is none. */
 export function getMeanDistanceKm(distancesKm: readonly (number | null)[]): number {
   const knownDistancesKm = distancesKm.filter((distanceKm) => distanceKm !== null);
   return knownDistancesKm.length === 0 ? 0 : mean(knownDistancesKm);
+}
+
+/** A referee without a home location gets the mean trip, which neither favours nor penalises them. */
+export function estimateTrips(
+  referees: readonly Pick<User, 'homeLat' | 'homeLng'>[],
+  stadium: Pick<Stadium, 'lat' | 'lng'>,
+): { tripsKm: Float32Array; meanKm: number } {
+  const distancesKm = referees.map((referee) => getDistanceKm(referee, stadium));
+  const meanKm = getMeanDistanceKm(distancesKm);
+  return {
+    tripsKm: new Float32Array(distancesKm.map((distanceKm) => distanceKm ?? meanKm)),
+    meanKm,
+  };
 }
 
 /** Converts `distanceKm` to the unit of every cost: one trip of `averageTripKm`. */

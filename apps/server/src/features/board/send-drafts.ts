@@ -50,7 +50,6 @@ export async function sendDrafts(
     changes,
     overriddenDrafts.map(({ refereeId }) => refereeId),
   );
-  await store.drafts.delete({ keys: sendableDrafts });
   await store.publish([{ type: 'staff_data_changed', topic: 'drafts' }]);
 
   const matchById = indexById(matches);
