@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/navigation/components/NotFoundScreen';
+export { CatalogScreen as default } from '@/features/catalog/components/CatalogScreen';

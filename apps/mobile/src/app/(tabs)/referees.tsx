@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/navigation/components/NotFoundScreen';
+export { RefereesScreen as default } from '@/features/people/components/RefereesScreen';

@@ -1,1 +1,6 @@
-export { NotFoundScreen as default } from '@/features/navigation/components/NotFoundScreen';
+import type { ReactNode } from 'react';
+import { PersonFormScreen } from '@/features/people/components/PersonFormScreen';
+
+export default function NewRefereeRoute(): ReactNode {
+  return <PersonFormScreen group="referees" />;
+}

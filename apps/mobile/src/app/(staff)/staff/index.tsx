@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/navigation/components/NotFoundScreen';
+export { StaffScreen as default } from '@/features/people/components/StaffScreen';

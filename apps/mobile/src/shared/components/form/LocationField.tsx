@@ -19,11 +19,16 @@ interface LocationFieldProps<Values extends FieldValues, Output> extends Omit<
   onSubmit?: () => unknown;
 }
 
-/** Unreadable text gives NaN, which every number schema refuses. */
+/** Every number schema refuses NaN. */
+const INVALID_LOCATION = { lat: NaN, lng: NaN };
+/** One number with a decimal comma, which would otherwise be read as a pair of whole degrees. */
+const SINGLE_NUMBER_PATTERN = /^\D?\d+,\d+$/;
+
 function parseLocation(text: string): { lat: number | null; lng: number | null } {
   const location = text.trim().replace(/\s+/g, ' ').replace(' ,', ',');
   if (location === '') return { lat: null, lng: null };
-  return readLocation({ location }).location ?? { lat: NaN, lng: NaN };
+  if (SINGLE_NUMBER_PATTERN.test(location)) return INVALID_LOCATION;
+  return readLocation({ location }).location ?? INVALID_LOCATION;
 }
 
 /** One input for both coordinates, as maps apps copy them. Binds to two nullable numbers. */

@@ -1,0 +1,1 @@
+export { AdminStack as default } from '@/features/navigation/components/RoleStack';
