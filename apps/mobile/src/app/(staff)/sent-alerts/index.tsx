@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/navigation/components/NotFoundScreen';
+export { SentAlertsScreen as default } from '@/features/sent-alerts/components/SentAlertsScreen';
