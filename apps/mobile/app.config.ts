@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 import manifest from './package.json';
 import colors from './src/shared/styles/colors.json';
 
@@ -47,4 +48,8 @@ const config: ExpoConfig = {
   extra: { apiUrl: process.env.CENTRESPOT_API_URL },
 };
 
-export default config;
+// expo-notifications adds the entitlement for Apple's push service, which the app does not use.
+export default withEntitlementsPlist(config, (entitlementsConfig) => {
+  delete entitlementsConfig.modResults['aps-environment'];
+  return entitlementsConfig;
+});

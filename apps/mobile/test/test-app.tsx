@@ -31,6 +31,8 @@ export class TestApp {
   readonly device = new FakeDevice();
   /** What `GET /sync` answers. A test can modify it at any time. */
   readonly data: SyncData;
+  /** The server's clock minus the device's. */
+  serverClockOffsetMs = 0;
 
   /** Starts signed in as `data.user`, by default a referee. */
   constructor(data: Partial<SyncData> = {}) {
@@ -48,7 +50,7 @@ export class TestApp {
       return Response.json({
         ...rest,
         ...lists,
-        serverTime: toTimestamp(Date.now()),
+        serverTime: toTimestamp(Date.now() + this.serverClockOffsetMs),
         cursor: '1',
         isComplete: true,
       });

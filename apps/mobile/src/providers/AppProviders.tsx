@@ -2,7 +2,6 @@ import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { AppState } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { i18n } from '@/shared/i18n/i18n';
 import type { Runtime } from './runtime';
 import { RuntimeContext } from './runtime-context';
@@ -24,9 +23,7 @@ export function AppProviders({ runtime, children }: AppProvidersProps): ReactNod
   return (
     <RuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queryClient}>
-        <I18nextProvider i18n={i18n}>
-          <GestureHandlerRootView>{children}</GestureHandlerRootView>
-        </I18nextProvider>
+        <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
       </QueryClientProvider>
     </RuntimeContext>
   );

@@ -27,3 +27,9 @@ body :focus-visible {
 body :is(input:not([type='checkbox']), textarea, [tabindex='-1']):focus-visible {
   outline: none;
 }
+
+@media (prefers-reduced-motion: reduce) {
+  * {
+    animation-name: none !important;
+  }
+}
