@@ -25,6 +25,10 @@ function toMinute(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
+function getWeekday(date: string): number {
+  return new Date(date).getUTCDay() || 7;
+}
+
 /** Lists the day of `kickoffAt` and both neighbours, as a match or a period can span midnight. */
 function listLocalDays(kickoffAt: Timestamp, timeZone: string): LocalDay[] {
   const localKickoff = formatInTimeZone(kickoffAt, timeZone, "yyyy-MM-dd'T'HH:mm");
@@ -32,16 +36,25 @@ function listLocalDays(kickoffAt: Timestamp, timeZone: string): LocalDay[] {
     const date = getShiftedDate(`${localKickoff}Z`, dayOffset);
     return {
       date,
-      weekday: new Date(date).getUTCDay() || 7,
+      weekday: getWeekday(date),
       kickoffMinute: toMinute(localKickoff.slice(-5)) - dayOffset * DAY_MINUTES,
     };
   });
 }
 
+/** Whether `period` starts on the `yyyy-MM-dd` day `date`, whatever its hours. */
+export function appliesOnDate(
+  { startDate, endDate, weekdays }: UnavailablePeriod,
+  date: string,
+  weekday = getWeekday(date),
+): boolean {
+  const isInRange = date >= startDate && (endDate === null || date <= endDate);
+  return isInRange && (weekdays === null || weekdays.includes(weekday));
+}
+
 function overlapsOnDay(period: UnavailablePeriod, day: LocalDay): boolean {
-  const { startDate, endDate, weekdays, startTime, endTime } = period;
-  if (day.date < startDate || (endDate !== null && day.date > endDate)) return false;
-  if (weekdays !== null && !weekdays.includes(day.weekday)) return false;
+  if (!appliesOnDate(period, day.date, day.weekday)) return false;
+  const { startTime, endTime } = period;
   const startMinute = startTime === null ? 0 : toMinute(startTime);
   const endMinuteOfDay = endTime === null ? 0 : toMinute(endTime);
   const endMinute = endMinuteOfDay > startMinute ? endMinuteOfDay : endMinuteOfDay + DAY_MINUTES;

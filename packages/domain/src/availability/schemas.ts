@@ -16,7 +16,7 @@ export const MAX_BLOCK_NOTE_LENGTH = 100;
 const DATE_PATTERN = /^2\d{3}-\d\d-\d\d$/;
 const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 
-const dateField = stringField.test(
+export const dateField = stringField.test(
   'date',
   'invalidDate',
   (value) => !value || (DATE_PATTERN.test(value) && isValid(parseISO(value))),

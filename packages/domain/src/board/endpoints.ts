@@ -1,5 +1,12 @@
 import { declareType, defineEndpoint } from '../common/endpoint';
-import { boardQuerySchema, clearDraftsSchema, sendDraftsSchema, setDraftsSchema } from './schemas';
+import type { Timestamp } from '../common/time';
+import {
+  boardQuerySchema,
+  boardStartQuerySchema,
+  clearDraftsSchema,
+  sendDraftsSchema,
+  setDraftsSchema,
+} from './schemas';
 import type { Board, CompetitionRounds, ReviewedDraft, SendResult, SendSummary } from './types';
 
 export const boardEndpoints = {
@@ -10,6 +17,14 @@ export const boardEndpoints = {
     summary: 'Get the matches of a date range or a round, with each slot’s assignment and draft',
     query: boardQuerySchema,
     response: declareType<Board>(),
+  }),
+  getBoardStart: defineEndpoint({
+    method: 'GET',
+    path: '/board/start',
+    access: 'staff',
+    summary: 'Get the kick-off of the next match with an open slot, or else of the next match',
+    query: boardStartQuerySchema,
+    response: declareType<{ kickoffAt: Timestamp | null }>(),
   }),
   listRounds: defineEndpoint({
     method: 'GET',

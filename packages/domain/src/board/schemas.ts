@@ -26,6 +26,8 @@ const { from, to, competitionId, round } = matchFilterFields;
 export const boardQuerySchema = createObjectSchema({ from, to, competitionId, round });
 export type BoardQuery = InferType<typeof boardQuerySchema>;
 
+export const boardStartQuerySchema = createObjectSchema({ competitionId });
+
 const slotFields = { matchId: idField.required(), role: crewRoleField.required() };
 
 const draftChangeSchema = createObjectSchema({

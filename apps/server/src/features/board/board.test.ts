@@ -8,6 +8,7 @@ import { openEventClient } from '../../../test/event-client';
 import { test } from '../../../test/fixtures';
 import {
   createBlock,
+  createSoloMatch,
   listDrafts,
   placeDraft,
   SATURDAY,
@@ -15,7 +16,7 @@ import {
   toKickoff,
 } from '../../../test/rounds';
 
-const { getBoard, listRounds, setDrafts, clearDrafts } = boardEndpoints;
+const { getBoard, getBoardStart, listRounds, setDrafts, clearDrafts } = boardEndpoints;
 
 describe('the board', () => {
   test('has a slot for each role that a round’s competition needs', async ({ department }) => {
@@ -54,6 +55,20 @@ describe('the board', () => {
     const { matches } = await department.admin.api.call(getBoard);
 
     expect(matches[0]!.slots[0]).toMatchObject({ isOpen: true, assignment: { status: 'expired' } });
+  });
+
+  test('starts at the next match with an open slot', async ({ department }) => {
+    await department.sendOffer(await createSoloMatch(department), await department.createReferee());
+    const { kickoffAt } = await createSoloMatch(department, toKickoff(SUNDAY));
+
+    expect(await department.admin.api.call(getBoardStart)).toEqual({ kickoffAt });
+  });
+
+  test('starts at the next match when every crew is complete', async ({ department }) => {
+    const match = await createSoloMatch(department);
+    await department.sendOffer(match, await department.createReferee());
+
+    expect(await department.admin.api.call(getBoardStart)).toEqual({ kickoffAt: match.kickoffAt });
   });
 
   test('lists a competition’s rounds with their open slots', async ({ department }) => {

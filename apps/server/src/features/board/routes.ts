@@ -2,6 +2,7 @@ import { summarizeDrafts } from '@centrespot/domain/board/board';
 import { boardEndpoints } from '@centrespot/domain/board/endpoints';
 import type { Router } from '../../http/router';
 import { clearDrafts, setDrafts } from './edit-drafts';
+import { findBoardStart } from './find-board-start';
 import { getBoard, listRounds } from './read-board';
 import { sendDrafts } from './send-drafts';
 
@@ -10,6 +11,9 @@ const DRAFT_LIST_OPTIONS = { bodyLimit: 1024 * 1024 };
 
 export function registerBoardRoutes(router: Router): void {
   router.addQuery(boardEndpoints.getBoard, (context, { query }) => getBoard(context, query));
+  router.addQuery(boardEndpoints.getBoardStart, async (context, { query }) => ({
+    kickoffAt: await findBoardStart(context, query.competitionId),
+  }));
   router.addQuery(boardEndpoints.listRounds, (context, { params }) =>
     listRounds(context, params.id),
   );

@@ -89,6 +89,8 @@ export class ProposalQueue {
         );
         if (storedRecord.status !== 'running') return false;
         await transaction.proposals.save({ ...storedRecord, ...patch });
+        if (patch.status)
+          await transaction.publish([{ type: 'staff_data_changed', topic: 'drafts' }]);
         return true;
       });
       if (!isRunning) controller.abort();

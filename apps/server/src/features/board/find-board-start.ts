@@ -1,0 +1,34 @@
+import { listActiveCrew } from '@centrespot/domain/board/review';
+import type { Timestamp } from '@centrespot/domain/common/time';
+import type { MatchListItem } from '@centrespot/domain/matches/types';
+import type { SystemContext } from '../../services';
+import { attachCrews } from '../matches/read-matches';
+
+const BATCH_SIZE = 200;
+
+function hasOpenSlot(match: MatchListItem): boolean {
+  const heldRoles = listActiveCrew(match).map(({ role }) => role);
+  return match.competition.roles.some((role) => !heldRoles.includes(role));
+}
+
+export async function findBoardStart(
+  context: SystemContext,
+  competitionId: string | undefined,
+): Promise<Timestamp | null> {
+  const { store, now } = context;
+  const filter = {
+    competitionId,
+    statuses: ['scheduled'] as const,
+    kickoffFrom: now,
+    limit: BATCH_SIZE,
+  };
+  let batch = await store.matches.listViews(filter);
+  const nextKickoffAt = batch[0]?.kickoffAt ?? null;
+  while (batch.length > 0) {
+    const matches = await attachCrews(context, batch);
+    const openMatch = matches.find(hasOpenSlot);
+    if (openMatch) return openMatch.kickoffAt;
+    batch = await store.matches.listViews({ ...filter, afterId: batch.at(-1)?.id });
+  }
+  return nextKickoffAt;
+}
