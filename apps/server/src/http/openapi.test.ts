@@ -13,6 +13,13 @@ async function fetchDocument(server: TestServer) {
   return (await server.anonymousApi.fetchPath('/openapi.json')).json();
 }
 
+function listSchemas(node: unknown): object[] {
+  if (typeof node !== 'object' || node === null) return [];
+  return Object.entries(node).flatMap(([key, child]) =>
+    key === 'schema' ? [child] : listSchemas(child),
+  );
+}
+
 /** Validates `value` against the JSON schema of a request body or response in the document. */
 function listSchemaErrors(
   { components }: { components: object },
@@ -32,6 +39,16 @@ test('the generated response types match the source', async () => {
 
 test('the document is valid OpenAPI 3.1', async ({ server }) => {
   expect(await new Validator().validate(await fetchDocument(server))).toEqual({ valid: true });
+});
+
+// OpenAPI's own schema accepts any object in the position of a JSON Schema.
+test('every schema in the document is valid JSON Schema', async ({ server }) => {
+  const { paths, components } = await fetchDocument(server);
+  const ajv = new Ajv2020();
+
+  const schemas = [...listSchemas(paths), ...Object.values<object>(components.schemas)];
+
+  expect(schemas.filter((schema) => !ajv.validateSchema(schema))).toEqual([]);
 });
 
 test('every endpoint has an operation id of its own', async ({ startPeerServer }) => {

@@ -48,9 +48,13 @@ const IDEMPOTENCY_HEADERS = {
   },
 };
 
-/** The converter gives every object a default, and leaves null out of a nullable `enum`. */
+/**
+ * The converter gives every object a default and `mixed()` an empty list of types, and it leaves
+ * null out of a nullable `enum`.
+ */
 function correctConvertedSchema({ items, properties, ...schema }: JsonSchema): JsonSchema {
   if (schema.type === 'object') delete schema.default;
+  if (schema.type?.length === 0) delete schema.type;
   return {
     ...schema,
     ...(schema.enum && schema.type?.includes('null') && { enum: [...schema.enum, null] }),
@@ -61,6 +65,16 @@ function correctConvertedSchema({ items, properties, ...schema }: JsonSchema): J
 
 function describeInput(schema: Schema): JsonSchema {
   return correctConvertedSchema(convertSchema(schema) as JsonSchema);
+}
+
+/** A query parameter that is not a scalar is sent as JSON. */
+function describeQuery(query: Schema): JsonSchema {
+  const schema = describeInput(query);
+  const properties = mapValues(schema.properties ?? {}, (parameter) => {
+    const isScalar = parameter.type && !parameter.items && !parameter.properties;
+    return isScalar ? parameter : { ...parameter, 'x-consume': 'application/json' };
+  });
+  return { ...schema, properties };
 }
 
 function describeContent(mediaType: string, schema: object = { type: 'string' }): object {
@@ -78,7 +92,7 @@ function describeEndpoint(endpoint: Endpoint): FastifySchema {
     description: compact([DESCRIPTION_BY_ACCESS[access], operation?.description]).join(' '),
     security: access === 'public' ? [] : [{ bearerToken: [] }],
     ...(endpoint.supportsIdempotencyKey && { headers: IDEMPOTENCY_HEADERS }),
-    ...(query && { querystring: describeInput(query) }),
+    ...(query && { querystring: describeQuery(query) }),
     ...(body && { body: describeInput(body) }),
     ...(requestMediaType && { body: describeContent(requestMediaType) }),
     response: {
