@@ -1,12 +1,13 @@
 import { authEndpoints } from '@centrespot/domain/auth/endpoints';
 import { uniqBy } from 'es-toolkit/array';
-import { expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 import type { Store } from '../src/store/store';
 import { runSql } from '../test/database';
 import { countQueuedMail, test } from '../test/drill-fixtures';
 import { openEventClient } from '../test/event-client';
 import { MixedLoad } from '../test/mixed-load';
-import type { SmtpListener } from '../test/smtp-listener';
+import type { ServerProcess } from '../test/server-process';
+import { startSmtpListener, type SmtpListener } from '../test/smtp-listener';
 
 /** A withdrawal stays true, and must be mailed, unless the referee got the same slot again. */
 async function listUnmailedWithdrawals(store: Store, relay: SmtpListener) {
@@ -92,6 +93,23 @@ test('events flow again after the database dropped every connection', async ({
   await expect.poll(client.listMessages).toMatchObject([{ kind: 'offer' }]);
 });
 
+/** Like a service manager, follows SIGTERM with SIGKILL after a timeout. Returns the exit code. */
+function terminateServer(server: ServerProcess) {
+  const killTimer = setTimeout(() => void server.stop('SIGKILL'), 8000);
+  return server.stop('SIGTERM').finally(() => clearTimeout(killTimer));
+}
+
+test('SIGTERM does not wait for a silent relay', async ({ department, relay, server, store }) => {
+  await relay.close();
+  const onRcptTo = vi.fn();
+  onTestFinished((await startSmtpListener(relay.port, { onRcptTo })).close);
+  await department.createReferee();
+  await expect.poll(() => onRcptTo).toHaveBeenCalled();
+
+  expect(await terminateServer(server)).toBe(0);
+  expect(await countQueuedMail(store)).toBe(1);
+});
+
 test('SIGTERM under load ends open streams and exits cleanly', async ({
   department,
   insertReferees,
@@ -105,10 +123,7 @@ test('SIGTERM under load ends open streams and exits cleanly', async ({
   await load.start();
   await load.waitForWrites(50);
 
-  // As a service manager does when its stop timeout has passed.
-  const killTimer = setTimeout(() => void server.stop('SIGKILL'), 10_000);
-  const exitCode = await server.stop('SIGTERM');
-  clearTimeout(killTimer);
+  const exitCode = await terminateServer(server);
   await load.stop();
 
   expect(exitCode).toBe(0);
