@@ -4,6 +4,7 @@ import type { AuditEntry } from '../audit/types';
 import type { SessionRecord } from '../auth/types';
 import type { AvailabilityBlock } from '../availability/types';
 import type { Timestamp } from '../common/time';
+import type { ImportHistory } from '../imports/types';
 import type { NotificationRecord } from '../notifications/types';
 import type { Reminder } from '../reminders/types';
 import type { User } from '../users/types';
@@ -23,6 +24,7 @@ export interface PersonalData {
   assignments: Omit<RefereeAssignment, 'crew'>[];
   reminders: Reminder[];
   availability: AvailabilityBlock[];
+  importHistory: ImportHistory[];
   alerts: ReceivedAlert[];
   notifications: NotificationRecord[];
   timeline: Omit<AuditEntry, 'actorId'>[];

@@ -67,6 +67,7 @@ describe("the download of one's data", () => {
     expect(await api.call(exportPersonalData)).toMatchObject({
       user: { fullName: 'Zelda Quist', category: 'second', homeLat: 53.900777 },
       hasCalendarFeed: true,
+      importHistory: [{ fieldValues: { category: ['first', 'second'] } }],
       availability: [{ note: "Zelda's wedding" }],
       sessions: [{ isCurrent: true }],
       assignments: [

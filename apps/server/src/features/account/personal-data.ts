@@ -24,6 +24,7 @@ export async function exportPersonalData(
     assignments: assignments.map(({ crew, ...assignment }) => assignment),
     reminders: reminders.map(({ refereeId, ...reminder }) => reminder),
     availability: await store.availability.list({ refereeIds: userIds }),
+    importHistory: await store.imports.listHistories(userIds),
     alerts: await listReceivedAlerts(context),
     notifications: await store.notifications.list({ userIds }),
     timeline: auditEntries.map(({ actorId, ...entry }) => entry),
