@@ -1,4 +1,10 @@
-import type { AppServices, DeviceFile, LocalReminder, PushEvent } from '@/shared/services';
+import type {
+  AppServices,
+  DeviceFile,
+  LocalReminder,
+  PickedFile,
+  PushEvent,
+} from '@/shared/services';
 import type { FakeServer } from './fake-server';
 
 /** The state of a phone, with the services that read and write it. */
@@ -6,6 +12,7 @@ export class FakeDevice {
   token: string | null = null;
   pushToken: string | null = 'push-token';
   reminders: readonly LocalReminder[] = [];
+  pickedFile: PickedFile | null = null;
   readonly savedFiles: DeviceFile[] = [];
   readonly pushHandlers = new Set<(event: PushEvent) => void>();
   readonly openSettings = jest.fn(async () => true);
@@ -16,6 +23,7 @@ export class FakeDevice {
       fetch: server.fetch,
       onNetworkChange: (listener) => listener(true),
       saveFile: async (file) => void this.savedFiles.push(file),
+      pickFile: async () => this.pickedFile,
       tokenStore: {
         getToken: async () => this.token,
         setToken: async (token) => void (this.token = token),

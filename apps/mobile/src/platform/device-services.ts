@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { fetch } from 'expo/fetch';
 import type { DeviceServices } from '@/shared/services';
+import { pickFile } from './pick-file';
 import { saveFile } from './save-file';
 import { tokenStore } from './token-store';
 
@@ -19,5 +20,6 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
     tokenStore,
     onNetworkChange,
     saveFile,
+    pickFile,
   };
 }

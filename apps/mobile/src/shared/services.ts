@@ -49,6 +49,13 @@ export interface DeviceFile {
   bytes: Uint8Array<ArrayBuffer>;
 }
 
+export interface PickedFile {
+  name: string;
+  byteCount: number;
+  /** Can be called once. Check `byteCount` first, because it loads the whole file into memory. */
+  readBase64: () => Promise<string>;
+}
+
 /** What a client needs to reach the server as the signed-in user. */
 export interface ServerConnection {
   apiUrl: string;
@@ -62,6 +69,8 @@ export interface DeviceServices extends ServerConnection {
   onNetworkChange: (listener: (isConnected: boolean) => void) => void;
   /** Hands a file to the user: the share sheet on a phone, a download in a browser. */
   saveFile: (file: DeviceFile) => Promise<void>;
+  /** Opens the system's file picker. Resolves to null when the user cancels. */
+  pickFile: () => Promise<PickedFile | null>;
 }
 
 /** The dependencies that an entry point hands to the app. */

@@ -58,6 +58,7 @@ const CALLERS_BY_ROUTE: Record<string, string[]> = {
   'DELETE /users/:id/sessions': STAFF,
   'POST /users/:id/invitation': STAFF,
   'POST /users/:id/retry-mail': STAFF,
+  'GET /time-zones': STAFF,
   'GET /invitations': STAFF,
   'POST /invitations': STAFF,
   'GET /stadiums': STAFF,

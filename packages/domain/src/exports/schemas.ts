@@ -1,5 +1,12 @@
 import { boolean, type InferType } from 'yup';
-import { createEnumField, createLineField, createObjectSchema } from '../common/fields';
+import {
+  allowBlank,
+  createEnumField,
+  createLineField,
+  createObjectSchema,
+  idField,
+  stringField,
+} from '../common/fields';
 import { matchFilterFields } from '../matches/schemas';
 import { CATEGORIES } from '../users/types';
 import { TABLE_FORMATS } from './types';
@@ -21,3 +28,24 @@ export const refereesQuerySchema = createObjectSchema({
   search: createLineField(120),
   format,
 });
+
+/** `yyyy-MM-dd` from a date picker, or empty. A browser's picker lets a year have two digits. */
+const dayField = stringField.defined().matches(/^(2\d{3}-\d\d-\d\d)?$/, 'invalidDate');
+
+/** The export screen, from which the query of each export is derived. */
+export const exportFormSchema = createObjectSchema({
+  firstDay: dayField,
+  lastDay: dayField.test('order', 'endBeforeStart', (lastDay, { parent }) => {
+    const { firstDay } = parent as { firstDay: string };
+    return !lastDay || lastDay >= firstDay;
+  }),
+  competitionId: allowBlank(idField),
+  teamId: allowBlank(idField),
+  stadiumId: allowBlank(idField),
+  round: allowBlank(matchFilterFields.round),
+  status: allowBlank(matchFilterFields.status),
+  category: allowBlank(createEnumField(CATEGORIES)),
+  accounts: createEnumField(['active', 'all']),
+  format,
+});
+export type ExportFormOutput = InferType<typeof exportFormSchema>;

@@ -5,27 +5,11 @@ import {
   type CrewSlotSummary,
 } from '../assignments/types';
 import { formatLocalDateTime } from '../common/time-zone';
-import type { ImportField, ImportKind } from '../imports/fields';
+import { MAIN_FIELDS, type ImportField, type ImportKind } from '../imports/fields';
 import type { MatchListItem } from '../matches/types';
 import type { Translate } from '../messages/translator';
 import type { User } from '../users/types';
 import type { ExportCell, ExportTable } from './types';
-
-const TEMPLATE_FIELDS: Record<ImportKind, ImportField[]> = {
-  fixtures: [
-    'date',
-    'time',
-    'homeTeam',
-    'awayTeam',
-    'stadium',
-    'competition',
-    'round',
-    'fixtureNo',
-  ],
-  referees: ['fullName', 'email', 'phone', 'licenceNo', 'category', 'duties'],
-  stadiums: ['name', 'city', 'address', 'lat', 'lng'],
-  teams: ['name', 'shortName', 'stadium'],
-};
 
 function translateHeaders(fields: readonly ImportField[], t: Translate): string[] {
   return fields.map((field) => t(`importing.fields.${field}`));
@@ -36,12 +20,12 @@ export function findOfficial(match: MatchListItem, role: CrewRole): CrewSlotSumm
 }
 
 export function buildTemplateTable(kind: ImportKind, t: Translate): ExportTable {
-  const headers = translateHeaders(TEMPLATE_FIELDS[kind], t);
+  const headers = translateHeaders(MAIN_FIELDS[kind], t);
   return { sheetName: t('exporting.sheetNames.template'), headers, rows: [] };
 }
 
 export function buildAppointmentTable(rows: ExportCell[][], t: Translate): ExportTable {
-  const fields: ImportField[] = [...TEMPLATE_FIELDS.fixtures, 'status'];
+  const fields: ImportField[] = [...MAIN_FIELDS.fixtures, 'status'];
   const crewHeaders = CREW_ROLES.map((role) => t(`common.roles.${role}`)).flatMap((role) => [
     role,
     t('exporting.columns.response', { role }),
@@ -89,7 +73,7 @@ export function buildRefereeTable(referees: readonly User[], t: Translate): Expo
   const accountLabels = t('exporting.accounts', { returnObjects: true });
   return {
     sheetName: t('exporting.sheetNames.referees'),
-    headers: [...translateHeaders(TEMPLATE_FIELDS.referees, t), t('exporting.columns.account')],
+    headers: [...translateHeaders(MAIN_FIELDS.referees, t), t('exporting.columns.account')],
     rows: referees.map((referee) => [
       referee.fullName,
       referee.email,

@@ -20,6 +20,13 @@ export const importEndpoints = {
     body: importRequestSchema,
     response: declareType<ImportReport>(),
   }),
+  listTimeZones: defineEndpoint({
+    method: 'GET',
+    path: '/time-zones',
+    access: 'staff',
+    summary: "List the time zones in which a file's times can be read",
+    response: declareType<{ timeZones: string[] }>(),
+  }),
   countUninvitedReferees: defineEndpoint({
     method: 'GET',
     path: '/invitations',

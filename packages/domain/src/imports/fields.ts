@@ -36,6 +36,23 @@ export const IMPORT_FIELDS = {
 
 export type ImportField = (typeof IMPORT_FIELDS)[ImportKind][number];
 
+/** The columns of a template, which the app also lists when a file lacks them. */
+export const MAIN_FIELDS: Record<ImportKind, ImportField[]> = {
+  fixtures: [
+    'date',
+    'time',
+    'homeTeam',
+    'awayTeam',
+    'stadium',
+    'competition',
+    'round',
+    'fixtureNo',
+  ],
+  referees: ['fullName', 'email', 'phone', 'licenceNo', 'category', 'duties'],
+  stadiums: ['name', 'city', 'address', 'lat', 'lng'],
+  teams: ['name', 'shortName', 'stadium'],
+};
+
 /** The header of the column that holds each field. Null states that no column holds it. */
 export type ColumnMapping = Partial<Record<ImportField, string | null>>;
 

@@ -59,6 +59,7 @@ const optionFields = {
   ),
   dateOrder: createEnumField(DATE_ORDERS),
   timeChoice: createEnumField(TIME_CHOICES),
+  startYear: createIntegerField(2000, 2100),
   createMissing: boolean(),
   createHomeStadiums: boolean(),
   skipErrors: boolean(),

@@ -37,6 +37,8 @@ export interface ImportOptions {
   timeZone?: string;
   dateOrder?: DateOrder;
   timeChoice?: TimeChoice;
+  /** The year of the earliest match, for a file whose dates have none. */
+  startYear?: number;
   createMissing?: boolean;
   /** Gives each home team that has neither a venue nor a home stadium a stadium of its own. */
   createHomeStadiums?: boolean;
@@ -98,7 +100,7 @@ export interface ImportName {
 
 /** An ambiguity of the whole file, named after the option that answers it. */
 export interface ImportQuestion {
-  option: 'dateOrder' | 'timeChoice' | 'createHomeStadiums';
+  option: 'dateOrder' | 'startYear' | 'timeChoice' | 'createHomeStadiums';
   line: number;
   example: string;
 }

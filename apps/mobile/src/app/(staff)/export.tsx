@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/navigation/components/NotFoundScreen';
+export { ExportScreen as default } from '@/features/exports/components/ExportScreen';

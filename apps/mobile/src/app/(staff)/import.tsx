@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/navigation/components/NotFoundScreen';
+export { ImportScreen as default } from '@/features/imports/components/ImportScreen';

@@ -4,9 +4,11 @@ import type { CrewWarning } from '@centrespot/domain/eligibility/types';
 import type { FixtureWrite } from '@centrespot/domain/imports/fixtures/fixture-planner';
 import { rejectRow, type PlannedRow } from '@centrespot/domain/imports/planned-row';
 import type { ImportReport } from '@centrespot/domain/imports/types';
+import { sortBy } from 'es-toolkit/array';
 import { findCrewWarnings } from '../crew/crew-warnings';
 import { planMatchEdits } from '../matches/update-match';
 import { listWrites, type ImportContext } from './import-plan';
+import { runInBatches } from './time-slices';
 
 interface CheckedEdits extends Pick<ImportReport, 'notifiedReferees' | 'warnings'> {
   /** The planned rows, with an error in place of each edit that a warning blocks. */
@@ -24,7 +26,13 @@ export async function checkFixtureEdits(
   plannedRows: readonly PlannedRow<FixtureWrite>[],
 ): Promise<CheckedEdits> {
   const edits = listWrites(plannedRows).filter((write) => 'edit' in write);
-  let changes = await planMatchEdits(context, new Map(edits.map(({ id, edit }) => [id, edit])));
+  let changes: CrewChange[] = [];
+  // Matches are locked in id order, across batches too.
+  await runInBatches(sortBy(edits, ['id']), async (batch) => {
+    changes.push(
+      ...(await planMatchEdits(context, new Map(batch.map(({ id, edit }) => [id, edit])))),
+    );
+  });
   const refereeIds = new Set(
     changes.flatMap(listActiveAssignments).map(({ refereeId }) => refereeId),
   );

@@ -16,6 +16,7 @@ import {
 } from '@centrespot/domain/imports/fixtures/schedule-evidence';
 import type { SourceTable } from '@centrespot/domain/imports/table/source-table';
 import type { Match } from '@centrespot/domain/matches/types';
+import { partition } from 'es-toolkit/array';
 import type { Repositories } from '../../store/store';
 import { updateRecord } from '../catalog/catalog-records';
 import { commitCrewChanges } from '../crew/commit-crew-changes';
@@ -28,7 +29,7 @@ import {
   type ImportContext,
   type PlanImport,
 } from './import-plan';
-import { mapInTimeSlices, runInTimeSlices, writeInBatches } from './time-slices';
+import { mapInTimeSlices, runInBatches, runInTimeSlices } from './time-slices';
 
 async function createKickoffReader(
   { options, association }: ImportContext,
@@ -116,9 +117,14 @@ export const planFixtureImport: PlanImport = async (context, table) => {
       const writes = listWrites(rows);
       await saveNewCatalogRecords(context, writes, homeStadiums);
       const newMatches = writes.flatMap((write) => ('record' in write ? write.record : []));
-      await writeInBatches(newMatches, (batch) => insertMatches(context, batch));
-      // Last, because it locks referees, whose own requests then wait for the commit.
-      await commitCrewChanges(context, changes, options.overrideRefereeIds);
+      await runInBatches(newMatches, (batch) => insertMatches(context, batch));
+      const [crewlessChanges, crewedChanges] = partition(
+        changes,
+        ({ assignments }) => assignments.length === 0,
+      );
+      await runInBatches(crewlessChanges, (batch) => commitCrewChanges(context, batch));
+      // In one call, so that clashes are judged after all moves. Last, because it locks referees.
+      await commitCrewChanges(context, crewedChanges, options.overrideRefereeIds);
     },
   };
 };

@@ -12,7 +12,7 @@ import type {
 import type { Translate } from '@centrespot/domain/messages/translator';
 import type { UseCaseContext } from '../../services';
 import type { Repositories } from '../../store/store';
-import { writeInBatches } from './time-slices';
+import { runInBatches } from './time-slices';
 
 export interface ImportContext extends UseCaseContext, PlanContext {
   options: ImportOptions;
@@ -49,6 +49,6 @@ export async function insertCatalogRecords<Kind extends CatalogKind>(
   records: readonly CatalogRecordByKind[Kind][],
 ): Promise<void> {
   if (records.length === 0) return;
-  await writeInBatches(records, (batch) => store.catalog[kind].save(batch));
+  await runInBatches(records, (batch) => store.catalog[kind].save(batch));
   await store.publish([{ type: 'staff_data_changed', topic: 'catalog' }]);
 }

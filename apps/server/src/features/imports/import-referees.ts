@@ -2,7 +2,7 @@ import { RefereePlanner } from '@centrespot/domain/imports/referees/referee-plan
 import { insertUsers, sendInvitations } from '../users/create-user';
 import { saveUserPatch } from '../users/save-user-patch';
 import { listWrites, loadHistories, type PlanImport } from './import-plan';
-import { mapInTimeSlices, writeInBatches } from './time-slices';
+import { mapInTimeSlices, runInBatches } from './time-slices';
 
 export const planRefereeImport: PlanImport = async (context, table) => {
   const users = await context.store.users.list({});
@@ -18,7 +18,7 @@ export const planRefereeImport: PlanImport = async (context, table) => {
         if ('patch' in write) await saveUserPatch(context, write.user, write.patch);
       }
       const newUsers = writes.flatMap((write) => ('record' in write ? write.record : []));
-      await writeInBatches(newUsers, async (batch) => {
+      await runInBatches(newUsers, async (batch) => {
         await insertUsers(context, batch);
         if (context.options.invite) await sendInvitations(context, batch);
       });

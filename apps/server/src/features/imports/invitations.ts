@@ -1,7 +1,7 @@
 import type { UserRecord } from '@centrespot/domain/users/types';
 import type { SystemContext } from '../../services';
 import { sendInvitations } from '../users/create-user';
-import { writeInBatches } from './time-slices';
+import { runInBatches } from './time-slices';
 
 function isUninvited({ active, invitedAt }: UserRecord): boolean {
   return active && invitedAt === null;
@@ -16,6 +16,6 @@ export async function inviteUninvitedReferees(context: SystemContext): Promise<n
   const candidates = await listUninvitedReferees(context);
   const lockedUsers = await context.store.users.lock(candidates.map(({ id }) => id));
   const referees = lockedUsers.filter(isUninvited);
-  await writeInBatches(referees, (batch) => sendInvitations(context, batch));
+  await runInBatches(referees, (batch) => sendInvitations(context, batch));
   return referees.length;
 }

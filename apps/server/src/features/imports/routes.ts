@@ -76,6 +76,12 @@ export function registerImportRoutes(router: Router, services: Services): void {
     createUploadOptions(MAX_ENCODED_BODY_BYTES),
   );
 
+  // Hermes lacks `Intl.supportedValuesOf`, so the app cannot list the zones itself.
+  router.addQuery(importEndpoints.listTimeZones, () =>
+    Promise.resolve({
+      timeZones: ['UTC', ...Intl.supportedValuesOf('timeZone').filter((name) => name !== 'UTC')],
+    }),
+  );
   router.addQuery(importEndpoints.countUninvitedReferees, async (context) => ({
     uninvitedCount: (await listUninvitedReferees(context)).length,
   }));

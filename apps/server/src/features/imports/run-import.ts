@@ -19,7 +19,7 @@ import { planStadiumImport, planTeamImport } from './import-catalog';
 import { planFixtureImport } from './import-fixtures';
 import type { ImportContext, ImportPlan, PlanImport } from './import-plan';
 import { planRefereeImport } from './import-referees';
-import { mapInTimeSlices, writeInBatches } from './time-slices';
+import { mapInTimeSlices, runInBatches } from './time-slices';
 
 export interface ImportRequest {
   kind: ImportKind;
@@ -43,8 +43,8 @@ async function savePlan(
   plan: ImportPlan,
 ): Promise<void> {
   const histories = plan.rows.flatMap(({ history }) => history ?? []);
-  await writeInBatches(histories, (batch) => store.imports.saveHistories(batch));
-  await writeInBatches(listNewAliases(plan.rows), (batch) => store.imports.saveAliases(batch));
+  await runInBatches(histories, (batch) => store.imports.saveHistories(batch));
+  await runInBatches(listNewAliases(plan.rows), (batch) => store.imports.saveAliases(batch));
   const isUsableLayout = layout.hasHeader && listMissingFields(kind, layout.columns).length === 0;
   if (options.columns && isUsableLayout) {
     const id = hashSha256(getLayoutKey(kind, layout.fileColumns));

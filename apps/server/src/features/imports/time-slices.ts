@@ -3,7 +3,7 @@ import { chunk } from 'es-toolkit/array';
 
 const TIME_SLICE_MS = 8;
 /** Serialising a batch of this size blocks the event loop for about one time slice. */
-const WRITE_BATCH_SIZE = 2000;
+const BATCH_SIZE = 2000;
 
 /** Runs `steps` to completion, and yields to the event loop after each time slice. */
 export async function runInTimeSlices<Result>(steps: Generator<void, Result>): Promise<Result> {
@@ -33,9 +33,9 @@ export function mapInTimeSlices<Item, Result>(
   return runInTimeSlices(mapItems());
 }
 
-export async function writeInBatches<Item>(
+export async function runInBatches<Item>(
   items: readonly Item[],
-  writeBatch: (batch: Item[]) => Promise<unknown>,
+  processBatch: (batch: Item[]) => Promise<unknown>,
 ): Promise<void> {
-  for (const batch of chunk(items, WRITE_BATCH_SIZE)) await writeBatch(batch);
+  for (const batch of chunk(items, BATCH_SIZE)) await processBatch(batch);
 }

@@ -9,6 +9,8 @@ export interface DateCell {
   /** The date as `yyyy-MM-dd` under each order, or null where the calendar lacks it. */
   dateByOrder: Record<DateOrder, string | null>;
   time?: TimeOfDay;
+  /** The year of `dateByOrder` is a placeholder. */
+  lacksYear?: boolean;
 }
 
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
@@ -58,6 +60,11 @@ function parseDate(text: string): DateCell['dateByOrder'] | null {
   return dmy === null && mdy === null ? null : { dmy, mdy };
 }
 
+/** Reads "9 Mar" or "9/3" as a date of a leap year, so that 29 February exists. */
+function parseDayAndMonth(text: string): DateCell['dateByOrder'] | null {
+  return /\d{3}/.test(text) ? null : parseDate(`${text} 2000`);
+}
+
 function splitInstant(instantMs: number, zone?: number): DateCell {
   const minuteCount = Math.round(instantMs / MINUTE_MS);
   const date = toTimestamp(minuteCount * MINUTE_MS).slice(0, 10);
@@ -67,16 +74,19 @@ function splitInstant(instantMs: number, zone?: number): DateCell {
   };
 }
 
-function parseDateAndTime(dateText: string, timeText: string): DateCell | null {
+function parseDateAndTime(
+  dateText: string,
+  timeText: string,
+  parseDatePart: typeof parseDate,
+): DateCell | null {
   const trimmedTimeText = timeText.replace(/^[-–|, ]+|[-–|, ]+$/g, '');
   const time = parseTimeCell(trimmedTimeText) ?? undefined;
   if (!time && !isUndecided(trimmedTimeText)) return null;
-  const dateByOrder = parseDate(dateText);
+  const dateByOrder = parseDatePart(dateText);
   return dateByOrder && { dateByOrder, time };
 }
 
-/** Reads a date with an optional time. Returns null unless all of `text` is understood. */
-export function parseDateCell(text: string): DateCell | null {
+function parseCell(text: string, parseDatePart: typeof parseDate): DateCell | null {
   const plainText = deburr(text.normalize('NFKC'))
     .toLowerCase()
     // With seconds, an ISO 8601 offset cannot be taken for the end of a period.
@@ -93,9 +103,21 @@ export function parseDateCell(text: string): DateCell | null {
   for (const { index } of plainText.matchAll(/[ ,]/g)) {
     const [head, tail] = [plainText.slice(0, index), plainText.slice(index + 1)];
     const cell =
-      parseDateAndTime(head, tail) ?? (head.includes(':') ? parseDateAndTime(tail, head) : null);
+      parseDateAndTime(head, tail, parseDatePart) ??
+      (head.includes(':') ? parseDateAndTime(tail, head, parseDatePart) : null);
     if (cell) return cell;
   }
-  const dateByOrder = parseDate(plainText);
+  const dateByOrder = parseDatePart(plainText);
   return dateByOrder && { dateByOrder };
+}
+
+/** Reads a date with an optional time. Returns null unless all of `text` is understood. */
+export function parseDateCell(text: string): DateCell | null {
+  return parseCell(text, parseDate);
+}
+
+/** Excel displays a typed "9/3" as "09-Mar", and saves that text in a CSV file. */
+export function parseYearlessDateCell(text: string): DateCell | null {
+  const cell = parseCell(text, parseDayAndMonth);
+  return cell && { ...cell, lacksYear: true };
 }
