@@ -93,6 +93,7 @@ const CALLERS_BY_ROUTE: Record<string, string[]> = {
   'GET /alerts/:id': STAFF,
   'GET /attention': STAFF,
   'GET /board': STAFF,
+  'GET /board/start': STAFF,
   'PATCH /drafts': STAFF,
   'POST /drafts/clear': STAFF,
   'GET /board/send-summary': STAFF,
