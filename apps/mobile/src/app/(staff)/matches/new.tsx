@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/navigation/components/NotFoundScreen';
+export { NewMatchScreen as default } from '@/features/matches/components/NewMatchScreen';

@@ -1,1 +1,8 @@
-export { NotFoundScreen as default } from '@/features/navigation/components/NotFoundScreen';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { CrewBuilderScreen } from '@/features/crew/components/CrewBuilderScreen';
+
+export default function CrewBuilderRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <CrewBuilderScreen key={id} matchId={id} />;
+}
