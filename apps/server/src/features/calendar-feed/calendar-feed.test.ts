@@ -38,7 +38,7 @@ describe('the calendar feed', () => {
   });
 
   test('keeps commas, semicolons, line breaks and accents', async ({ department, server }) => {
-    const homeTeam = await department.createTeam({ name: 'Atlético; Łódź, "B" \\ ⚽'.repeat(3) });
+    const homeTeam = await department.createTeam({ name: 'Atlético; Łódź, "B" \\ ⚽🏟🏟'.repeat(3) });
     const awayTeam = await department.createTeam({ name: 'Köln' });
     const stadium = await department.createStadium({ name: 'Peña, Norte; Sur' });
     await server.store.catalog.stadiums.save([{ ...stadium, address: 'Gate 2\r\nEND:VEVENT' }]);
@@ -100,6 +100,20 @@ describe('the calendar feed', () => {
 
     expect((await readEvents(url))[0].sequence).toBeGreaterThan(before.sequence);
   });
+
+  test.for([
+    { lat: 51.48, lng: 0, expectedGeo: [51.48, expect.closeTo(0, 5)] },
+    { lat: null, lng: null, expectedGeo: null },
+  ])(
+    'locates a stadium at $lat, $lng',
+    async ({ lat, lng, expectedGeo }, { department, server }) => {
+      const stadium = await department.createStadium();
+      await server.store.catalog.stadiums.save([{ ...stadium, lat, lng }]);
+      const { referee } = await department.createAcceptedAssignment({ stadiumId: stadium.id });
+
+      expect(await readEvents(await createFeedUrl(referee))).toMatchObject([{ geo: expectedGeo }]);
+    },
+  );
 
   test('drops a cancelled match', async ({ department }) => {
     const { referee, match } = await department.createAcceptedAssignment();

@@ -7,6 +7,8 @@ import { hashSha256 } from '../../secrets';
 import type { Services } from '../../services';
 
 const REFRESH_INTERVAL_SECONDS = 3600;
+/** About 10 cm. It replaces a coordinate of zero, for which ical-generator omits GEO. */
+const MIN_DEGREES = 0.000001;
 
 function toCalendarEvent(event: FeedEvent): ICalEventData {
   const { coordinates } = event;
@@ -20,7 +22,9 @@ function toCalendarEvent(event: FeedEvent): ICalEventData {
     description: event.description,
     location: {
       title: event.location,
-      geo: coordinates ? { lat: coordinates.lat, lon: coordinates.lng } : undefined,
+      geo: coordinates
+        ? { lat: coordinates.lat || MIN_DEGREES, lon: coordinates.lng || MIN_DEGREES }
+        : undefined,
     },
     url: event.url,
     status: ICalEventStatus.CONFIRMED,
@@ -50,7 +54,8 @@ export async function renderFeed({ store, settings }: Services, token: string): 
   );
   const calendar = new ICalCalendar({
     prodId: { company: 'Centrespot', product: 'Appointments' },
-    name: t('feed.calendarName', { association: association.name }),
+    // ical-generator does not escape the name, so it holds no configured text.
+    name: t('feed.calendarName'),
     ttl: REFRESH_INTERVAL_SECONDS,
     events: events.map(toCalendarEvent),
   });

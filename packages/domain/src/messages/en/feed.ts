@@ -1,4 +1,4 @@
 export const feed = {
-  calendarName: '{{association}} appointments',
+  calendarName: 'Centrespot matches',
   summary: '{{fixture}} ({{role}})',
 };
