@@ -1,10 +1,11 @@
-import { describe, expect } from 'vitest';
+import { describe, expect, onTestFinished, vi } from 'vitest';
 import { ApiClient } from '../../test/api-client';
 import { openEventClient } from '../../test/event-client';
 import { test as baseTest } from '../../test/fixtures';
 import { deliverMail } from '../../test/mail';
 import { startTestServer, testLogger } from '../../test/test-server';
 import { openPostgresStore } from '../store/postgres/postgres-store';
+import { StoreUnavailableError } from '../store/store';
 
 const METRICS_TOKEN = 'a-long-random-metrics-token';
 
@@ -50,6 +51,19 @@ describe('GET /metrics', () => {
     client.close();
 
     await expect.poll(() => scrapeMetrics(scraper)).toContain('centrespot_event_streams 0');
+  });
+
+  test('still answers while the database is down', async ({ database }) => {
+    const store = await openPostgresStore(database.url, testLogger);
+    const server = await startTestServer(store, { environment: { METRICS_TOKEN } });
+    onTestFinished(server.close);
+    vi.spyOn(store.notifications, 'summarizeMailQueue').mockRejectedValue(
+      new StoreUnavailableError(),
+    );
+
+    const text = await scrapeMetrics(new ApiClient(server.url, METRICS_TOKEN));
+
+    expect(text).toContain('centrespot_database_up 0');
   });
 
   test('reports delayed mail', async ({ department, server, scraper }) => {
