@@ -3,7 +3,7 @@ import { ACTIVE_STATUSES, type RefereeAssignment } from '../assignments/types';
 import type { Timestamp } from '../common/time';
 import { formatCompetitionAndRound, formatFixture } from '../messages/match-text';
 import type { Translate } from '../messages/translator';
-import type { AssignmentNotificationKind } from '../notifications/types';
+import { STAFF_NOTIFICATION_KINDS, type AssignmentNotificationKind } from '../notifications/types';
 import type { AssignmentNotice, MailDetail, MailSection } from './types';
 
 export interface SectionContext {
@@ -11,12 +11,6 @@ export interface SectionContext {
   formatTime: (instant: Timestamp) => string;
   publicUrl: string;
 }
-
-const STAFF_KINDS: readonly AssignmentNotificationKind[] = [
-  'declined',
-  'expired',
-  'release_requested',
-];
 
 const TONE_BY_KIND: Record<AssignmentNotificationKind, MailSection['tone']> = {
   offer: 'primary',
@@ -91,7 +85,7 @@ export function buildAssignmentSection(
 ): MailSection {
   const { t, publicUrl } = context;
   const { id, match, status } = assignment;
-  const isForStaff = STAFF_KINDS.includes(kind);
+  const isForStaff = STAFF_NOTIFICATION_KINDS.some((staffKind) => staffKind === kind);
   const isOnCrew = !isForStaff && ACTIVE_STATUSES.includes(status);
   const wording = kind === 'corrected' && !isOnCrew ? 'corrected_off_crew' : kind;
   const details = [
