@@ -1,12 +1,15 @@
 import { sortBy } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { getLocalDate } from '../availability/local-date';
-import type { Timestamp } from '../common/time';
+import { HOUR_MS, type Timestamp } from '../common/time';
 import type { Booking } from '../eligibility/clash';
 import { findEligibilityProblems, type Slot } from '../eligibility/judge';
 import { getSchedule, type Schedules } from '../eligibility/schedules';
 import type { RosterEntry } from '../fairness/season';
 import type { Candidate } from './types';
+
+/** From Friday evening to Monday evening, so that any two matches of a weekend are nearby. */
+export const NEARBY_WINDOW_MS = 72 * HOUR_MS;
 
 /** The sections of the picker, in order. */
 const TIERS = ['free', 'busy_that_day', 'ruled_out'] as const;

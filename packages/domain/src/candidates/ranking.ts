@@ -1,45 +1,79 @@
+import { memoize } from 'es-toolkit/function';
 import type { Stadium } from '../catalog/types';
-import { HOUR_MS } from '../common/time';
 import { EMPTY_SCHEDULE, findEligibilityProblems, type Slot } from '../eligibility/judge';
-import { createLoadCostFunction, getTeamCost } from '../fairness/costs';
-import { getRoleGroup } from '../fairness/role-groups';
-import type { RosterEntry } from '../fairness/season';
+import { getExtraMatchCost, getTeamCost, listLoadCosts } from '../fairness/costs';
+import { getRoleGroup, type RoleGroup } from '../fairness/role-groups';
+import type { Official, RefereeProfile, RosterEntry } from '../fairness/season';
 import type { MatchHistories } from '../fairness/team-history';
 import { estimateTrips, getTravelCost } from '../fairness/travel';
 
-/** From Friday evening to Monday evening, so that any two matches of a weekend are nearby. */
-export const NEARBY_WINDOW_MS = 72 * HOUR_MS;
+interface RankingRequest {
+  slot: Slot;
+  stadium: Pick<Stadium, 'lat' | 'lng'>;
+  histories: MatchHistories;
+  /** The season's drafts on other matches, which add to the roster's loads. */
+  drafts: readonly Official[];
+}
 
-/**
- * Orders `roster` by the cost of taking `slot`, keeping its order among equals. Those whom no
- * schedule could make eligible come last. Schedules are left out, so that the caller needs to read
- * them only for the head of the ranking.
- */
-export function rankRoster(
-  roster: readonly RosterEntry[],
-  slot: Slot,
-  histories: MatchHistories,
-  stadium: Pick<Stadium, 'lat' | 'lng'>,
-): RosterEntry[] {
-  const roleGroup = getRoleGroup(slot.role);
-  const getLoadCost = createLoadCostFunction(roster);
-  const { tripsKm, meanKm } = estimateTrips(
-    roster.map(({ referee }) => referee),
-    stadium,
+/** Enough for a first page, unless most referees are busy. */
+const HEAD_SIZE = 400;
+
+/** Yields the indices of `costs`, lowest cost first. The tail is sorted only if it is reached. */
+function* iterateByCost(costs: Float64Array): Generator<number> {
+  const headCost = costs.slice().sort()[HEAD_SIZE] ?? Infinity;
+  const head: number[] = [];
+  const tail: number[] = [];
+  costs.forEach((cost, index) => (cost <= headCost ? head : tail).push(index));
+  for (const indices of [head, tail]) {
+    yield* indices.sort((first, second) => (costs[first] ?? 0) - (costs[second] ?? 0));
+  }
+}
+
+/** Ranks one roster for any number of slots, computing once whatever the slots have in common. */
+export class RosterRanker<Entry extends RosterEntry> {
+  private readonly referees: RefereeProfile[];
+  private readonly indexByRefereeId: Map<string, number>;
+  private readonly getLoadCosts = memoize((roleGroup: RoleGroup) =>
+    listLoadCosts(this.roster, roleGroup),
   );
 
-  const scoredEntries = roster.map((entry, index) => {
-    const { referee } = entry;
-    const isQualified =
-      referee.active && findEligibilityProblems(referee, EMPTY_SCHEDULE, slot).length === 0;
-    const cost =
-      getLoadCost(entry, roleGroup) +
-      getTeamCost(histories.home.get(referee.id), roleGroup) +
-      getTeamCost(histories.away.get(referee.id), roleGroup) +
-      getTravelCost(tripsKm[index] ?? 0, meanKm);
-    return { entry, tier: isQualified ? 0 : 1, cost };
-  });
-  return scoredEntries
-    .sort((first, second) => first.tier - second.tier || first.cost - second.cost)
-    .map(({ entry }) => entry);
+  constructor(private readonly roster: readonly Entry[]) {
+    this.referees = roster.map(({ referee }) => referee);
+    this.indexByRefereeId = new Map(this.referees.map(({ id }, index) => [id, index]));
+  }
+
+  /**
+   * Yields the entries that pass `isListed` by cost, keeping the roster's order among equals. Those
+   * whom no schedule could make eligible come last. Schedules are left out, so that the caller
+   * needs to read them only for as many entries as it takes.
+   */
+  *rankEntries(request: RankingRequest, isListed: (entry: Entry) => boolean): Generator<Entry> {
+    const unqualifiedEntries: Entry[] = [];
+    for (const index of iterateByCost(this.computeCosts(request))) {
+      const entry = this.roster[index];
+      if (!entry || !isListed(entry)) continue;
+      const problems = findEligibilityProblems(entry.referee, EMPTY_SCHEDULE, request.slot);
+      if (entry.referee.active && problems.length === 0) yield entry;
+      else unqualifiedEntries.push(entry);
+    }
+    yield* unqualifiedEntries;
+  }
+
+  private computeCosts({ slot, stadium, histories, drafts }: RankingRequest): Float64Array {
+    const roleGroup = getRoleGroup(slot.role);
+    const { tripsKm, meanKm } = estimateTrips(this.referees, stadium);
+    const costs = this.getLoadCosts(roleGroup).map(
+      (loadCost, index) => loadCost + getTravelCost(tripsKm[index] ?? 0, meanKm),
+    );
+    const addCost = (refereeId: string, cost: number): void => {
+      const index = this.indexByRefereeId.get(refereeId);
+      if (index !== undefined) costs[index] = (costs[index] ?? 0) + cost;
+    };
+    for (const [refereeId, history] of [...histories.home, ...histories.away]) {
+      addCost(refereeId, getTeamCost(history, roleGroup));
+    }
+    for (const { refereeId, role } of drafts)
+      addCost(refereeId, getExtraMatchCost(getRoleGroup(role), roleGroup));
+    return costs;
+  }
 }

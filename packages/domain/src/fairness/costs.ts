@@ -1,4 +1,6 @@
-import { getRequired } from '../common/lookup';
+import { groupBy } from 'es-toolkit/array';
+import { meanBy } from 'es-toolkit/math';
+import { mapValues } from 'es-toolkit/object';
 import { sumLoad, type RoleGroup } from './role-groups';
 import type { RosterEntry } from './season';
 import type { TeamHistory } from './team-history';
@@ -29,30 +31,25 @@ export function getTeamCost(history: TeamHistory | undefined, roleGroup: RoleGro
   );
 }
 
-function getPeerKey({ referee: { duties } }: RosterEntry): string | undefined {
-  return duties.length > 1 ? 'both' : duties[0];
+/** How much one more match in `heldRoleGroup` raises the load cost of a pick in `roleGroup`. */
+export function getExtraMatchCost(heldRoleGroup: RoleGroup, roleGroup: RoleGroup): number {
+  return TOTAL_LOAD_WEIGHT + (heldRoleGroup === roleGroup ? ROLE_LOAD_WEIGHT : 0);
+}
+
+function getDutyKey({ referee }: RosterEntry): string {
+  return [...referee.duties].sort().join();
 }
 
 /**
- * Returns the load cost of one more match for an entry of `roster`. Total load is measured from the
- * mean of those with the same duties, because someone with both duties has a share in each.
+ * Returns the load cost of a pick in `roleGroup`, by index of `roster`. Total load is measured from
+ * the mean of those with the same duties, because someone with both duties has a share in each.
  */
-export function createLoadCostFunction(
-  roster: readonly RosterEntry[],
-): (entry: RosterEntry, roleGroup: RoleGroup) => number {
-  const totalsByPeerKey = new Map<
-    string | undefined,
-    { matchCount: number; refereeCount: number }
-  >();
-  for (const entry of roster) {
-    const totals = totalsByPeerKey.get(getPeerKey(entry)) ?? { matchCount: 0, refereeCount: 0 };
-    totals.matchCount += sumLoad(entry.seasonLoad);
-    totals.refereeCount += 1;
-    totalsByPeerKey.set(getPeerKey(entry), totals);
-  }
-  return (entry, roleGroup) => {
-    const { matchCount, refereeCount } = getRequired(totalsByPeerKey, getPeerKey(entry));
-    const totalExcess = sumLoad(entry.seasonLoad) - matchCount / refereeCount;
+export function listLoadCosts(roster: readonly RosterEntry[], roleGroup: RoleGroup): Float64Array {
+  const meanTotalByDutyKey = mapValues(groupBy(roster, getDutyKey), (peers) =>
+    meanBy(peers, ({ seasonLoad }) => sumLoad(seasonLoad)),
+  );
+  return Float64Array.from(roster, (entry) => {
+    const totalExcess = sumLoad(entry.seasonLoad) - (meanTotalByDutyKey[getDutyKey(entry)] ?? 0);
     return ROLE_LOAD_WEIGHT * entry.seasonLoad[roleGroup] + TOTAL_LOAD_WEIGHT * totalExcess;
-  };
+  });
 }

@@ -4,7 +4,7 @@ import type { CrewRole } from '../assignments/types';
 import { requireFirst } from '../common/errors';
 import { buildSlot } from '../eligibility/judge';
 import { getSchedule } from '../eligibility/schedules';
-import { createLoadCostFunction, getTeamCost } from '../fairness/costs';
+import { getTeamCost, listLoadCosts } from '../fairness/costs';
 import { getRoleGroup, ROLE_GROUPS, type RoleGroup } from '../fairness/role-groups';
 import { groupFixturesByTeam } from '../fairness/season';
 import { summarizeMatchHistories } from '../fairness/team-history';
@@ -41,10 +41,7 @@ function subtractCommonCosts(demands: readonly Demand[]): void {
 /** States the appointment of a round as an optimisation problem, in kick-off and role order. */
 export function buildDemands(input: ProposalInput): Demand[] {
   const findExclusion = createExclusionFinder(input);
-  const getLoadCost = createLoadCostFunction(input.roster);
-  const listLoadCosts = memoize((roleGroup: RoleGroup) =>
-    input.roster.map((entry) => getLoadCost(entry, roleGroup)),
-  );
+  const getLoadCosts = memoize((roleGroup: RoleGroup) => listLoadCosts(input.roster, roleGroup));
   const fixturesByTeamId = groupFixturesByTeam(input.fixtures);
   const members = input.roster.map(({ referee }, index) => ({
     referee,
@@ -63,7 +60,7 @@ export function buildDemands(input: ProposalInput): Demand[] {
     return groupInterchangeableRoles(match).map((roles): Demand => {
       const slot = buildSlot(match, requireFirst(roles), match);
       const roleGroup = getRoleGroup(slot.role);
-      const loadCosts = listLoadCosts(roleGroup);
+      const loadCosts = getLoadCosts(roleGroup);
       const costs = new Float32Array(members.length).fill(Infinity);
       for (const { referee, index, schedule } of members) {
         if (findExclusion(referee, schedule, slot, match.declinedIds) !== null) continue;

@@ -1,11 +1,11 @@
 import {
   assessReferees,
+  NEARBY_WINDOW_MS,
   orderByTier,
   type Assessment,
 } from '@centrespot/domain/candidates/assessment';
 import type { CandidateQuery } from '@centrespot/domain/candidates/endpoints';
 import { buildCandidateFacts } from '@centrespot/domain/candidates/facts';
-import { NEARBY_WINDOW_MS, rankRoster } from '@centrespot/domain/candidates/ranking';
 import type { Candidate, NearbyMatch } from '@centrespot/domain/candidates/types';
 import { requireFirst } from '@centrespot/domain/common/errors';
 import { getRequired, indexById } from '@centrespot/domain/common/lookup';
@@ -29,20 +29,24 @@ import type { SystemContext } from '../../services';
 import { loadSchedules } from '../availability/load-schedules';
 import type { RosterCache } from './roster-cache';
 
+const BATCH_GROWTH_FACTOR = 1.5;
+
 /** Assesses `ranking` in growing batches, until `freeCount` free referees are found or it ends. */
 async function assessHead(
-  ranking: readonly RosterEntry[],
+  ranking: Iterable<RosterEntry>,
   freeCount: number,
   assessBatch: (batch: RosterEntry[]) => Promise<Assessment[]>,
 ): Promise<Assessment[]> {
   let assessments: Assessment[] = [];
-  const countFree = (): number => assessments.filter(({ tier }) => tier === 'free').length;
-  while (assessments.length < ranking.length && countFree() < freeCount) {
-    const endIndex = 2 * Math.max(assessments.length, freeCount);
-    assessments = assessments.concat(
-      await assessBatch(ranking.slice(assessments.length, endIndex)),
-    );
+  let batch: RosterEntry[] = [];
+  for (const entry of ranking) {
+    batch.push(entry);
+    if (batch.length < BATCH_GROWTH_FACTOR * Math.max(freeCount, assessments.length)) continue;
+    assessments = assessments.concat(await assessBatch(batch));
+    batch = [];
+    if (assessments.filter(({ tier }) => tier === 'free').length >= freeCount) break;
   }
+  if (batch.length > 0) assessments = assessments.concat(await assessBatch(batch));
   return orderByTier(assessments);
 }
 
@@ -100,9 +104,9 @@ export async function listCandidates(
   const match = requireFirst(await store.matches.listViews({ ids: [matchId] }));
   const { season } = match.competition;
   const teamIds = [match.homeTeamId, match.awayTeamId];
-  const [competitions, fullRoster, fixtures, drafts, endedAssignments] = await Promise.all([
+  const [competitions, ranker, fixtures, drafts, endedAssignments] = await Promise.all([
     store.catalog.competitions.list({ ids: [match.competitionId] }),
-    rosterCache.getRoster(context, season),
+    rosterCache.getRanker(context, season),
     store.roster.listFixtures({ seasons: [season], teamIds }, now),
     store.drafts.listOpen(now),
     store.assignments.list({ matchIds: [matchId], statuses: ['declined', 'withdrawn'] }),
@@ -111,34 +115,32 @@ export async function listCandidates(
 
   const searchTerms = splitSearchTerms(search);
   const includesInactive = canCorrectCrew(match, now);
-  const roster = fullRoster.filter(
-    ({ referee, searchText }) =>
-      (referee.active || includesInactive) &&
-      searchTerms.every((term) => searchText.includes(term)),
-  );
   const otherDrafts = drafts.filter(
     (draft) => draft.season === season && draft.matchId !== matchId,
   );
   const fixturesByTeamId = groupFixturesByTeam(addDraftsToFixtures(fixtures, otherDrafts));
   const histories = summarizeMatchHistories(fixturesByTeamId, match);
   const slot = buildSlot(match, role, requireFirst(competitions));
-  const ranking = rankRoster(
-    addDraftsToRoster(roster, otherDrafts),
-    slot,
-    histories,
-    match.stadium,
+  const ranking = ranker.rankEntries(
+    { slot, histories, stadium: match.stadium, drafts: otherDrafts },
+    ({ referee, searchText }) =>
+      (referee.active || includesInactive) &&
+      searchTerms.every((term) => searchText.includes(term)),
   );
 
   const startIndex = Number(cursor);
   const endIndex = startIndex + limit;
-  const assessments = await assessHead(ranking, endIndex, async (batch) => {
+  const assessments = await assessHead(ranking, endIndex + 1, async (batch) => {
     const schedules = await loadSchedules(context, {
       kickoffs: [match.kickoffAt],
       refereeIds: batch.map(({ referee }) => referee.id),
       marginMs: NEARBY_WINDOW_MS,
       extraBookings: drafts,
     });
-    return assessReferees(batch, schedules, slot, { declinedIds, timeZone });
+    return assessReferees(addDraftsToRoster(batch, otherDrafts), schedules, slot, {
+      declinedIds,
+      timeZone,
+    });
   });
   return {
     items: await describeCandidates(
@@ -147,6 +149,6 @@ export async function listCandidates(
       match,
       histories,
     ),
-    nextCursor: endIndex < ranking.length ? String(endIndex) : null,
+    nextCursor: endIndex < assessments.length ? String(endIndex) : null,
   };
 }

@@ -1,3 +1,4 @@
+import { RosterRanker } from '@centrespot/domain/candidates/ranking';
 import { getRequired, indexById } from '@centrespot/domain/common/lookup';
 import { getEarlierTimestamp, type Timestamp } from '@centrespot/domain/common/time';
 import { addToLoad, toRefereeProfile, type RosterEntry } from '@centrespot/domain/fairness/season';
@@ -11,7 +12,7 @@ import type { LoadCount } from '../../store/rounds';
 const MAX_TIMESTAMP = '9999-12-31T00:00:00.000Z';
 const MAX_CACHED_SEASONS = 4;
 
-export interface SearchableRosterEntry extends RosterEntry {
+interface SearchableRosterEntry extends RosterEntry {
   searchText: string;
 }
 
@@ -25,8 +26,7 @@ interface Snapshot {
   revision: number;
   expiresAt: Timestamp;
   userById: Map<string, CachedUser>;
-  /** The referees, by name. */
-  roster: SearchableRosterEntry[];
+  ranker: RosterRanker<SearchableRosterEntry>;
 }
 
 function toCachedUser(user: UserRecord, loadCounts: readonly LoadCount[]): CachedUser {
@@ -76,30 +76,28 @@ export class RosterCache {
   private readonly snapshotBySeason = new Map<number, Snapshot>();
   private readonly refreshMutex = new Mutex();
 
-  async getRoster(context: SystemContext, season: number): Promise<SearchableRosterEntry[]> {
+  async getRanker(context: SystemContext, season: number): Promise<Snapshot['ranker']> {
     const revision = await context.store.roster.getRevision();
     await this.refreshMutex.acquire();
     try {
       const cached = this.snapshotBySeason.get(season);
       const isCurrent = cached && cached.revision >= revision && context.now < cached.expiresAt;
-      if (isCurrent) return cached.roster;
+      if (isCurrent) return cached.ranker;
 
       const users = await refreshUsers(context, season, cached?.userById);
+      const referees = users.filter(({ role }) => role === 'referee');
       const snapshot: Snapshot = {
         revision,
         expiresAt: users
           .map(({ expiresAt }) => expiresAt)
           .reduce(getEarlierTimestamp, MAX_TIMESTAMP),
         userById: indexById(users),
-        roster: sortBy(
-          users.filter(({ role }) => role === 'referee'),
-          ['searchText'],
-        ),
+        ranker: new RosterRanker(sortBy(referees, ['searchText'])),
       };
       if (!cached && this.snapshotBySeason.size === MAX_CACHED_SEASONS)
         this.snapshotBySeason.clear();
       this.snapshotBySeason.set(season, snapshot);
-      return snapshot.roster;
+      return snapshot.ranker;
     } finally {
       this.refreshMutex.release();
     }
