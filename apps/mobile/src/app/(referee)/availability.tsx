@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/navigation/components/NotFoundScreen';
+export { OwnAvailabilityScreen as default } from '@/features/availability/components/OwnAvailabilityScreen';

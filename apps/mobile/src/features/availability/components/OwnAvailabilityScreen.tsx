@@ -1,0 +1,24 @@
+import { ACTIVE_STATUSES } from '@centrespot/domain/assignments/types';
+import { useCalendars } from 'expo-localization';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAssignments } from '@/shared/sync/useAssignments';
+import { useServerNow } from '@/shared/sync/useServerNow';
+import { useSnapshot } from '@/shared/sync/useSnapshot';
+import { AvailabilityScreen } from './AvailabilityScreen';
+
+export function OwnAvailabilityScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { user, association } = useSnapshot();
+  const [{ timeZone }] = useCalendars();
+  const now = useServerNow();
+  const heldAssignments = useAssignments().filter(
+    ({ status, match }) => ACTIVE_STATUSES.includes(status) && match.kickoffAt > now,
+  );
+  return (
+    <AvailabilityScreen
+      subtitle={t('availability.subtitle')}
+      owner={{ refereeId: user.id, heldAssignments, timeZone: timeZone ?? association.timeZone }}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { DAYS_PER_WEEK } from '@centrespot/domain/calendar/period';
+import { chunk } from 'es-toolkit/array';
+import { Fragment, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useFormatDate } from '../../i18n/useFormatDate';
+import { Text } from '../ui/Text';
+
+interface DayGridProps<Day> {
+  /** Whole weeks. */
+  days: Day[];
+  /** Returns a `flex-1` cell. */
+  renderDay: (day: Day) => ReactNode;
+}
+
+/** A row per week, beneath the names of the weekdays. */
+export function DayGrid<Day extends { date: Date }>({
+  days,
+  renderDay,
+}: DayGridProps<Day>): ReactNode {
+  const formatDate = useFormatDate();
+  return (
+    <View>
+      <View aria-hidden className="flex-row py-1.5">
+        {days.slice(0, DAYS_PER_WEEK).map(({ date }, columnIndex) => (
+          <Text
+            key={columnIndex}
+            size="caption"
+            weight="semibold"
+            tone="grey"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            className="flex-1 text-center uppercase"
+          >
+            {formatDate(date, 'shortWeekday')}
+          </Text>
+        ))}
+      </View>
+      {/* Cells are keyed by position, so that a change of month updates them without remounting. */}
+      {chunk(days, DAYS_PER_WEEK).map((week, rowIndex) => (
+        <View key={rowIndex} className="flex-row">
+          {week.map((day, columnIndex) => (
+            <Fragment key={columnIndex}>{renderDay(day)}</Fragment>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
