@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/navigation/components/NotFoundScreen';
+export { BoardScreen as default } from '@/features/board/components/BoardScreen';

@@ -1,0 +1,46 @@
+import type { BoardMatch, ReviewedDraft } from '@centrespot/domain/board/types';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CandidateFactList } from '@/features/picker/components/CandidateFactList';
+import { ProblemList } from '@/features/picker/components/ProblemList';
+import { Banner } from '@/shared/components/feedback/Banner';
+
+/** Says what speaks against a draft or, if nothing does, why it was picked. */
+export function DraftBanner({
+  draft,
+  match,
+}: {
+  draft: ReviewedDraft;
+  match: BoardMatch;
+}): ReactNode {
+  const { fullName, role, blocker, problems, reason } = draft;
+  const { t } = useTranslation();
+  const title = t('board.draft.title', { name: fullName });
+  if (blocker) {
+    const message = t(`board.blockers.${blocker}`);
+    return <Banner tone="red" icon="alert-circle-outline" title={title} message={message} />;
+  }
+  if (problems.length > 0) {
+    const teamNames = { home: match.homeTeam.name, away: match.awayTeam.name };
+    return (
+      <Banner title={title}>
+        <ProblemList problems={problems} teamNames={teamNames} />
+      </Banner>
+    );
+  }
+  if (!reason) {
+    const message = t('board.draft.placedByStaff');
+    return <Banner tone="cyan" icon="pencil-outline" title={title} message={message} />;
+  }
+  const highlight = t(`proposal.highlights.${reason.highlight}`);
+  return (
+    <Banner
+      tone="cyan"
+      icon="sparkles-outline"
+      title={title}
+      message={t('proposal.reason', { highlight, count: reason.eligibleCount })}
+    >
+      <CandidateFactList facts={reason.facts} match={match} role={role} />
+    </Banner>
+  );
+}
