@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/navigation/components/NotFoundScreen';
+export { FairnessScreen as default } from '@/features/fairness/components/FairnessScreen';
