@@ -78,6 +78,8 @@ export function CatalogList({ kind }: { kind: CatalogKind }): ReactNode {
         </View>
       )}
       <List
+        // New results start at the top.
+        key={`${filter} ${deferredSearch}`}
         items={results.filter(FILTERS[filter])}
         renderItem={(entry) => <CatalogRow kind={kind} entry={entry} />}
         emptyState={<QueryFrame query={query}>{() => emptyState}</QueryFrame>}

@@ -35,10 +35,7 @@ function RefereeFields({ control }: { control: PersonControl }): ReactNode {
         control={control}
         name="category"
         label={t('people.fields.category')}
-        options={[
-          ...CATEGORIES.map((value) => ({ value, label: t(`common.categories.${value}`) })),
-          { value: null, label: t('common.notSet') },
-        ]}
+        options={CATEGORIES.map((value) => ({ value, label: t(`common.categories.${value}`) }))}
       />
       <EligibilitySection control={control} />
     </>

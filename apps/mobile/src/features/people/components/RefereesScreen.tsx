@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InviteBanner } from '@/features/imports/components/InviteBanner';
 import { NextStepBar } from '@/features/setup/components/NextStepBar';
 import { SetupEmptyState } from '@/features/setup/components/SetupEmptyState';
 import { useNextSetupStep } from '@/features/setup/hooks/useNextSetupStep';
@@ -49,7 +50,7 @@ export function RefereesScreen(): ReactNode {
             />
           </ScrollArea>
         ) : (
-          <PeopleList group="referees" />
+          <PeopleList group="referees" header={<InviteBanner />} />
         )}
       </Screen>
     </PeopleSplitView>

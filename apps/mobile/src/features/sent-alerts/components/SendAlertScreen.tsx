@@ -37,6 +37,11 @@ export function SendAlertScreen(): ReactNode {
   const [reviewedAlert, setReviewedAlert] = useState<SendAlertInput | null>(null);
   const sending = useSendAlert(() => setReviewedAlert(null));
 
+  function openConfirmation(alert: SendAlertInput): void {
+    sending.reset();
+    setReviewedAlert(alert);
+  }
+
   return (
     <Screen
       header={<PushedHeader title={t('sentAlerts.send')} />}
@@ -46,7 +51,7 @@ export function SendAlertScreen(): ReactNode {
           <Button
             label={t('sentAlerts.form.review')}
             isDisabled={isAudienceEmpty}
-            onPress={handleSubmit((alert) => setReviewedAlert(alert))}
+            onPress={handleSubmit(openConfirmation)}
           />
         </>
       }

@@ -1,4 +1,5 @@
 import { readLocation } from '@centrespot/domain/imports/catalog/location';
+import { round } from 'es-toolkit/math';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +25,11 @@ const INVALID_LOCATION = { lat: NaN, lng: NaN };
 /** One number with a decimal comma, which would otherwise be read as a pair of whole degrees. */
 const SINGLE_NUMBER_PATTERN = /^\D?\d+,\d+$/;
 
+/** Six decimals are accurate to about 10 cm. */
+function formatLocation(lat: number, lng: number): string {
+  return `${round(lat, 6)}, ${round(lng, 6)}`;
+}
+
 function parseLocation(text: string): { lat: number | null; lng: number | null } {
   const location = text.trim().replace(/\s+/g, ' ').replace(' ,', ',');
   if (location === '') return { lat: null, lng: null };
@@ -45,7 +51,7 @@ export function LocationField<Values extends FieldValues, Output>(
   }).field;
   const hasLocation = Number.isFinite(lat) && Number.isFinite(lng);
   const hasError = latitude.fieldState.invalid;
-  const [text, setText] = useState(hasLocation ? `${lat}, ${lng}` : '');
+  const [text, setText] = useState(hasLocation ? formatLocation(lat, lng) : '');
   const [isFocused, setIsFocused] = useState(false);
 
   function changeText(newText: string): void {
