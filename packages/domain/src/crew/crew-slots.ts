@@ -61,13 +61,13 @@ export function isPickStale({ holder, pick }: CrewSlot): boolean {
   return pick.replaces !== holder.id || pick.replacesStatus !== holder.status;
 }
 
-/** Returns the requests for the picks of `slots`. A stale pick is left out. */
-export function listSlotRequests(slots: readonly CrewSlot[]): SlotRequest[] {
-  return slots.flatMap((slot) => {
-    if (!slot.pick || isPickStale(slot)) return [];
-    const { fullName, problems, ...request } = slot.pick;
-    return request;
-  });
+/** Lists the picks that can be sent, which a stale one cannot. */
+export function listReadyPicks(slots: readonly CrewSlot[]): CrewPick[] {
+  return slots.flatMap((slot) => (slot.pick && !isPickStale(slot) ? slot.pick : []));
+}
+
+export function toSlotRequest({ fullName, problems, ...request }: CrewPick): SlotRequest {
+  return request;
 }
 
 /** Lists the officials whom a postponement withdrew and who can take their role again. */

@@ -133,6 +133,20 @@ test('a failed send keeps the picks', async () => {
   expect(screen.getByText('Jo Quill')).toBeVisible();
 });
 
+test('a pick that was sent elsewhere does not return when its referee declines', async () => {
+  const app = await openCrewBuilder();
+  const sentOffer = { ...offer, refereeId: CANDIDATE.id };
+  await pickMainReferee();
+  app.setMatch({ assignments: [sentOffer] });
+  await app.announceMatchChange();
+  await screen.findByText('Pending');
+
+  app.setMatch({ assignments: [{ ...sentOffer, status: 'declined' }] });
+  await app.announceMatchChange();
+
+  expect(await screen.findByRole('button', { name: 'Reassign: Main referee' })).toBeVisible();
+});
+
 test('leaving with unsent picks asks first', async () => {
   await new MatchApp().launch('/matches');
   await pressControl(/^Harwick Town v Eastmoor Rovers/);

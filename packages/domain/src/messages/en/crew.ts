@@ -25,6 +25,7 @@ export const crew = {
     refused: 'E-mail refused',
     delayed: 'E-mail delayed',
   },
+  declinedBy: '{{name}} declined',
   declineReason: 'Reason for declining',
   releaseReason: 'Reason for the release request',
   answerBy: 'Answer by {{deadline}}',
@@ -70,6 +71,7 @@ export const crew = {
     offline: 'You are offline. Your choices stay here until you can send them.',
   },
   deadline: {
+    action: 'Deadline',
     change: 'Change deadline',
     title: 'Deadline to answer',
     label: 'Answer by',

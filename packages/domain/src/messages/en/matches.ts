@@ -34,7 +34,7 @@ export const matches = {
     notFoundMessage: 'The link may be incomplete or out of date.',
     notFoundAction: 'Go to Matches',
     notesTitle: 'Notes for the crew',
-    noNotes: 'Parking, meeting point, kit or a contact at the ground.',
+    noNotes: 'No notes yet. Add parking, a meeting point or a contact at the ground.',
     addNotes: 'Add notes',
     editNotes: 'Edit notes',
     cancelled: 'This match is cancelled',

@@ -19,8 +19,13 @@ export function AttentionItemList({ items }: { items: readonly AttentionItem[] }
       case 'deadline_near':
       case 'unseen_change':
         return selectSlot(item.match.id, { sheet: 'receipts', role: item.role });
+      case 'unfilled': {
+        const [role, ...otherRoles] = item.roles;
+        return role && otherRoles.length === 0
+          ? selectSlot(item.match.id, { sheet: 'picker', role })
+          : selectItem(item.match.id);
+      }
       case 'release_requested':
-      case 'unfilled':
       case 'postponed':
         return selectItem(item.match.id);
       case 'mail_delayed':

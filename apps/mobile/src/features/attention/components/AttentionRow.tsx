@@ -42,16 +42,18 @@ export function AttentionRow({ item, isFirst, onPress }: AttentionRowProps): Rea
     >
       <IconTile {...KIND_ICONS[item.kind]} size={32} />
       <View className="flex-1">
-        <Text size="secondary" weight="semibold" numberOfLines={3}>
-          {title}
-        </Text>
+        <View className="flex-row items-center gap-2">
+          <Text size="secondary" weight="semibold" numberOfLines={3} className="flex-1">
+            {title}
+          </Text>
+          <Text size="caption" weight="bold" tone="lime">
+            {action}
+          </Text>
+        </View>
         <Text size="caption" tone="grey" numberOfLines={2}>
           {detail}
         </Text>
       </View>
-      <Text size="caption" weight="bold" tone="lime">
-        {action}
-      </Text>
     </PressableCard>
   );
 }

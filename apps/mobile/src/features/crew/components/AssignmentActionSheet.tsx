@@ -3,10 +3,13 @@ import type { StaffAssignment } from '@centrespot/domain/assignments/types';
 import type { MatchView } from '@centrespot/domain/matches/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useApiMutation } from '@/shared/api/useApiMutation';
 import { showToast } from '@/shared/components/feedback/toast';
 import { Sheet } from '@/shared/components/layout/Sheet';
 import { MatchSummary } from '@/shared/components/match/MatchSummary';
+import { RoleBadge } from '@/shared/components/match/RoleBadge';
+import { StatusPill } from '@/shared/components/match/StatusPill';
 import { Text } from '@/shared/components/ui/Text';
 
 const ACTIONS = {
@@ -50,7 +53,11 @@ export function AssignmentActionSheet({
         onPress: () => submission.mutate({ params: { id: assignment.id } }),
       }}
     >
-      <MatchSummary match={match} detail={t(`common.roles.${assignment.role}`)} />
+      <View className="flex-row flex-wrap gap-2">
+        <RoleBadge role={assignment.role} />
+        <StatusPill status={assignment.status} />
+      </View>
+      <MatchSummary match={match} />
       <Text tone="grey">{t(`crew.${action}.message`)}</Text>
     </Sheet>
   );

@@ -7,7 +7,7 @@ import { showToast } from '@/shared/components/feedback/toast';
 import { Button } from '@/shared/components/ui/Button';
 import type { CrewFooterProps } from './SendFooter';
 
-export function CorrectionFooter({ match, crew, onSaved }: CrewFooterProps): ReactNode {
+export function CorrectionFooter({ match, picks, onSaved }: CrewFooterProps): ReactNode {
   const { t } = useTranslation();
   const correction = useApiMutation(crewEndpoints.correctCrew, {
     onSuccess() {
@@ -15,12 +15,12 @@ export function CorrectionFooter({ match, crew, onSaved }: CrewFooterProps): Rea
       showToast({ title: t('crew.correction.done') });
     },
   });
-  const body = { crew: crew.map(({ role, refereeId }) => ({ role, refereeId })) };
+  const body = { crew: picks.map(({ role, refereeId }) => ({ role, refereeId })) };
   return (
     <>
       <ErrorBanner error={correction.error} />
       <Button
-        label={t('crew.correction.save', { count: crew.length })}
+        label={t('crew.correction.save', { count: picks.length })}
         isBusy={correction.isPending}
         onPress={() => correction.mutate({ params: { id: match.id }, body })}
       />

@@ -2,12 +2,12 @@ import {
   addPick,
   listCrewSlots,
   listPostponedCrew,
-  listSlotRequests,
+  listReadyPicks,
   type CrewPick,
 } from '@centrespot/domain/crew/crew-slots';
 import type { MatchDetail } from '@centrespot/domain/matches/types';
 import { formatFixture } from '@centrespot/domain/messages/match-text';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MatchNotesCard } from '@/features/matches/components/MatchNotesCard';
@@ -43,8 +43,14 @@ export function CrewBuilder({ match, picks, onPicksChange }: CrewBuilderProps): 
   const slots = listCrewSlots(match, mode === 'closed' ? [] : picks, now);
   const holders = slots.flatMap(({ holder }) => holder ?? []);
   const sheetSlot = slots.find(({ role }) => role === sheetRole);
-  const crew = listSlotRequests(slots);
+  const readyPicks = listReadyPicks(slots);
   const Footer = mode === 'offer' ? SendFooter : CorrectionFooter;
+
+  // A pick ends when its match closes, or when a request that timed out has taken effect.
+  useEffect(() => {
+    const remainingPicks = slots.flatMap(({ pick }) => pick ?? []);
+    if (remainingPicks.length < picks.length) onPicksChange(remainingPicks);
+  }, [slots, picks, onPicksChange]);
 
   function savePick(pick: CrewPick): void {
     onPicksChange(addPick(picks, pick));
@@ -54,19 +60,25 @@ export function CrewBuilder({ match, picks, onPicksChange }: CrewBuilderProps): 
     <Screen
       header={<PushedHeader title={t('matches.detail.title')} subtitle={formatFixture(match, t)} />}
       footer={
-        crew.length > 0 && <Footer match={match} crew={crew} onSaved={() => onPicksChange([])} />
+        readyPicks.length > 0 && (
+          <Footer match={match} picks={readyPicks} onSaved={() => onPicksChange([])} />
+        )
       }
     >
       <ScrollArea>
         {mode === 'offer' &&
-          holders.map((holder) => (
-            <ReleaseRequestBanner
-              key={holder.id}
-              match={match}
-              assignment={holder}
-              onReplace={() => openSheet({ sheet: 'picker', role: holder.role })}
-            />
-          ))}
+          slots.map(
+            ({ holder, pick }) =>
+              holder &&
+              !pick && (
+                <ReleaseRequestBanner
+                  key={holder.id}
+                  match={match}
+                  assignment={holder}
+                  onReplace={() => openSheet({ sheet: 'picker', role: holder.role })}
+                />
+              ),
+          )}
         {mode === 'offer' && picks.length === 0 && (
           <SameCrewBanner
             matchId={match.id}

@@ -1,4 +1,4 @@
-import type { CrewPick } from '@centrespot/domain/crew/crew-slots';
+import { toSlotRequest, type CrewPick } from '@centrespot/domain/crew/crew-slots';
 import { crewEndpoints } from '@centrespot/domain/crew/endpoints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,7 +42,7 @@ export function SameCrewBanner({
   });
   if (previousCrew.length === 0) return null;
 
-  const crew = previousCrew.map(({ role, refereeId }) => ({ role, refereeId }));
+  const crew = previousCrew.map(toSlotRequest);
   const names = previousCrew.map(({ fullName }) => fullName).join(', ');
   return (
     <Banner

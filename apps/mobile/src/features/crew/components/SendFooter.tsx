@@ -1,7 +1,7 @@
 import { getDefaultDeadline } from '@centrespot/domain/assignments/deadline';
 import type { Timestamp } from '@centrespot/domain/common/time';
+import { toSlotRequest, type CrewPick } from '@centrespot/domain/crew/crew-slots';
 import { crewEndpoints } from '@centrespot/domain/crew/endpoints';
-import type { SlotRequest } from '@centrespot/domain/crew/schemas';
 import type { CrewWarning } from '@centrespot/domain/eligibility/types';
 import type { MatchView } from '@centrespot/domain/matches/types';
 import { useState, type ReactNode } from 'react';
@@ -13,7 +13,6 @@ import { showToast } from '@/shared/components/feedback/toast';
 import { Sheet } from '@/shared/components/layout/Sheet';
 import { MatchSummary } from '@/shared/components/match/MatchSummary';
 import { Button } from '@/shared/components/ui/Button';
-import { Icon } from '@/shared/components/ui/Icon';
 import { Text } from '@/shared/components/ui/Text';
 import { playConfirmationHaptic } from '@/shared/haptics';
 import { useFormatDate } from '@/shared/i18n/useFormatDate';
@@ -25,12 +24,12 @@ import { WarningBanner } from './WarningBanner';
 
 export interface CrewFooterProps {
   match: MatchView;
-  crew: SlotRequest[];
+  picks: readonly CrewPick[];
   onSaved: () => void;
 }
 
 /** Sends the offers whole. Only warnings that the server reported and staff saw are overridden. */
-export function SendFooter({ match, crew, onSaved }: CrewFooterProps): ReactNode {
+export function SendFooter({ match, picks, onSaved }: CrewFooterProps): ReactNode {
   const { t } = useTranslation();
   const formatDate = useFormatDate();
   const now = useServerNow();
@@ -54,31 +53,35 @@ export function SendFooter({ match, crew, onSaved }: CrewFooterProps): ReactNode
     const overrideRefereeIds = warnings.map(({ refereeId }) => refereeId);
     submission.mutate({
       params: { id: match.id },
-      body: { crew, respondBy: manualDeadline, overrideRefereeIds },
+      body: { crew: picks.map(toSlotRequest), respondBy: manualDeadline, overrideRefereeIds },
     });
   }
 
   return (
     <>
       {warnings.length === 0 && <ErrorBanner error={failure} />}
-      <View className="-my-2 -mr-4 flex-row items-center gap-2">
-        <Icon name={isOnline ? 'time-outline' : 'cloud-offline-outline'} size={18} />
-        <Text size="secondary" tone="grey" className="flex-1">
-          {isOnline
-            ? t('crew.answerBy', { deadline: formatDate(deadline, 'shortDateTime') })
-            : t('crew.send.offline')}
-        </Text>
+      <View className="-my-1 -mr-4 flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text size="secondary" weight="semibold" numberOfLines={1}>
+            {picks.map(({ fullName }) => fullName).join(', ')}
+          </Text>
+          <Text size="caption" tone="grey">
+            {isOnline
+              ? t('crew.answerBy', { deadline: formatDate(deadline, 'shortDateTime') })
+              : t('crew.send.offline')}
+          </Text>
+        </View>
         <Button
           size="pill"
           variant="link"
-          label={t('crew.actions.change')}
+          label={t('crew.deadline.action')}
           accessibleName={t('crew.deadline.change')}
           onPress={() => setIsDeadlineOpen(true)}
         />
       </View>
       <Button
         icon="paper-plane-outline"
-        label={t('crew.send.action', { count: crew.length })}
+        label={t('crew.send.action', { count: picks.length })}
         isBusy={submission.isPending}
         isDisabled={!isOnline}
         onPress={sendOffers}

@@ -6,7 +6,9 @@ import {
 } from '@centrespot/domain/crew/crew-slots';
 import type { MatchView } from '@centrespot/domain/matches/types';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { RefereePickerSheet } from '@/features/picker/components/RefereePickerSheet';
+import { Banner } from '@/shared/components/feedback/Banner';
 
 interface SlotPickerSheetProps {
   match: MatchView;
@@ -19,6 +21,7 @@ interface SlotPickerSheetProps {
 
 export function SlotPickerSheet(props: SlotPickerSheetProps): ReactNode {
   const { match, slot, picks, isCorrection, onPick, onClose } = props;
+  const { t } = useTranslation();
   // The sheet covers the crew, so an acceptance that arrives while it is open has not been seen.
   const [seenHolder] = useState(slot.holder);
 
@@ -43,6 +46,15 @@ export function SlotPickerSheet(props: SlotPickerSheetProps): ReactNode {
       isCorrection={isCorrection}
       onPick={pickCandidate}
       onClose={onClose}
-    />
+    >
+      {slot.assignment?.declineReason && (
+        <Banner
+          tone="grey"
+          icon="close-circle-outline"
+          title={t('crew.declinedBy', { name: slot.assignment.referee.fullName })}
+          message={slot.assignment.declineReason}
+        />
+      )}
+    </RefereePickerSheet>
   );
 }
