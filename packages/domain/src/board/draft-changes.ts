@@ -17,7 +17,7 @@ export function assertDistinctChanges(changes: readonly DraftChange[]): void {
   }
 }
 
-/** Lists the drafts in a changed slot, and those whose referee moves to another role of the match. */
+/** Lists the drafts in a changed slot, and those whose referee moves to another role. */
 export function listSupersededDrafts(
   storedDrafts: readonly Draft[],
   changes: readonly DraftChange[],

@@ -16,6 +16,8 @@ export const TOTAL_LOAD_WEIGHT = 3;
 export const CONSECUTIVE_ROLE_WEIGHT = 200;
 /** Per adjacent match of a team that the referee has in any role. */
 export const CONSECUTIVE_WEIGHT = 100;
+/** Per match with a team that the referee has in another role group. */
+const OTHER_ROLE_REPEAT_WEIGHT = 0.1;
 
 /** The cost of one more match with a team that the referee has `matchCount` times in the role. */
 export function getRepeatCost(matchCount: number): number {
@@ -26,6 +28,7 @@ export function getTeamCost(history: TeamHistory | undefined, roleGroup: RoleGro
   if (!history) return 0;
   return (
     getRepeatCost(history.load[roleGroup]) +
+    OTHER_ROLE_REPEAT_WEIGHT * (sumLoad(history.load) - history.load[roleGroup]) +
     CONSECUTIVE_ROLE_WEIGHT * history.adjacentLoad[roleGroup] +
     CONSECUTIVE_WEIGHT * sumLoad(history.adjacentLoad)
   );

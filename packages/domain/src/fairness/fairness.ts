@@ -82,7 +82,7 @@ function measureSpread(
   };
 }
 
-/** `fixtures` are one competition's, in kick-off order. Equal loads keep the order of `profiles`. */
+/** `fixtures` must be in kick-off order. Equal loads keep the order of `profiles`. */
 export function measureFairness(
   fixtures: readonly Fixture[],
   requirements: Requirements,

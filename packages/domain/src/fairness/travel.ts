@@ -24,7 +24,7 @@ export function getMeanDistanceKm(distancesKm: readonly (number | null)[]): numb
   return knownDistancesKm.length === 0 ? 0 : mean(knownDistancesKm);
 }
 
-/** A referee without a home location gets the mean trip, which neither favours nor penalises them. */
+/** A referee without a home location gets the mean trip, so that they are not favoured. */
 export function estimateTrips(
   referees: readonly Pick<User, 'homeLat' | 'homeLng'>[],
   stadium: Pick<Stadium, 'lat' | 'lng'>,

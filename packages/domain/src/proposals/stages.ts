@@ -26,8 +26,8 @@ function startsNewStage(
 
 /**
  * Splits a long period into stages of about a week, to be solved one after another, so that the
- * time taken is proportional to the number of weeks. No hard rule links two stages, so together they
- * still fill as many slots as possible.
+ * time taken is proportional to the number of weeks. No hard rule links two stages, so together
+ * they still fill as many slots as possible.
  */
 export function splitIntoStages({ matches, timeZone }: ProposalInput): ProposalMatch[][] {
   const stages: ProposalMatch[][] = [];

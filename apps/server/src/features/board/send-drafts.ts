@@ -13,7 +13,7 @@ import { lockCrews } from '../crew/lock-crews';
 import { attachCrews } from '../matches/read-matches';
 import { reviewDrafts } from './review-drafts';
 
-/** Offers the approved drafts that are still possible in one commit, so each referee is told once. */
+/** Offers the approved drafts that are still possible. One commit tells each referee once. */
 export async function sendDrafts(
   context: UseCaseContext,
   { drafts: approvals, respondBy }: SendDraftsInput,

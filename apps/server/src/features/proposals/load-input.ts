@@ -25,7 +25,7 @@ import { attachBoardSlots } from '../board/read-board';
 const LONGEST_DAY_MS = 25 * HOUR_MS;
 
 /** The matches of a proposal as they are now, and the hard rules on filling them. */
-export interface RoundState {
+interface RoundState {
   board: BoardMatch[];
   /** The open drafts of every match that the proposal does not replace. */
   keptDrafts: OpenDraft[];

@@ -10,7 +10,7 @@ import { lockProposal, saveProposal } from './proposal-records';
 const WORKER_URL = new URL('./propose.worker', import.meta.url);
 const MAX_ATTEMPTS = 3;
 
-/** Saves the picks as drafts. Returns false, having saved nothing, if they should be solved again. */
+/** Saves the picks as drafts, or returns false if the round should be solved again. */
 async function finishProposal(
   context: SystemContext,
   id: string,
@@ -39,7 +39,7 @@ async function finishProposal(
   return true;
 }
 
-/** Solves without holding any lock, then checks the picks against the current data and saves them. */
+/** Solves without holding any lock, then checks the picks against the current data. */
 export async function runProposal(
   { store, clock, settings }: Services,
   record: ProposalRecord,

@@ -38,7 +38,7 @@ function compressVectors(
   };
 }
 
-/** A minimisation over non-negative columns that grows between solves, each starting from the last. */
+/** A minimisation over non-negative columns. It can grow between warm-started solves. */
 export class LinearProgram {
   columnCount = 0;
   rowCount = 0;

@@ -65,8 +65,9 @@ function optimizeRelaxation(
       !isSmallRound(crews.demands) &&
       recentSaving < MIN_GAP &&
       maxSaving < MIN_EMPTY_SLOT_COST / 100;
-    if (maxSaving <= allowedGap || hasStalled)
+    if (maxSaving <= allowedGap || hasStalled) {
       return { solution, bound: solution.objective - maxSaving, allowedGap };
+    }
 
     crews.addPicks(picks);
     objectives.push(solution.objective);

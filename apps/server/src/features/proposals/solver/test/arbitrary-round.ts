@@ -46,7 +46,7 @@ const refereeArbitrary = fc.record({
   ),
 });
 
-/** A round in UTC whose blocks are single whole days, which no match runs into from the day before. */
+/** A round in UTC whose blocks are single whole days and whose matches end by midnight. */
 export function createRoundArbitrary(limits: {
   matchCount: number;
   roleCount: number;
