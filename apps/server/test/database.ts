@@ -43,7 +43,14 @@ export async function createTestDatabase() {
     name,
     url: url.href,
     async drop() {
-      await runSql(SERVER_URL, `drop database ${name} with (force)`);
+      // `drop … with (force)` fails for a role that may not terminate an autovacuum worker.
+      await runSql(SERVER_URL, `alter database ${name} allow_connections false`);
+      await runSql(
+        SERVER_URL,
+        'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+        [name],
+      );
+      await runSql(SERVER_URL, `drop database ${name}`);
     },
   };
 }
