@@ -23,6 +23,8 @@ export function ChangeBanner({ previousMatch, match }: ChangeBannerProps): React
     return field === 'kickoffAt' ? formatDate(value, 'dateTime') : value;
   }
 
+  // An edit that staff have reverted leaves nothing to show.
+  if (differences.length === 0) return null;
   return (
     <Banner
       icon="alert-circle-outline"

@@ -6,9 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AlertBell } from '@/features/alerts/components/AlertBell';
 import { AssignmentSplitView } from '@/features/assignment/components/AssignmentSplitView';
+import { DayGrid } from '@/shared/components/layout/DayGrid';
 import { HomeHeader } from '@/shared/components/layout/HomeHeader';
 import { Screen } from '@/shared/components/layout/Screen';
 import { ScrollArea } from '@/shared/components/layout/ScrollArea';
+import { useIsWideScreen } from '@/shared/components/layout/useIsWideScreen';
 import { Chip } from '@/shared/components/ui/Chip';
 import { PeriodStepper } from '@/shared/components/ui/PeriodStepper';
 import { UnderlineTabs } from '@/shared/components/ui/UnderlineTabs';
@@ -16,13 +18,14 @@ import { useFormatDate } from '@/shared/i18n/useFormatDate';
 import { useCalendarPeriod } from '../hooks/useCalendarPeriod';
 import { DayAgenda } from './DayAgenda';
 import { HourGrid } from './HourGrid';
-import { MonthGrid } from './MonthGrid';
+import { MonthCell } from './MonthCell';
 import { RoleLegend } from './RoleLegend';
 import { SwipeArea } from './SwipeArea';
 
 export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
   const formatDate = useFormatDate();
+  const isWideScreen = useIsWideScreen();
   const [view, setView] = useState<CalendarView>('month');
   const { selectedDate, days, selectDay, selectToday, stepPeriod } = useCalendarPeriod(view);
   const selectedDay = days.find(({ isSelected }) => isSelected);
@@ -63,7 +66,16 @@ export function CalendarScreen(): ReactNode {
           <SwipeArea onSwipe={stepPeriod}>
             <View className="gap-2 rounded-2xl bg-card p-2">
               {view === 'month' ? (
-                <MonthGrid days={days} onSelectDay={selectDay} />
+                <DayGrid
+                  days={days}
+                  renderDay={(day) => (
+                    <MonthCell
+                      day={day}
+                      showsTitles={isWideScreen}
+                      onPress={() => selectDay(day.key)}
+                    />
+                  )}
+                />
               ) : (
                 <HourGrid days={days} />
               )}

@@ -1,3 +1,4 @@
+import { formatPhoneNumber } from '@centrespot/domain/users/phone-format';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InfoCard } from '@/shared/components/cards/InfoCard';
@@ -36,7 +37,7 @@ export function DetailsCard(): ReactNode {
       <InfoRow
         icon="call-outline"
         label={t('profile.details.phone')}
-        value={phone ?? t('common.notSet')}
+        value={phone === null ? t('common.notSet') : formatPhoneNumber(phone)}
         trailing={
           <IconButton
             icon="create-outline"

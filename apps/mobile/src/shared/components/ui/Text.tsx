@@ -37,7 +37,7 @@ export function Text({
   return (
     <NativeText
       {...props}
-      className={`${SIZE_CLASSES[size]} ${WEIGHT_CLASSES[weight]} text-${tone} ${className}`}
+      className={`min-w-0 ${SIZE_CLASSES[size]} ${WEIGHT_CLASSES[weight]} text-${tone} ${className}`}
     />
   );
 }
