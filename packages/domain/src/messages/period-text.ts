@@ -1,3 +1,4 @@
+import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import { setISODay } from 'date-fns/setISODay';
 import type { UnavailablePeriod } from '../availability/types';
@@ -11,10 +12,12 @@ export function formatPeriodDates(
   t: Translate,
   formatDate: FormatDate,
 ): string {
-  const first = formatDate(parseISO(startDate), 'shortDate');
+  const firstDate = parseISO(startDate);
+  const first = formatDate(firstDate, 'shortDate');
   if (endDate === null) return t('availability.period.openRange', { first });
   if (endDate === startDate) return first;
-  const last = formatDate(parseISO(endDate), 'shortDate');
+  const lastDate = parseISO(endDate);
+  const last = formatDate(lastDate, isSameYear(firstDate, lastDate) ? 'shortDate' : 'date');
   return t('availability.period.range', { first, last });
 }
 

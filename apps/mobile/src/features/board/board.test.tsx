@@ -138,6 +138,17 @@ test('the To fill filter hides matches whose slots all have drafts', async () =>
   expect(screen.queryByText('Harwick Town')).toBeNull();
 });
 
+test('a match stays under the To fill filter after its last slot is filled', async () => {
+  const app = createBoardApp();
+  await app.launch('/board');
+  await pressControl(/To fill/, 'radio');
+
+  app.server.setResult(getBoard, buildBoard({ matches: [draftedMatch] }));
+  await app.emitPushEvent({ type: 'invalidate', topic: 'drafts' });
+
+  expect(await screen.findByText('Jo Quill')).toBeVisible();
+});
+
 test('the search finds the matches of a drafted referee', async () => {
   const app = createBoardApp({ matches: [draftedMatch, emptyMatch] });
   await app.launch('/board');

@@ -45,14 +45,14 @@ function describeDraft(draft: ReviewedDraft, { match, t, formatDate }: SlotConte
   const detail = reason
     ? formatDetail(t(`proposal.highlights.${reason.highlight}`))
     : t('board.slot.draft');
-  return { title, detail, icon: 'pencil-outline', tone: 'cyan' };
+  return { title, detail, icon: 'create-outline', tone: 'cyan' };
 }
 
 function describeVacancy(slot: BoardSlot, context: SlotContext): SlotContent {
   const { role, assignment, isOpen } = slot;
   const { match, unfilledSlotsById, t } = context;
   const title = t(isOpen ? 'board.slot.empty' : 'common.statuses.unfilled');
-  const icon = isOpen ? 'add-outline' : 'remove-outline';
+  const icon = 'close-circle-outline';
   const unfilledSlot = unfilledSlotsById.get(getSlotId({ matchId: match.id, role }));
   if (isOpen && unfilledSlot) {
     return { title, icon, detail: describeUnfilledSlot(unfilledSlot, t), tone: 'yellow' };

@@ -23,7 +23,7 @@ export const board = {
   },
   search: 'Search teams or referees',
   filterLabel: 'Matches to show',
-  filters: { all: 'All', empty: 'To fill', drafts: 'With drafts', warnings: 'With warnings' },
+  filters: { all: 'All', empty: 'To fill', drafts: 'Drafts', warnings: 'Warnings' },
   matchColumn: 'Match',
   keyboardHint: 'Arrow keys move between slots. Enter opens one, and Delete removes its draft.',
   slot: {

@@ -1,5 +1,5 @@
 export const picker = {
-  subtitle: '{{fixture}} · {{kickoff}}',
+  subtitle: '{{kickoff}} · {{fixture}}',
   search: 'Search referees',
   available: 'Available',
   notAvailable: 'Not available',

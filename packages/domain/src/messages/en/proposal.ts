@@ -29,7 +29,7 @@ export const proposal = {
     best_overall: 'Fairest for the round',
   },
   reason_one: '{{highlight}}.',
-  reason_other: '{{highlight}}, among {{count}} who could do it.',
+  reason_other: '{{highlight}}. Chosen from {{count}} who could do it.',
   emptyTitle: 'The proposal found nobody',
   noReferees: 'No active referees',
   outdated: 'Changed while proposing. Propose again.',

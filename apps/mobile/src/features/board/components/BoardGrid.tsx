@@ -12,7 +12,7 @@ import { useGridFocus } from '../hooks/useGridFocus';
 import type { UnfilledSlotsById } from '../unfilled-slots';
 import { BoardGridRow, MATCH_COLUMN_CLASSES, MATCH_COLUMN_ID } from './BoardGridRow';
 
-const ROW_HEIGHT = 58;
+const ROW_HEIGHT = 72;
 
 function ColumnHeaders({ roles }: { roles: CrewRole[] }): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import type { CrewRole } from '@centrespot/domain/assignments/types';
 import type { BoardMatch, BoardSlot } from '@centrespot/domain/board/types';
-import { formatCompetitionAndRound, formatFixture } from '@centrespot/domain/messages/match-text';
+import { formatCompetitionAndRound } from '@centrespot/domain/messages/match-text';
 import { router } from 'expo-router';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { Platform, Pressable, View, type PressableProps } from 'react-native';
 import { Text } from '@/shared/components/ui/Text';
 import { useFormatDate } from '@/shared/i18n/useFormatDate';
 import { getColor, STATUS_TONES } from '@/shared/styles/theme';
@@ -14,7 +14,7 @@ import type { UnfilledSlotsById } from '../unfilled-slots';
 import { SlotLabel } from './SlotLabel';
 
 export const MATCH_COLUMN_ID = 'match';
-export const MATCH_COLUMN_CLASSES = 'flex-[1.8]';
+export const MATCH_COLUMN_CLASSES = 'flex-[1.7]';
 const CELL_CLASSES =
   'flex-1 flex-row items-center gap-2 rounded-xl px-3 hover:bg-raised active:opacity-70';
 
@@ -24,7 +24,7 @@ function MatchLabel({ match }: { match: BoardMatch }): ReactNode {
   const isScheduled = match.status === 'scheduled';
   return (
     <>
-      <View className="min-w-[76px]">
+      <View className="min-w-[72px]">
         <Text size="secondary" weight="bold" tone="lime">
           {formatDate(match.kickoffAt, 'time')}
         </Text>
@@ -34,7 +34,10 @@ function MatchLabel({ match }: { match: BoardMatch }): ReactNode {
       </View>
       <View className="flex-1">
         <Text size="secondary" weight="semibold" numberOfLines={1}>
-          {formatFixture(match, t)}
+          {match.homeTeam.name}
+        </Text>
+        <Text size="secondary" weight="semibold" numberOfLines={1}>
+          {match.awayTeam.name}
         </Text>
         <Text
           size="caption"
@@ -71,7 +74,8 @@ export function BoardGridRow(props: BoardGridRowProps): ReactNode {
     return {
       role: 'button',
       ref: (view) => registerCell(cell, view),
-      tabIndex: columnId === activeColumnId ? 0 : -1,
+      // A tablet moves the focus by itself, and needs every cell to be focusable.
+      tabIndex: Platform.OS !== 'web' || columnId === activeColumnId ? 0 : -1,
       onFocus: () => setActiveCell(cell),
     };
   }

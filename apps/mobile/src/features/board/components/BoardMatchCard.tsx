@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { FixtureRow } from '@/shared/components/match/FixtureRow';
 import { StatusPill } from '@/shared/components/match/StatusPill';
+import { Icon } from '@/shared/components/ui/Icon';
 import { Text } from '@/shared/components/ui/Text';
 import { useFormatDate } from '@/shared/i18n/useFormatDate';
 import { ROLE_TONES } from '@/shared/styles/theme';
+import { isSlotEmpty } from '../board-filter';
 import { describeSlot } from '../describe-slot';
 import type { UnfilledSlotsById } from '../unfilled-slots';
 import { SlotLabel } from './SlotLabel';
@@ -42,7 +44,7 @@ export function BoardMatchCard({
             role="button"
             aria-label={description.accessibleName}
             onPress={() => onOpenSlot(match.id, slot)}
-            className="min-h-12 flex-row items-center gap-2.5 border-t border-raised px-4 py-1 active:opacity-70"
+            className="min-h-12 flex-row items-center gap-2.5 border-t border-raised px-4 py-1.5 active:opacity-70"
           >
             <Text
               size="caption"
@@ -53,6 +55,7 @@ export function BoardMatchCard({
               {t(`common.roleAbbreviations.${slot.role}`)}
             </Text>
             <SlotLabel {...description} />
+            <Icon name={isSlotEmpty(slot) ? 'add-outline' : 'chevron-forward'} size={16} />
           </Pressable>
         );
       })}

@@ -30,7 +30,7 @@ export function DraftBanner({
   }
   if (!reason) {
     const message = t('board.draft.placedByStaff');
-    return <Banner tone="cyan" icon="pencil-outline" title={title} message={message} />;
+    return <Banner tone="cyan" icon="create-outline" title={title} message={message} />;
   }
   const highlight = t(`proposal.highlights.${reason.highlight}`);
   return (

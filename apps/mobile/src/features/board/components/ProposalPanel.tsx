@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { useApiMutation } from '@/shared/api/useApiMutation';
 import { Banner } from '@/shared/components/feedback/Banner';
 import { showErrorToast, showToast } from '@/shared/components/feedback/toast';
+import { useIsWideScreen } from '@/shared/components/layout/useIsWideScreen';
 import { Button } from '@/shared/components/ui/Button';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { Text } from '@/shared/components/ui/Text';
@@ -44,6 +45,7 @@ function ProposalResult(props: ProposalPanelProps & { proposal: Proposal }): Rea
   const { proposal, matches, isRunning, startProposal } = props;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const buttonClasses = useIsWideScreen() ? '' : 'shrink grow';
   const undo = useApiMutation(proposalEndpoints.discardProposal, {
     onSuccess: () =>
       showToast({ title: t('proposal.undone'), message: t('proposal.undoneMessage') }),
@@ -54,7 +56,7 @@ function ProposalResult(props: ProposalPanelProps & { proposal: Proposal }): Rea
   if (draftCount === 0 && unfilledSlots.length === 0) return null;
 
   return (
-    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2 rounded-2xl border border-cyan/35 bg-card px-3 py-2">
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2 rounded-2xl border border-cyan/35 bg-card p-2.5">
       <View role="status" className="shrink grow basis-64 flex-row items-center gap-3">
         <IconTile icon="sparkles-outline" tone="cyan" size={36} />
         <View className="flex-1">
@@ -89,7 +91,7 @@ function ProposalResult(props: ProposalPanelProps & { proposal: Proposal }): Rea
           isBusy={isRunning}
           isDisabled={!isOnline}
           onPress={() => startProposal({ allowSameDay: true })}
-          className="shrink"
+          className={buttonClasses}
         />
       )}
       {draftCount > 0 && (
@@ -101,6 +103,7 @@ function ProposalResult(props: ProposalPanelProps & { proposal: Proposal }): Rea
           isBusy={undo.isPending}
           isDisabled={!isOnline}
           onPress={() => undo.mutate({ params: { id: proposal.id } })}
+          className={buttonClasses}
         />
       )}
     </View>

@@ -3,6 +3,12 @@ import { useState } from 'react';
 import { useDebouncedValue } from '@/shared/components/form/useDebouncedValue';
 import { filterMatches, searchMatches, type BoardFilter } from '../board-filter';
 
+interface FilterSelection {
+  filter: BoardFilter;
+  /** The matches that fitted when `filter` was chosen, so that a row stays while it is edited. */
+  pinnedIds: string[];
+}
+
 export interface BoardFilterState {
   search: string;
   filter: BoardFilter;
@@ -16,14 +22,26 @@ export interface BoardFilterState {
 
 export function useBoardFilter(matches: BoardMatch[]): BoardFilterState {
   const [search, setSearch] = useState('');
-  const [filter, setFilter] = useState<BoardFilter>('all');
+  const [{ filter, pinnedIds }, setSelection] = useState<FilterSelection>({
+    filter: 'all',
+    pinnedIds: [],
+  });
   const searchResults = searchMatches(matches, useDebouncedValue(search));
+
+  function listMatchIds(boardFilter: BoardFilter): string[] {
+    return filterMatches(matches, boardFilter).map(({ id }) => id);
+  }
+
+  function setFilter(newFilter: BoardFilter): void {
+    setSelection({ filter: newFilter, pinnedIds: listMatchIds(newFilter) });
+  }
 
   function resetFilter(): void {
     setSearch('');
     setFilter('all');
   }
 
-  const visibleMatches = filterMatches(searchResults, filter);
+  const visibleIds = new Set([...pinnedIds, ...listMatchIds(filter)]);
+  const visibleMatches = searchResults.filter(({ id }) => visibleIds.has(id));
   return { search, filter, searchResults, visibleMatches, setSearch, setFilter, resetFilter };
 }

@@ -31,7 +31,11 @@ export function FairnessScreen(): ReactNode {
   const query = useApiQuery(
     fairnessEndpoints.getFairness,
     { params: { id: competition?.id ?? '' }, query: { includeDrafts } },
-    { topics: ['matches', 'drafts', 'users', 'catalog'], enabled: competition !== undefined },
+    {
+      topics: ['matches', 'drafts', 'users', 'catalog'],
+      enabled: competition !== undefined,
+      keepsPreviousData: true,
+    },
   );
   const { data: fairness } = query;
 

@@ -47,7 +47,7 @@ export function RefereeRow(props: RefereeRowProps): ReactNode {
         weight="medium"
         tone={referee.active ? 'white' : 'faint'}
         numberOfLines={2}
-        className="flex-1"
+        className="min-w-0 flex-1"
       >
         {referee.fullName}
       </Text>
