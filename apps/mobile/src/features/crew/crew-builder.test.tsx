@@ -130,7 +130,7 @@ test('a failed send keeps the picks', async () => {
   await pressControl('Send 1 offer');
 
   expect(await screen.findByText(/^Too many attempts/)).toBeVisible();
-  expect(screen.getByText('Jo Quill')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Undo: Jo Quill' })).toBeVisible();
 });
 
 test('a pick that was sent elsewhere does not return when its referee declines', async () => {

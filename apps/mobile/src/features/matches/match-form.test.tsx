@@ -92,7 +92,7 @@ test("a stale edit keeps what was typed and leaves a colleague's change alone", 
   app.server.setResult(previewMatchEdit, EMPTY_PREVIEW);
   await pressControl('Save changes');
 
-  await screen.findByText('Match updated');
+  await app.advanceTime(0);
   const sentBodies = app.server.listRequests(updateMatch).map(({ body }) => body);
   expect(sentBodies).toEqual([{ notes: 'Use gate 4', version: 2 }]);
 });

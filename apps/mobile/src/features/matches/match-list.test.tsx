@@ -80,6 +80,16 @@ describe('the match list', () => {
     expect(await screen.findByText('This could not be loaded')).toBeVisible();
   });
 
+  test('gives way to the set-up guide until there is a match', async () => {
+    const app = new MatchApp();
+    app.server.setResult(listMatches, buildPage([]));
+
+    await app.launch('/matches');
+
+    expect(await screen.findByText('Set up your department')).toBeVisible();
+    expect(screen.queryByText('No upcoming matches')).toBeNull();
+  });
+
   test('tells staff who denied notifications', async () => {
     const app = new MatchApp();
     app.device.pushToken = null;

@@ -6,6 +6,7 @@ import {
 } from '@centrespot/domain/assignments/receipt-steps';
 import type { StaffAssignment } from '@centrespot/domain/assignments/types';
 import type { Match } from '@centrespot/domain/matches/types';
+import { formatPhoneNumber } from '@centrespot/domain/users/phone-format';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -123,7 +124,7 @@ export function ReceiptSheet({
         <MenuRow
           icon="call-outline"
           label={t('crew.actions.call', { name })}
-          description={phone}
+          description={formatPhoneNumber(phone)}
           onPress={() => dialPhoneNumber(phone)}
         />
       )}
