@@ -1,5 +1,5 @@
-import type { Board } from '@centrespot/domain/board/types';
 import { boardEndpoints } from '@centrespot/domain/board/endpoints';
+import type { Board } from '@centrespot/domain/board/types';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
