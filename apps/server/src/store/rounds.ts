@@ -3,7 +3,7 @@ import type { AvailabilityBlock } from '@centrespot/domain/availability/types';
 import type { Draft, DraftKey } from '@centrespot/domain/board/types';
 import type { Timestamp } from '@centrespot/domain/common/time';
 import type { Booking } from '@centrespot/domain/eligibility/clash';
-import type { Fixture, OpenDraft } from '@centrespot/domain/fairness/season';
+import type { Fixture, OpenDraft, RefereeProfile } from '@centrespot/domain/fairness/season';
 import type { ProposalRecord } from '@centrespot/domain/proposals/types';
 import type { UserRecord } from '@centrespot/domain/users/types';
 
@@ -63,8 +63,10 @@ export interface LoadCount {
   earliestRespondBy: Timestamp | null;
 }
 
-/** Narrow reads of the assignments that are active at `now`, for views over a whole season. */
+/** Narrow reads for views over a whole season. Only assignments active at `now` count. */
 export interface RosterRepository {
+  /** Every referee, active or not, in the order of `UserRepository.list`. */
+  listReferees(): Promise<RefereeProfile[]>;
   listSyncVersions(): Promise<Pick<UserRecord, 'id' | 'syncVersion'>[]>;
   /** The number of users plus the sum of their sync versions, which every change raises. */
   getRevision(): Promise<number>;

@@ -1,7 +1,9 @@
 import { isAssignmentActive } from '@centrespot/domain/assignments/status';
 import type { AssignmentRecord } from '@centrespot/domain/assignments/types';
 import { getEarlierTimestamp, type Timestamp } from '@centrespot/domain/common/time';
+import { toRefereeProfile } from '@centrespot/domain/fairness/season';
 import type { Match } from '@centrespot/domain/matches/types';
+import { getUserSearchText } from '@centrespot/domain/users/user-record';
 import type { LoadCount, RosterRepository } from '@centrespot/server/store/rounds';
 import { groupBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
@@ -52,6 +54,11 @@ export function createRosterRepository({
   }
 
   return {
+    listReferees: async () =>
+      users
+        .select(({ role }) => role === 'referee', { getSortKey: getUserSearchText })
+        .map(toRefereeProfile),
+
     listSyncVersions: async () =>
       users.select(() => true).map((user) => pick(user, ['id', 'syncVersion'])),
 

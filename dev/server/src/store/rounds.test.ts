@@ -2,6 +2,7 @@ import { buildPeriod } from '@centrespot/domain/availability/period';
 import type { AvailabilityBlockInput } from '@centrespot/domain/availability/schemas';
 import type { Draft } from '@centrespot/domain/board/types';
 import { addDuration } from '@centrespot/domain/common/time';
+import { toRefereeProfile } from '@centrespot/domain/fairness/season';
 import { buildProposalRecord } from '@centrespot/domain/proposals/proposal-record';
 import { createTestId, KICKOFF, NOW } from '@centrespot/domain/test/builders';
 import type { Repositories } from '@centrespot/server/store/store';
@@ -135,6 +136,14 @@ describeStoreContract('proposals', (test) => {
 });
 
 describeStoreContract('the roster', (test) => {
+  test('referees are listed by name, without staff', async ({ store }) => {
+    const zoe = await saveUser(store, { fullName: 'Zoe', active: false });
+    const ana = await saveUser(store, { fullName: 'Ana' });
+    await saveUser(store, { role: 'assigner' });
+
+    expect(await store.roster.listReferees()).toEqual([ana, zoe].map(toRefereeProfile));
+  });
+
   test('the revision rises with a new user and with a sync version', async ({ store }) => {
     const { id } = await saveUser(store);
     expect(await store.roster.getRevision()).toBe(1);

@@ -40,15 +40,14 @@ export async function loadSchedules(
   const kickoffFrom = addDuration(firstKickoffAt, -marginMs);
   const kickoffUntil = addDuration(lastKickoffAt, marginMs);
 
-  const storedBookings = await store.roster.listBookings(
-    { refereeIds, kickoffFrom, kickoffUntil },
-    now,
-  );
-  const blocks = await store.availability.list({
-    refereeIds,
-    endDateFrom: getShiftedDate(firstKickoffAt, -COVERAGE_MARGIN_DAYS),
-    startDateUntil: getShiftedDate(lastKickoffAt, COVERAGE_MARGIN_DAYS),
-  });
+  const [storedBookings, blocks] = await Promise.all([
+    store.roster.listBookings({ refereeIds, kickoffFrom, kickoffUntil }, now),
+    store.availability.list({
+      refereeIds,
+      endDateFrom: getShiftedDate(firstKickoffAt, -COVERAGE_MARGIN_DAYS),
+      startDateUntil: getShiftedDate(lastKickoffAt, COVERAGE_MARGIN_DAYS),
+    }),
+  ]);
   const refereeIdSet = refereeIds && new Set(refereeIds);
   const isRequested = ({ refereeId, kickoffAt }: Booking): boolean =>
     (refereeIdSet?.has(refereeId) ?? true) && kickoffAt >= kickoffFrom && kickoffAt <= kickoffUntil;

@@ -19,16 +19,17 @@ export async function findCrewWarnings(
     listAssignmentsToJudge(change).map((assignment) => ({ change, assignment })),
   );
   if (subjects.length === 0) return [];
-  const schedules = await loadSchedules(context, {
-    kickoffs: subjects.map(({ change }) => change.match.kickoffAt),
-    refereeIds: uniq(subjects.map(({ assignment }) => assignment.refereeId)),
-    extraBookings: changes.flatMap(listActiveAssignments),
-    supersededMatchIds: new Set(changes.map(({ match }) => match.id)),
-  });
   const competitionIds = uniq(subjects.map(({ change }) => change.match.competitionId));
-  const competitionById = indexById(
-    await context.store.catalog.competitions.list({ ids: competitionIds }),
-  );
+  const [competitions, schedules] = await Promise.all([
+    context.store.catalog.competitions.list({ ids: competitionIds }),
+    loadSchedules(context, {
+      kickoffs: subjects.map(({ change }) => change.match.kickoffAt),
+      refereeIds: uniq(subjects.map(({ assignment }) => assignment.refereeId)),
+      extraBookings: changes.flatMap(listActiveAssignments),
+      supersededMatchIds: new Set(changes.map(({ match }) => match.id)),
+    }),
+  ]);
+  const competitionById = indexById(competitions);
 
   return subjects.flatMap(({ change, assignment }) => {
     const { refereeId, matchId, role } = assignment;

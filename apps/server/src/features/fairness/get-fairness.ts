@@ -15,7 +15,7 @@ export async function getFairness(
   const teamIds = uniq(fixtures.flatMap(({ homeTeamId, awayTeamId }) => [homeTeamId, awayTeamId]));
   const [drafts, referees, teams] = await Promise.all([
     includeDrafts ? store.drafts.listOpen(now) : [],
-    store.users.list({ roles: ['referee'] }),
+    store.roster.listReferees(),
     store.catalog.teams.list({ ids: teamIds }),
   ]);
   return measureFairness(addDraftsToFixtures(fixtures, drafts), competition, referees, teams);

@@ -3,12 +3,7 @@ import type { BoardMatch } from '@centrespot/domain/board/types';
 import { getRequired, indexById } from '@centrespot/domain/common/lookup';
 import { HOUR_MS } from '@centrespot/domain/common/time';
 import { wasTurnedDown } from '@centrespot/domain/eligibility/declined';
-import {
-  addDraftsToFixtures,
-  addToLoad,
-  toRefereeProfile,
-  type OpenDraft,
-} from '@centrespot/domain/fairness/season';
+import { addDraftsToFixtures, addToLoad, type OpenDraft } from '@centrespot/domain/fairness/season';
 import type {
   ProposalConstraints,
   ProposalInput,
@@ -72,7 +67,7 @@ export async function loadRoundState(
   const keptDrafts = openDrafts.filter((draft) => !replacedSlotIds.has(getSlotId(draft)));
 
   const matches = await listProposalMatches(context, board);
-  const referees = await store.users.list({ roles: ['referee'], active: true });
+  const referees = await store.roster.listReferees();
   const schedules = await loadSchedules(context, {
     kickoffs: matches.map(({ kickoffAt }) => kickoffAt),
     marginMs: LONGEST_DAY_MS,
@@ -83,7 +78,7 @@ export async function loadRoundState(
     keptDrafts,
     constraints: {
       matches,
-      referees: referees.map(toRefereeProfile),
+      referees: referees.filter(({ active }) => active),
       schedules,
       timeZone,
       allowSameDay,

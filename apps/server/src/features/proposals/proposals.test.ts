@@ -3,6 +3,7 @@ import { MAX_BOARD_MATCHES } from '@centrespot/domain/board/schemas';
 import { boardEndpoints } from '@centrespot/domain/board/endpoints';
 import { proposalEndpoints } from '@centrespot/domain/proposals/endpoints';
 import { syncEndpoints } from '@centrespot/domain/sync/endpoints';
+import { userEndpoints } from '@centrespot/domain/users/endpoints';
 import { describe, expect } from 'vitest';
 import { test } from '../../../test/fixtures';
 import {
@@ -109,6 +110,18 @@ describe('a proposal', () => {
     const { slots } = await proposeCrews(department, [match]);
 
     expect(slots).toMatchObject([{ exclusions: [{ kind: 'declined', refereeCount: 1 }] }]);
+  });
+
+  test('does not pick a deactivated referee', async ({ department }) => {
+    const { id } = await department.createReferee();
+    await department.admin.api.call(userEndpoints.updateUser, {
+      params: { id },
+      body: { active: false },
+    });
+
+    const { slots } = await proposeCrews(department, [await createSoloMatch(department)]);
+
+    expect(slots).toMatchObject([{ outcome: 'empty' }]);
   });
 
   test('replaces an earlier proposal’s draft that now breaks a rule', async ({ department }) => {

@@ -17,6 +17,16 @@ function matchSeasons(seasons: readonly number[]): Expression<SqlBool> {
 
 export function createRosterRepository(database: Database): RosterRepository {
   return {
+    listReferees: () =>
+      database
+        .selectFrom('users')
+        .select(['id', 'fullName', 'active', 'category'])
+        .select(['duties', 'homeLat', 'homeLng', 'excludedTeamIds'])
+        .where('role', '=', 'referee')
+        .orderBy('searchText')
+        .orderBy('id')
+        .execute(),
+
     listSyncVersions: () => database.selectFrom('users').select(['id', 'syncVersion']).execute(),
 
     async getRevision() {
