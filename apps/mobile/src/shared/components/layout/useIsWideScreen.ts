@@ -1,7 +1,12 @@
-import { useWindowDimensions } from 'react-native';
+import { Dimensions, useWindowDimensions } from 'react-native';
 
-const WIDE_SCREEN_MIN_WIDTH = 900;
+const WIDE_WINDOW_MIN_WIDTH = 900;
+/** Excludes a large phone in landscape. Unlike the window's, the screen's height ignores a keyboard. */
+const WIDE_SCREEN_MIN_HEIGHT = 500;
 
 export function useIsWideScreen(): boolean {
-  return useWindowDimensions().width >= WIDE_SCREEN_MIN_WIDTH;
+  const { width } = useWindowDimensions();
+  return (
+    width >= WIDE_WINDOW_MIN_WIDTH && Dimensions.get('screen').height >= WIDE_SCREEN_MIN_HEIGHT
+  );
 }

@@ -1,22 +1,10 @@
 import type { MatchView } from '@centrespot/domain/matches/types';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Tone } from '../../styles/theme';
 import { InitialsDisc } from '../ui/InitialsDisc';
 import { Text } from '../ui/Text';
 
-function TeamColumn({ name, tone }: { name: string; tone: Tone }): ReactNode {
-  return (
-    <View className="flex-1 items-center gap-2">
-      <InitialsDisc name={name} tone={tone} />
-      <Text size="secondary" weight="extrabold" className="w-full text-center">
-        {name}
-      </Text>
-    </View>
-  );
-}
-
-/** The home and away teams on either side of `children`. */
+/** The teams' discs on either side of `children`. Each name has half the width beneath them. */
 export function TeamPair({
   match,
   children,
@@ -24,11 +12,22 @@ export function TeamPair({
   match: MatchView;
   children: ReactNode;
 }): ReactNode {
+  const { homeTeam, awayTeam } = match;
   return (
-    <View className="flex-row items-start gap-1">
-      <TeamColumn name={match.homeTeam.name} tone="lime" />
-      <View className="min-h-11 max-w-[50%] items-center justify-center">{children}</View>
-      <TeamColumn name={match.awayTeam.name} tone="cyan" />
+    <View className="w-full max-w-md gap-2 self-center">
+      <View className="flex-row items-center gap-2">
+        <InitialsDisc name={homeTeam.name} tone="lime" />
+        <View className="flex-1 items-center">{children}</View>
+        <InitialsDisc name={awayTeam.name} tone="cyan" />
+      </View>
+      <View className="flex-row gap-4">
+        <Text weight="extrabold" className="flex-1">
+          {homeTeam.name}
+        </Text>
+        <Text weight="extrabold" className="flex-1 text-right">
+          {awayTeam.name}
+        </Text>
+      </View>
     </View>
   );
 }
