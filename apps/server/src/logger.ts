@@ -1,5 +1,8 @@
 import { pino, type DestinationStream, type Logger } from 'pino';
 
+/** Under load, a write for each line costs as much as a database query. */
+const BUFFERED_OUTPUT = { sync: false, minLength: 4096, periodicFlush: 250 };
+
 /** Keeps an allowlist of fields: a database error's `detail` and `where` can quote a whole row. */
 function serializeError(error: Error & { code?: string }): object {
   return { type: error.name, code: error.code, message: error.message, stack: error.stack };
@@ -7,7 +10,7 @@ function serializeError(error: Error & { code?: string }): object {
 
 export function createLogger(
   level: string,
-  destination: DestinationStream = pino.destination({ sync: false }),
+  destination: DestinationStream = pino.destination(BUFFERED_OUTPUT),
 ): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
 }

@@ -1,12 +1,12 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import sse from '@fastify/sse';
 import { DomainError } from '@centrespot/domain/common/errors';
 import { MINUTE_MS } from '@centrespot/domain/common/time';
 import { HEARTBEAT_INTERVAL_MS } from '@centrespot/domain/notifications/endpoints';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { registerFeatureRoutes } from '../features/routes';
 import { registerMetrics } from '../metrics/register-metrics';
 import type { Services } from '../services';
@@ -22,7 +22,8 @@ async function registerSecurityHeaders(
   app: FastifyInstance,
   settings: ServerSettings,
 ): Promise<void> {
-  await app.register(helmet, {
+  // @fastify/helmet would parse this configuration again for each request.
+  const setSecurityHeaders = helmet({
     strictTransportSecurity: settings.publicUrl.startsWith('https:') && {
       includeSubDomains: false,
     },
@@ -39,6 +40,9 @@ async function registerSecurityHeaders(
         frameAncestors: ["'none'"],
       },
     },
+  });
+  app.addHook('onRequest', (request, reply, done) => {
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   if (settings.corsOrigins.length === 0) return;
   await app.register(cors, {

@@ -1,9 +1,12 @@
 import type {
+  Assignment,
   AssignmentRecord,
   AssignmentStatus,
+  CrewmateRow,
   CrewRow,
 } from '@centrespot/domain/assignments/types';
 import type { Timestamp } from '@centrespot/domain/common/time';
+import type { MatchView } from '@centrespot/domain/matches/types';
 
 export interface AssignmentFilter {
   ids?: readonly string[];
@@ -21,9 +24,17 @@ export interface AssignmentFilter {
   limit?: number;
 }
 
+export interface AssignmentWithMatch extends Assignment {
+  match: MatchView;
+  /** The match's assignments that are stored as active, in no particular order. */
+  crewRows: CrewmateRow[];
+}
+
 export interface AssignmentRepository {
   /** Ordered by `creationIndex`, so the assignments of one match are in creation order. */
   list(filter: AssignmentFilter): Promise<AssignmentRecord[]>;
+  /** In no particular order. */
+  listWithMatches(filter: Omit<AssignmentFilter, 'limit'>): Promise<AssignmentWithMatch[]>;
   /** Every assignment of the matches, ended ones included, ordered by `creationIndex`. */
   listCrewRows(matchIds: readonly string[]): Promise<CrewRow[]>;
   /** Writes in array order, so a withdrawal must precede the assignment that replaces it. */

@@ -47,7 +47,10 @@ export interface Repositories extends ImportRepositories, RoundRepositories {
 }
 
 export interface Store extends Repositories {
-  /** `work` runs again after a deadlock or a lost race, so it must have no other side effects. */
+  /**
+   * `work` runs again after a deadlock or a lost race, so it must have no other side effects.
+   * Operations that it starts together run in the order of the calls, in one round trip.
+   */
   runTransaction<Result>(work: (transaction: Repositories) => Promise<Result>): Promise<Result>;
   /** Returns the function that unsubscribes. */
   subscribe(listener: (event: StoreEvent) => void): () => void;

@@ -17,6 +17,8 @@ export interface UserFilter extends PageFilter {
 export interface UserRepository {
   /** Ordered by `getUserSearchText`, which starts with the name. */
   list(filter: UserFilter): Promise<UserRecord[]>;
+  /** As `list`, for a reader of thousands of users that needs no other field. */
+  listNames(filter: UserFilter): Promise<Pick<UserRecord, 'id' | 'fullName'>[]>;
   /** Locks the users in id order until the transaction ends, and returns them. */
   lock(ids: readonly string[], options?: LockOptions): Promise<UserRecord[]>;
   /** An existing record must have been read under its lock, because it holds the sync versions. */

@@ -45,7 +45,29 @@ describeStoreContract('alerts', (test) => {
     ]);
   });
 
-  test.for(['alertIds', 'userId', 'syncVersionAfter'] as const)(
+  test("listReceived returns the user's alerts with their read state, newest first", async ({
+    store,
+  }) => {
+    const oldest = await saveAlert(store, NOW);
+    const newest = await saveAlert(store, KICKOFF);
+    await saveRecipient(store, (await saveAlert(store)).id);
+    const recipient = await saveRecipient(store, newest.id);
+    await store.alerts.saveRecipients([{ ...recipient, alertId: oldest.id, readAt: NOW }]);
+
+    expect(await store.alerts.listReceived(recipient.userId)).toEqual([
+      { ...newest, readAt: null },
+      { ...oldest, readAt: NOW },
+    ]);
+  });
+
+  test('listReceived selects the versions after syncVersionAfter', async ({ store }) => {
+    const { userId } = await saveRecipient(store, (await saveAlert(store)).id, 2);
+
+    expect(await store.alerts.listReceived(userId, 1)).toHaveLength(1);
+    expect(await store.alerts.listReceived(userId, 2)).toEqual([]);
+  });
+
+  test.for(['alertIds', 'userId'] as const)(
     'listRecipients selects by %s',
     async (field, { store }) => {
       await saveRecipient(store, (await saveAlert(store)).id, 1);
@@ -53,7 +75,6 @@ describeStoreContract('alerts', (test) => {
       const values = {
         alertIds: [recipient.alertId],
         userId: recipient.userId,
-        syncVersionAfter: 1,
       };
 
       expect(await store.alerts.listRecipients({ [field]: values[field] })).toEqual([recipient]);

@@ -27,13 +27,17 @@ export function createAlertRepository(database: MemoryDatabase): AlertRepository
   return {
     list: async (filter) => selectAlerts(filter),
     listWithCounts: async (filter) => selectAlerts(filter).map(toSentAlert),
+    listReceived: async (userId, syncVersionAfter) =>
+      selectAlerts({}).flatMap((alert) => {
+        const record = recipients.get(`${alert.id}:${userId}`);
+        const isSelected = record && isGreaterThan(record.syncVersion, syncVersionAfter);
+        return isSelected ? { ...alert, readAt: record.readAt } : [];
+      }),
     insert: async (alert) => alerts.save([alert]),
     listRecipients: async (filter) =>
       recipients.select(
         (record) =>
-          isOneOf(record.alertId, filter.alertIds) &&
-          isEqualTo(record.userId, filter.userId) &&
-          isGreaterThan(record.syncVersion, filter.syncVersionAfter),
+          isOneOf(record.alertId, filter.alertIds) && isEqualTo(record.userId, filter.userId),
       ),
     saveRecipients: async (records) => recipients.save(records),
   };

@@ -1,3 +1,4 @@
+import { toAssignment } from '@centrespot/domain/assignments/referee-view';
 import type { AssignmentRecord } from '@centrespot/domain/assignments/types';
 import { addDuration } from '@centrespot/domain/common/time';
 import type { ReminderRecord } from '@centrespot/domain/reminders/types';
@@ -64,18 +65,42 @@ describeStoreContract('assignments', (test) => {
     expect(await store.assignments.list({})).toEqual(records);
   });
 
-  test("a crew row joins the referee's name and phone, and holds no reason", async ({ store }) => {
+  test("a crew row joins the referee's name, and holds no reason", async ({ store }) => {
     await saveAssignment(store);
     const { id, matchId, refereeId, role, status, respondBy } = await saveAssignment(store, {
       status: 'declined',
       declineReason: 'Away that weekend',
     });
 
-    const referee = { fullName: 'Robin Marsh', phone: '+447700900123', sharesPhone: false };
     expect(await store.assignments.listCrewRows([matchId])).toEqual([
-      { id, matchId, refereeId, role, status, respondBy, ...referee },
+      { id, matchId, refereeId, role, status, respondBy, fullName: 'Robin Marsh' },
     ]);
   });
+
+  test('listWithMatches joins the match view and the active crew', async ({ store }) => {
+    await saveAssignment(store);
+    const record = await saveAssignment(store);
+    const { id, matchId, role, status, respondBy } = record;
+    await saveAssignment(store, { matchId, status: 'declined' });
+    const [match] = await store.matches.listViews({ ids: [matchId] });
+
+    const referee = { fullName: 'Robin Marsh', phone: '+447700900123', sharesPhone: false };
+    expect(await store.assignments.listWithMatches({ ids: [id] })).toEqual([
+      { ...toAssignment(record), match, crewRows: [{ id, role, status, respondBy, ...referee }] },
+    ]);
+  });
+
+  test.for(['.000', '.500', '.050', '.123'])(
+    'a timestamp keeps the fraction %s',
+    async (fraction, { store }) => {
+      const respondBy = `2030-07-04T23:59:59${fraction}Z`;
+      await saveAssignment(store, { respondBy });
+
+      expect(await store.assignments.listWithMatches({})).toMatchObject([
+        { respondBy, crewRows: [{ respondBy }] },
+      ]);
+    },
+  );
 });
 
 describeStoreContract('reminders', (test) => {

@@ -1,18 +1,19 @@
-import type { AssignmentRecord } from '@centrespot/domain/assignments/types';
+import { toAssignment } from '@centrespot/domain/assignments/referee-view';
+import { ACTIVE_STATUSES, type AssignmentRecord } from '@centrespot/domain/assignments/types';
 import type { Timestamp } from '@centrespot/domain/common/time';
 import type { AssignmentFilter, AssignmentRepository } from '@centrespot/server/store/assignments';
 import { pick } from 'es-toolkit/object';
 import { isAtLeast, isAtMost, isGreaterThan, isOneOf } from './conditions';
+import { toMatchView } from './matches';
 import { getReferencedRow, type SharedTables } from './tables';
 
 function isDue({ status, respondBy, nudgeAt }: AssignmentRecord, dueAt: Timestamp): boolean {
   return status === 'pending' && (respondBy <= dueAt || (nudgeAt !== null && nudgeAt <= dueAt));
 }
 
-export function createAssignmentRepository({
-  assignments,
-  users,
-}: SharedTables): AssignmentRepository {
+export function createAssignmentRepository(tables: SharedTables): AssignmentRepository {
+  const { assignments, matches, users } = tables;
+
   function selectAssignments(filter: AssignmentFilter): AssignmentRecord[] {
     return assignments.select(
       (record) =>
@@ -31,10 +32,26 @@ export function createAssignmentRepository({
   return {
     list: async (filter) => selectAssignments(filter),
 
+    listWithMatches: async (filter) =>
+      selectAssignments(filter).map((record) => ({
+        ...toAssignment(record),
+        match: toMatchView(tables, getReferencedRow(matches, record.matchId)),
+        crewRows: selectAssignments({ matchIds: [record.matchId], statuses: ACTIVE_STATUSES }).map(
+          (crewmate) => ({
+            ...pick(crewmate, ['id', 'role', 'status', 'respondBy']),
+            ...pick(getReferencedRow(users, crewmate.refereeId), [
+              'fullName',
+              'phone',
+              'sharesPhone',
+            ]),
+          }),
+        ),
+      })),
+
     listCrewRows: async (matchIds) =>
       selectAssignments({ matchIds }).map((record) => ({
         ...pick(record, ['id', 'matchId', 'refereeId', 'role', 'status', 'respondBy']),
-        ...pick(getReferencedRow(users, record.refereeId), ['fullName', 'phone', 'sharesPhone']),
+        fullName: getReferencedRow(users, record.refereeId).fullName,
       })),
 
     save: async (records) => assignments.save(records),

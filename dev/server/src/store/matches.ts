@@ -4,12 +4,32 @@ import { pick } from 'es-toolkit/object';
 import { isAtLeast, isEqualTo, isLessThan, isOneOf } from './conditions';
 import { getReferencedRow, type SharedTables } from './tables';
 
-export function createMatchRepository({
-  matches,
-  competitions,
-  teams,
-  stadiums,
-}: SharedTables): MatchRepository {
+export function toMatchView(
+  { competitions, teams, stadiums }: SharedTables,
+  match: Match,
+): MatchView {
+  return {
+    ...match,
+    competition: pick(getReferencedRow(competitions, match.competitionId), [
+      'name',
+      'season',
+      'roles',
+    ]),
+    homeTeam: pick(getReferencedRow(teams, match.homeTeamId), ['name', 'shortName']),
+    awayTeam: pick(getReferencedRow(teams, match.awayTeamId), ['name', 'shortName']),
+    stadium: pick(getReferencedRow(stadiums, match.stadiumId), [
+      'name',
+      'city',
+      'address',
+      'lat',
+      'lng',
+    ]),
+  };
+}
+
+export function createMatchRepository(tables: SharedTables): MatchRepository {
+  const { matches } = tables;
+
   function selectMatches(filter: MatchFilter): Match[] {
     return matches.select(
       (match) =>
@@ -25,29 +45,9 @@ export function createMatchRepository({
     );
   }
 
-  function toMatchView(match: Match): MatchView {
-    return {
-      ...match,
-      competition: pick(getReferencedRow(competitions, match.competitionId), [
-        'name',
-        'season',
-        'roles',
-      ]),
-      homeTeam: pick(getReferencedRow(teams, match.homeTeamId), ['name', 'shortName']),
-      awayTeam: pick(getReferencedRow(teams, match.awayTeamId), ['name', 'shortName']),
-      stadium: pick(getReferencedRow(stadiums, match.stadiumId), [
-        'name',
-        'city',
-        'address',
-        'lat',
-        'lng',
-      ]),
-    };
-  }
-
   return {
     list: async (filter) => selectMatches(filter),
-    listViews: async (filter) => selectMatches(filter).map(toMatchView),
+    listViews: async (filter) => selectMatches(filter).map((match) => toMatchView(tables, match)),
     lock: async (ids) => matches.select(({ id }) => ids.includes(id)),
     save: async (records) => matches.save(records),
   };

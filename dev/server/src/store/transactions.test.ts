@@ -43,6 +43,21 @@ describeStoreContract('a transaction', (test) => {
     expect(await store.users.list({})).toMatchObject([{ fullName: 'xxxxx' }]);
   });
 
+  test('runs operations that start together in the order of the calls', async ({ store }) => {
+    const user = buildTestUserRecord();
+
+    const results = await store.runTransaction(({ users }) =>
+      Promise.all([
+        users.list({}),
+        users.save([user]),
+        users.lock([user.id]),
+        users.incrementSyncVersions([user.id]),
+      ]),
+    );
+
+    expect(results).toEqual([[], undefined, [user], new Map([[user.id, 1]])]);
+  });
+
   test('publishes its events only if it commits', async ({ store }) => {
     const events = recordEvents(store);
 

@@ -1,24 +1,29 @@
 import { foldCase } from '@centrespot/domain/common/text';
+import type { UserRecord } from '@centrespot/domain/users/types';
 import { getUserSearchText } from '@centrespot/domain/users/user-record';
-import type { UserRepository } from '@centrespot/server/store/users';
+import type { UserFilter, UserRepository } from '@centrespot/server/store/users';
 import { isEqualTo, isOneOf } from './conditions';
 import type { SharedTables } from './tables';
 
 export function createUserRepository({ users }: SharedTables): UserRepository {
+  function selectUsers(filter: UserFilter): UserRecord[] {
+    return users.select(
+      (user) =>
+        isOneOf(user.id, filter.ids) &&
+        isOneOf(user.email, filter.emails) &&
+        isOneOf(user.licenceNo && foldCase(user.licenceNo), filter.licenceNos?.map(foldCase)) &&
+        isOneOf(user.role, filter.roles) &&
+        isEqualTo(user.active, filter.active) &&
+        isEqualTo(user.category, filter.category) &&
+        isEqualTo(user.calendarFeedTokenHash, filter.calendarFeedTokenHash) &&
+        (filter.searchTerms ?? []).every((term) => getUserSearchText(user).includes(term)),
+      { ...filter, getSortKey: getUserSearchText },
+    );
+  }
+
   return {
-    list: async (filter) =>
-      users.select(
-        (user) =>
-          isOneOf(user.id, filter.ids) &&
-          isOneOf(user.email, filter.emails) &&
-          isOneOf(user.licenceNo && foldCase(user.licenceNo), filter.licenceNos?.map(foldCase)) &&
-          isOneOf(user.role, filter.roles) &&
-          isEqualTo(user.active, filter.active) &&
-          isEqualTo(user.category, filter.category) &&
-          isEqualTo(user.calendarFeedTokenHash, filter.calendarFeedTokenHash) &&
-          (filter.searchTerms ?? []).every((term) => getUserSearchText(user).includes(term)),
-        { ...filter, getSortKey: getUserSearchText },
-      ),
+    list: async (filter) => selectUsers(filter),
+    listNames: async (filter) => selectUsers(filter).map(({ id, fullName }) => ({ id, fullName })),
 
     lock: async (ids) => users.select(({ id }) => ids.includes(id)),
 

@@ -5,14 +5,13 @@ import { isAssignmentActive } from './status';
 import {
   CREW_ROLES,
   type Assignment,
-  type AssignmentRecord,
   type CrewMember,
-  type CrewRow,
+  type CrewmateRow,
   type RefereeAssignment,
 } from './types';
 
 /** Copies the fields that leave the server. */
-export function toAssignment(record: AssignmentRecord): Assignment {
+export function toAssignment(record: Assignment): Assignment {
   return {
     id: record.id,
     matchId: record.matchId,
@@ -32,7 +31,7 @@ export function toAssignment(record: AssignmentRecord): Assignment {
   };
 }
 
-function toCrewMember(row: CrewRow, canReadPhone: boolean): CrewMember {
+function toCrewMember(row: CrewmateRow, canReadPhone: boolean): CrewMember {
   const member: CrewMember = { role: row.role, fullName: row.fullName };
   const isPhoneVisible = canReadPhone && row.sharesPhone && row.status === 'accepted';
   return isPhoneVisible && row.phone !== null ? { ...member, phone: row.phone } : member;
@@ -44,9 +43,9 @@ export function toRefereeMatch(match: MatchView, isOnCrew: boolean): MatchView {
 }
 
 export function toRefereeAssignment(
-  record: AssignmentRecord,
+  record: Assignment,
   match: MatchView,
-  crewRows: readonly CrewRow[],
+  crewRows: readonly CrewmateRow[],
   now: Timestamp,
 ): RefereeAssignment {
   const isOnCrew = isAssignmentActive(record, now);

@@ -69,6 +69,12 @@ export interface RefereeAssignment extends Assignment {
 export interface CrewRow
   extends
     Pick<Assignment, 'id' | 'matchId' | 'refereeId' | 'role' | 'status' | 'respondBy'>,
+    Pick<User, 'fullName'> {}
+
+/** An assignment joined with its referee, reduced to the fields that decide a `CrewMember`. */
+export interface CrewmateRow
+  extends
+    Pick<Assignment, 'id' | 'role' | 'status' | 'respondBy'>,
     Pick<User, 'fullName' | 'phone' | 'sharesPhone'> {}
 
 export interface CrewSlotSummary {

@@ -1,9 +1,8 @@
 import type { PersonalData } from '@centrespot/domain/account/types';
+import { sortByKickoff } from '@centrespot/domain/sync/assignment-lists';
 import { toUser } from '@centrespot/domain/users/user-record';
-import { sortBy } from 'es-toolkit/array';
 import type { UseCaseContext } from '../../services';
-import { listReceivedAlerts } from '../alerts/received-alerts';
-import { loadRefereeAssignments } from '../assignments/referee-assignments';
+import { listRefereeAssignments } from '../assignments/referee-assignments';
 import { listDeviceSessions } from './device-sessions';
 
 export async function exportPersonalData(
@@ -12,8 +11,7 @@ export async function exportPersonalData(
 ): Promise<PersonalData> {
   const { store, actor, now } = context;
   const userIds = [actor.id];
-  const records = await store.assignments.list({ refereeIds: userIds });
-  const assignments = await loadRefereeAssignments(context, sortBy(records, ['kickoffAt']));
+  const assignments = sortByKickoff(await listRefereeAssignments(context, { refereeIds: userIds }));
   const reminders = await store.reminders.list({ refereeIds: userIds });
   const auditEntries = await store.audit.list({ userId: actor.id });
   return {
@@ -25,7 +23,7 @@ export async function exportPersonalData(
     reminders: reminders.map(({ refereeId, ...reminder }) => reminder),
     availability: await store.availability.list({ refereeIds: userIds }),
     importHistory: await store.imports.listHistories(userIds),
-    alerts: await listReceivedAlerts(context),
+    alerts: await store.alerts.listReceived(actor.id),
     notifications: await store.notifications.list({ userIds }),
     timeline: auditEntries.map(({ actorId, ...entry }) => entry),
   };

@@ -1,17 +1,5 @@
-import type { ReceivedAlert } from '@centrespot/domain/alerts/types';
 import { getRequired } from '@centrespot/domain/common/lookup';
 import type { UseCaseContext } from '../../services';
-
-export async function listReceivedAlerts(
-  { store, actor }: UseCaseContext,
-  syncVersionAfter?: number,
-): Promise<ReceivedAlert[]> {
-  const records = await store.alerts.listRecipients({ userId: actor.id, syncVersionAfter });
-  if (records.length === 0) return [];
-  const readAtByAlertId = new Map(records.map(({ alertId, readAt }) => [alertId, readAt]));
-  const alerts = await store.alerts.list({ ids: [...readAtByAlertId.keys()] });
-  return alerts.map((alert) => ({ ...alert, readAt: readAtByAlertId.get(alert.id) ?? null }));
-}
 
 /** Ignores ids of alerts that the user did not receive or has already read. */
 export async function markAlertsRead(

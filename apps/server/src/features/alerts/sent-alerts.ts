@@ -19,28 +19,29 @@ export async function sendAlert(
     sentBy: actor.id,
     sentAt: now,
   };
-  const referees = await store.users.list({
+  const referees = await store.users.listNames({
     roles: ['referee'],
     active: true,
     category: audienceCategory ?? undefined,
   });
 
   const syncVersions = await store.users.incrementSyncVersions(referees.map(({ id }) => id));
-  await store.alerts.insert(alert);
-  await store.alerts.saveRecipients(
-    [...syncVersions].map(([userId, syncVersion]) => ({
-      alertId: alert.id,
-      userId,
-      readAt: null,
-      syncVersion,
-    })),
-  );
+  const recipients = [...syncVersions].map(([userId, syncVersion]) => ({
+    alertId: alert.id,
+    userId,
+    readAt: null,
+    syncVersion,
+  }));
   const drafts = referees.map(({ id }) => ({
     kind: 'alert' as const,
     userId: id,
     alertId: alert.id,
   }));
-  await queueNotifications(context, drafts, syncVersions);
+  await Promise.all([
+    store.alerts.insert(alert),
+    store.alerts.saveRecipients(recipients),
+    queueNotifications(context, drafts, syncVersions),
+  ]);
   // Not `sync_advanced`: the stream carries the alert, so that the recipients do not all sync.
   await store.publish([{ type: 'alert_sent' }, { type: 'staff_data_changed', topic: 'alerts' }]);
   return { ...alert, recipientCount: referees.length, readCount: 0 };
@@ -53,7 +54,7 @@ export async function getSentAlert(
   const alert = requireFirst(await store.alerts.listWithCounts({ ids: [alertId] }));
   const records = await store.alerts.listRecipients({ alertIds: [alertId] });
   const readAtByUserId = new Map(records.map(({ userId, readAt }) => [userId, readAt]));
-  const users = await store.users.list({ ids: [...readAtByUserId.keys()] });
+  const users = await store.users.listNames({ ids: [...readAtByUserId.keys()] });
   const recipients = users.map(({ id, fullName }) => ({
     userId: id,
     fullName,

@@ -1,28 +1,13 @@
 import { toRefereeAssignment } from '@centrespot/domain/assignments/referee-view';
-import type { AssignmentRecord, RefereeAssignment } from '@centrespot/domain/assignments/types';
-import { getRequired, indexById } from '@centrespot/domain/common/lookup';
-import { groupBy, uniq } from 'es-toolkit/array';
+import type { RefereeAssignment } from '@centrespot/domain/assignments/types';
 import type { SystemContext } from '../../services';
+import type { AssignmentFilter } from '../../store/assignments';
 
-/** Attaches to each record its match and the crew, as the record's referee may read them. */
-export async function loadRefereeAssignments(
+/** Lists assignments, in no particular order, as the referee of each may read them. */
+export async function listRefereeAssignments(
   { store, now }: SystemContext,
-  records: readonly AssignmentRecord[],
+  filter: Omit<AssignmentFilter, 'limit'>,
 ): Promise<RefereeAssignment[]> {
-  if (records.length === 0) return [];
-  const matchIds = uniq(records.map(({ matchId }) => matchId));
-  const [matches, crewRows] = await Promise.all([
-    store.matches.listViews({ ids: matchIds }),
-    store.assignments.listCrewRows(matchIds),
-  ]);
-  const matchById = indexById(matches);
-  const rowsByMatchId = groupBy(crewRows, ({ matchId }) => matchId);
-  return records.map((record) =>
-    toRefereeAssignment(
-      record,
-      getRequired(matchById, record.matchId),
-      rowsByMatchId[record.matchId] ?? [],
-      now,
-    ),
-  );
+  const rows = await store.assignments.listWithMatches(filter);
+  return rows.map((row) => toRefereeAssignment(row, row.match, row.crewRows, now));
 }

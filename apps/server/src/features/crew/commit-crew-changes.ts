@@ -35,40 +35,40 @@ export async function commitCrewChanges(
     ...assignments.map(({ refereeId }) => refereeId),
     ...notifications.map(({ userId }) => userId),
   ]);
-  const userById = indexById(await store.users.lock(userIds));
+  const reminderAssignments = changes.flatMap(listAssignmentsWithStaleReminders);
+  const reminderUserIds = reminderAssignments.map(({ refereeId }) => refereeId);
+  const [users, syncVersions] = await Promise.all([
+    store.users.lock(userIds),
+    store.users.incrementSyncVersions(userIds, reminderUserIds),
+  ]);
+  const userById = indexById(users);
   for (const change of changes) assertAppointableReferees(change, userById);
   const warnings = await findCrewWarnings(context, changes, userById);
   assertWarningsOverridden(warnings, overrideRefereeIds);
 
-  const reminderAssignments = changes.flatMap(listAssignmentsWithStaleReminders);
-  const reminderUserIds = reminderAssignments.map(({ refereeId }) => refereeId);
-  const syncVersions = await store.users.incrementSyncVersions(userIds, reminderUserIds);
-  await store.matches.save(matches);
-  await store.assignments.save(
-    assignments.map((record) => ({
-      ...record,
-      syncVersion: getRequired(syncVersions, record.refereeId),
-    })),
-  );
+  const versionedAssignments = assignments.map((record) => ({
+    ...record,
+    syncVersion: getRequired(syncVersions, record.refereeId),
+  }));
   const newAssignments = changes.flatMap(listNewAssignments);
-  if (newAssignments.length > 0) await store.drafts.delete({ keys: newAssignments });
-  await rebuildReminders(context, reminderAssignments, userById);
-  await queueNotifications(
-    context,
-    notifications.filter(({ kind, userId }) =>
-      canReceiveNotification(getRequired(userById, userId), kind),
-    ),
-    syncVersions,
+  const receivableNotifications = notifications.filter(({ kind, userId }) =>
+    canReceiveNotification(getRequired(userById, userId), kind),
   );
   const warningsByMatchId = groupBy(warnings, ({ slot }) => slot.matchId);
-  await appendAuditEntries(
-    store,
-    changes.flatMap(
-      (change) => recordOverrides(change, warningsByMatchId[change.match.id] ?? []).auditEntries,
-    ),
+  const auditEntries = changes.flatMap(
+    (change) => recordOverrides(change, warningsByMatchId[change.match.id] ?? []).auditEntries,
   );
-  await store.publish([
-    { type: 'sync_advanced', ids: userIds },
-    { type: 'staff_data_changed', topic: 'matches' },
+  // The store runs these in order, so each row is written before those that reference it.
+  await Promise.all([
+    store.matches.save(matches),
+    store.assignments.save(versionedAssignments),
+    newAssignments.length > 0 ? store.drafts.delete({ keys: newAssignments }) : undefined,
+    rebuildReminders(context, reminderAssignments, userById),
+    queueNotifications(context, receivableNotifications, syncVersions),
+    appendAuditEntries(store, auditEntries),
+    store.publish([
+      { type: 'sync_advanced', ids: userIds },
+      { type: 'staff_data_changed', topic: 'matches' },
+    ]),
   ]);
 }

@@ -11,8 +11,11 @@ export async function lockCrews(
   options?: LockOptions,
 ): Promise<CrewChange[]> {
   if (matchIds.length === 0) return [];
-  const matches = await store.matches.lock(matchIds, options);
-  const assignments = await store.assignments.list({ matchIds: matches.map(({ id }) => id) });
+  // The store runs these in order, so the assignments are read under the lock.
+  const [matches, assignments] = await Promise.all([
+    store.matches.lock(matchIds, options),
+    store.assignments.list({ matchIds }),
+  ]);
   const assignmentsByMatchId = groupBy(assignments, ({ matchId }) => matchId);
   return matches.map((match) =>
     beginCrewChange(

@@ -1,4 +1,4 @@
-import { groupBy, uniqBy } from 'es-toolkit/array';
+import { chunk, groupBy, uniqBy } from 'es-toolkit/array';
 import { observeDeliveryLag, openStreamGauge } from '../../metrics/instruments';
 import type { Services } from '../../services';
 import type { StoreEvent } from '../../store/store';
@@ -7,6 +7,8 @@ import { toPushMessages } from './push-messages';
 import { resolveNotifications } from './resolve-notifications';
 
 const MAX_STREAMS_PER_USER = 20;
+/** In a broadcast, clients receive one batch while the next is being read. */
+const DELIVERY_BATCH_SIZE = 500;
 
 /**
  * Holds the event streams of this process and feeds them from the store. Whenever it may have
@@ -100,7 +102,9 @@ export class EventHub {
       const streams = [...this.pendingStreams];
       this.pendingStreams.clear();
       try {
-        await deliverNotifications(this.services, streams);
+        for (const batch of chunk(streams, DELIVERY_BATCH_SIZE)) {
+          await deliverNotifications(this.services, batch);
+        }
       } catch (error) {
         this.services.logger.error({ err: error }, 'notification delivery failed');
         this.closeStreams(streams);

@@ -5,7 +5,7 @@ import type { NotificationDraft } from '@centrespot/domain/notifications/types';
 import type { SystemContext } from '../../services';
 
 /** `syncVersions` holds the version to which this transaction incremented each recipient. */
-export function queueNotifications(
+export async function queueNotifications(
   { store, now }: SystemContext,
   drafts: readonly NotificationDraft[],
   syncVersions: ReadonlyMap<string, number>,
@@ -17,5 +17,5 @@ export function queueNotifications(
       now,
     ),
   );
-  return store.notifications.insert(records);
+  await store.notifications.insert(records);
 }

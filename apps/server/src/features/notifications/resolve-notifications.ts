@@ -8,7 +8,7 @@ import type {
 } from '@centrespot/domain/notifications/types';
 import { compact, uniq } from 'es-toolkit/array';
 import type { SystemContext } from '../../services';
-import { loadRefereeAssignments } from '../assignments/referee-assignments';
+import { listRefereeAssignments } from '../assignments/referee-assignments';
 
 /** A notification with the current state of what it refers to. */
 export type ResolvedNotification = { record: NotificationRecord } & (
@@ -38,11 +38,11 @@ export async function resolveNotifications(
   );
   const assignmentById = await loadById(
     records.map(({ assignmentId }) => assignmentId),
-    async (ids) => loadRefereeAssignments(context, await store.assignments.list({ ids })),
+    (ids) => listRefereeAssignments(context, { ids }),
   );
   const refereeById = await loadById(
     [...assignmentById.values()].map(({ refereeId }) => refereeId),
-    (ids) => store.users.list({ ids }),
+    (ids) => store.users.listNames({ ids }),
   );
 
   return records.flatMap((record): ResolvedNotification[] => {

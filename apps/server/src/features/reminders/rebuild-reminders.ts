@@ -10,16 +10,14 @@ export async function rebuildReminders(
   assignments: readonly AssignmentRecord[],
   refereeById: ReadonlyMap<string, User>,
 ): Promise<void> {
-  await store.reminders.deleteByAssignment(assignments.map(({ id }) => id));
-  await store.reminders.save(
-    assignments.flatMap((assignment) =>
-      buildReminders(
-        assignment,
-        getRequired(refereeById, assignment.refereeId).reminderLeadHours,
-        now,
-      ),
-    ),
-  );
+  const reminders = assignments.flatMap((assignment) => {
+    const { reminderLeadHours } = getRequired(refereeById, assignment.refereeId);
+    return buildReminders(assignment, reminderLeadHours, now);
+  });
+  await Promise.all([
+    store.reminders.deleteByAssignment(assignments.map(({ id }) => id)),
+    store.reminders.save(reminders),
+  ]);
 }
 
 export async function rebuildUserReminders(context: SystemContext, user: User): Promise<void> {

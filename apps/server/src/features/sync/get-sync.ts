@@ -1,4 +1,3 @@
-import type { RefereeAssignment } from '@centrespot/domain/assignments/types';
 import { requireFirst } from '@centrespot/domain/common/errors';
 import type { Reminder } from '@centrespot/domain/reminders/types';
 import { partitionAssignments } from '@centrespot/domain/sync/assignment-lists';
@@ -6,20 +5,8 @@ import type { SyncResponse } from '@centrespot/domain/sync/types';
 import { toUser } from '@centrespot/domain/users/user-record';
 import type { Services, UseCaseContext } from '../../services';
 import type { Caller } from '../../store/sessions';
-import { listReceivedAlerts } from '../alerts/received-alerts';
-import { loadRefereeAssignments } from '../assignments/referee-assignments';
+import { listRefereeAssignments } from '../assignments/referee-assignments';
 import { expireOverdueOffers } from '../crew/due-transitions';
-
-async function listAssignments(
-  context: UseCaseContext,
-  syncVersionAfter?: number,
-): Promise<RefereeAssignment[]> {
-  const records = await context.store.assignments.list({
-    refereeIds: [context.actor.id],
-    syncVersionAfter,
-  });
-  return loadRefereeAssignments(context, records);
-}
 
 async function listReminders({ store, actor }: UseCaseContext): Promise<Reminder[]> {
   const records = await store.reminders.list({ refereeIds: [actor.id] });
@@ -34,7 +21,7 @@ async function readChanges(
   context: UseCaseContext,
   since: number | undefined,
 ): Promise<SyncResponse> {
-  const { actor, now } = context;
+  const { store, actor, now } = context;
   // A cursor outside this range comes from before a restore from backup.
   const isComplete =
     since === undefined || since < actor.minSyncCursor || since > actor.syncVersion;
@@ -52,8 +39,8 @@ async function readChanges(
 
   const syncVersionAfter = isComplete ? undefined : since;
   const [assignments, alerts, reminders] = await Promise.all([
-    listAssignments(context, syncVersionAfter),
-    listReceivedAlerts(context, syncVersionAfter),
+    listRefereeAssignments(context, { refereeIds: [actor.id], syncVersionAfter }),
+    store.alerts.listReceived(actor.id, syncVersionAfter),
     isComplete || since < actor.reminderSyncVersion ? listReminders(context) : undefined,
   ]);
   return { ...response, ...partitionAssignments(assignments), alerts, reminders };

@@ -9,7 +9,7 @@ import { STAFF_ROLES, type User } from '@centrespot/domain/users/types';
 import { toUser } from '@centrespot/domain/users/user-record';
 import type { SystemContext } from '../../services';
 import { readPage } from '../../store/read-page';
-import { loadRefereeAssignments } from '../assignments/referee-assignments';
+import { listRefereeAssignments } from '../assignments/referee-assignments';
 
 export async function listUsers({ store }: SystemContext, query: UserQuery): Promise<Page<User>> {
   const { role, active, category, search } = query;
@@ -29,9 +29,11 @@ export async function listUpcomingAssignments(
   context: SystemContext,
   userId: string,
 ): Promise<RefereeAssignment[]> {
-  const { store, now } = context;
+  const { now } = context;
   await getUser(context, userId);
-  const records = await store.assignments.list({ refereeIds: [userId], kickoffFrom: now });
-  const activeRecords = records.filter((record) => isAssignmentActive(record, now));
-  return sortByKickoff(await loadRefereeAssignments(context, activeRecords));
+  const assignments = await listRefereeAssignments(context, {
+    refereeIds: [userId],
+    kickoffFrom: now,
+  });
+  return sortByKickoff(assignments.filter((assignment) => isAssignmentActive(assignment, now)));
 }

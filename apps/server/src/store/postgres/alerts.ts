@@ -1,8 +1,15 @@
-import type { Alert } from '@centrespot/domain/alerts/types';
+import type { Alert, ReceivedAlert } from '@centrespot/domain/alerts/types';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { AlertFilter, AlertRepository } from '../alerts';
 import type { Database, Tables } from './database';
-import { compareColumn, matchAll, matchAny, matchRowsAfter, writeRows } from './sql-helpers';
+import {
+  compareColumn,
+  matchAll,
+  matchAny,
+  matchRowsAfter,
+  matchVersionsAfter,
+  writeRows,
+} from './sql-helpers';
 
 const COUNT_COLUMNS = [
   sql<number>`(select count(*)::int from alert_recipients where "alertId" = alerts.id)`.as(
@@ -37,6 +44,18 @@ export function createAlertRepository(database: Database): AlertRepository {
 
     listWithCounts: (filter) => buildListQuery(database, filter).select(COUNT_COLUMNS).execute(),
 
+    async listReceived(userId, syncVersionAfter) {
+      const condition = matchAll([
+        compareColumn('userId', '=', userId),
+        matchVersionsAfter(syncVersionAfter),
+      ]);
+      const { rows } = await sql<ReceivedAlert>`
+        select alerts.*, "readAt" from alert_recipients join alerts on id = "alertId"
+        where ${condition}
+        order by "sentAt" desc, id desc`.execute(database);
+      return rows;
+    },
+
     insert: (alert) => writeRows(database, 'alerts', [alert]),
 
     listRecipients: (filter) =>
@@ -47,7 +66,6 @@ export function createAlertRepository(database: Database): AlertRepository {
           matchAll([
             matchAny('alertId', filter.alertIds),
             compareColumn('userId', '=', filter.userId),
-            compareColumn('syncVersion', '>', filter.syncVersionAfter),
           ]),
         )
         .execute(),

@@ -1,7 +1,39 @@
-import { sql, type SqlBool } from 'kysely';
-import type { AssignmentRepository } from '../assignments';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import type { AssignmentFilter, AssignmentRepository, AssignmentWithMatch } from '../assignments';
 import type { Database } from './database';
-import { compareColumn, matchAll, matchAny, writeRows } from './sql-helpers';
+import { CATALOG_COLUMNS } from './matches';
+import { compareColumn, matchAll, matchAny, matchVersionsAfter, writeRows } from './sql-helpers';
+import { selectTimestamp } from './timestamps';
+
+const MATCH_COLUMN = sql`(
+  select row_to_json(match) from (
+    select id, "competitionId", "homeTeamId", "awayTeamId", "stadiumId",
+      ${selectTimestamp('kickoffAt')}, status, "cancelReason", "postponeReason", round, "fixtureNo",
+      notes, ${selectTimestamp('updatedAt')}, version, ${sql.join(CATALOG_COLUMNS)}
+    from matches where id = assignments."matchId") match) as match`;
+
+const CREW_ROWS_COLUMN = sql`(
+  select coalesce(json_agg(crewmate), '[]') from (
+    select crew.id, crew.role, status, ${selectTimestamp('respondBy')},
+      "fullName", phone, "sharesPhone"
+    from assignments crew join users on users.id = crew."refereeId"
+    where crew."matchId" = assignments."matchId" and status in ('pending', 'accepted')
+  ) crewmate) as "crewRows"`;
+
+function buildCondition(filter: AssignmentFilter): Expression<SqlBool> {
+  return matchAll([
+    matchAny('id', filter.ids),
+    matchAny('matchId', filter.matchIds),
+    matchAny('refereeId', filter.refereeIds),
+    matchAny('status', filter.statuses),
+    compareColumn('kickoffAt', '>=', filter.kickoffFrom),
+    compareColumn('kickoffAt', '<=', filter.kickoffUntil),
+    matchVersionsAfter(filter.syncVersionAfter),
+    filter.dueAt === undefined
+      ? undefined
+      : sql<SqlBool>`status = 'pending' and least("nudgeAt", "respondBy") <= ${filter.dueAt}`,
+  ]);
+}
 
 export function createAssignmentRepository(database: Database): AssignmentRepository {
   return {
@@ -9,37 +41,26 @@ export function createAssignmentRepository(database: Database): AssignmentReposi
       database
         .selectFrom('assignments')
         .selectAll()
-        .where(
-          matchAll([
-            matchAny('id', filter.ids),
-            matchAny('matchId', filter.matchIds),
-            matchAny('refereeId', filter.refereeIds),
-            matchAny('status', filter.statuses),
-            compareColumn('kickoffAt', '>=', filter.kickoffFrom),
-            compareColumn('kickoffAt', '<=', filter.kickoffUntil),
-            compareColumn('syncVersion', '>', filter.syncVersionAfter),
-            filter.dueAt === undefined
-              ? undefined
-              : sql<SqlBool>`status = 'pending' and least("nudgeAt", "respondBy") <= ${filter.dueAt}`,
-          ]),
-        )
+        .where(buildCondition(filter))
         .orderBy('creationIndex')
         .limit(filter.limit ?? null)
         .execute(),
+
+    async listWithMatches(filter) {
+      const { rows } = await sql<AssignmentWithMatch>`
+        select id, "matchId", "refereeId", role, status, "respondBy", "respondedAt",
+          "declineReason", "seenMatchVersion", "seenMatchSnapshot", "createdBy", "createdAt",
+          "openedAt", "withdrawalCause", "releaseRequest", ${MATCH_COLUMN}, ${CREW_ROWS_COLUMN}
+        from assignments where ${buildCondition(filter)}`.execute(database);
+      return rows;
+    },
 
     listCrewRows: (matchIds) =>
       database
         .selectFrom('assignments')
         .innerJoin('users', 'users.id', 'refereeId')
-        .select([
-          'assignments.id',
-          'matchId',
-          'refereeId',
-          'assignments.role',
-          'status',
-          'respondBy',
-        ])
-        .select(['fullName', 'phone', 'sharesPhone'])
+        .select(['assignments.id', 'matchId', 'refereeId', 'assignments.role'])
+        .select(['status', 'respondBy', 'fullName'])
         .where(matchAll([matchAny('matchId', matchIds)]))
         .orderBy('creationIndex')
         .execute(),

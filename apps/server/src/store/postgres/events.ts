@@ -1,11 +1,9 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { SECOND_MS } from '@centrespot/domain/common/time';
 import { chunk } from 'es-toolkit/array';
-import { sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { StoreEvent } from '../store';
-import type { Database } from './database';
 import { getClientConfig } from './pool';
 
 const CHANNEL = 'centrespot';
@@ -18,14 +16,11 @@ function splitEvent(event: StoreEvent): StoreEvent[] {
   return chunk(event.ids, MAX_IDS_PER_PAYLOAD).map((ids) => ({ ...event, ids }));
 }
 
-export async function publishEvents(
-  database: Database,
-  events: readonly StoreEvent[],
-): Promise<void> {
-  const payloads = events.flatMap(splitEvent).map((event) => JSON.stringify(event));
-  await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`.execute(
-    database,
-  );
+export function buildNotifySql(events: readonly StoreEvent[]): string {
+  return events
+    .flatMap(splitEvent)
+    .map((event) => `notify ${CHANNEL}, ${pg.escapeLiteral(JSON.stringify(event))}`)
+    .join(';');
 }
 
 /** Listens on a dedicated connection, reconnecting as needed. Returns the function that stops. */

@@ -4,19 +4,24 @@ import type { MatchFilter, MatchRepository } from '../matches';
 import type { Database, Tables } from './database';
 import { compareColumn, matchAll, matchAny, matchRowsAfter, writeRows } from './sql-helpers';
 
-const VIEW_COLUMNS = [
+/** The columns that make a row of `matches` a `MatchView`. */
+export const CATALOG_COLUMNS = [
   sql<MatchView['competition']>`(
-    select json_build_object('name', name, 'season', season, 'roles', roles)
-    from competitions where id = matches."competitionId")`.as('competition'),
+    select row_to_json(competition) from (
+      select name, season, roles from competitions where id = "competitionId") competition)`.as(
+    'competition',
+  ),
   sql<MatchView['homeTeam']>`(
-    select json_build_object('name', name, 'shortName', "shortName")
-    from teams where id = matches."homeTeamId")`.as('homeTeam'),
+    select row_to_json(team) from (
+      select name, "shortName" from teams where id = "homeTeamId") team)`.as('homeTeam'),
   sql<MatchView['awayTeam']>`(
-    select json_build_object('name', name, 'shortName', "shortName")
-    from teams where id = matches."awayTeamId")`.as('awayTeam'),
+    select row_to_json(team) from (
+      select name, "shortName" from teams where id = "awayTeamId") team)`.as('awayTeam'),
   sql<MatchView['stadium']>`(
-    select json_build_object('name', name, 'city', city, 'address', address, 'lat', lat, 'lng', lng)
-    from stadiums where id = matches."stadiumId")`.as('stadium'),
+    select row_to_json(stadium) from (
+      select name, city, address, lat, lng from stadiums where id = "stadiumId") stadium)`.as(
+    'stadium',
+  ),
 ];
 
 function buildListQuery(
@@ -49,7 +54,7 @@ export function createMatchRepository(database: Database): MatchRepository {
   return {
     list: (filter) => buildListQuery(database, filter).execute(),
 
-    listViews: (filter) => buildListQuery(database, filter).select(VIEW_COLUMNS).execute(),
+    listViews: (filter) => buildListQuery(database, filter).select(CATALOG_COLUMNS).execute(),
 
     lock: (ids, { skipLocked = false } = {}) =>
       database

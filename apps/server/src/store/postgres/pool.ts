@@ -1,20 +1,32 @@
 import { userInfo } from 'node:os';
-import { SECOND_MS, toTimestamp } from '@centrespot/domain/common/time';
-import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import { SECOND_MS } from '@centrespot/domain/common/time';
+import { Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StoreUnavailableError } from '../store';
+import type { Database } from './database';
+import { parseTimestamp } from './timestamps';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 /** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
 const OUTAGE_CODE_PATTERN = /^(08|53|57)/;
+/** `parseTimestamp` needs the first two. JIT compilation takes longer than any query here. */
+const SESSION_SETTINGS_SQL = `set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off`;
 
 // As libpq does, default to the operating system's user, also where `USER` is not set.
 pg.defaults.user ??= userInfo().username;
 
-const typeParsers = new pg.TypeOverrides();
-typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, toTimestamp);
+/** Queries need not wait for one another: the connection runs them in the order of the calls. */
+export interface Connection {
+  query(text: string, values?: unknown[]): Promise<pg.QueryResult>;
+  release(isDiscarded?: boolean): void;
+}
+
+export interface ConnectionPool {
+  connect(): Promise<Connection>;
+  end(): Promise<void>;
+}
 
 /** Repositories pass lists as one array parameter, so the set of SQL texts is bounded. */
 const statementNames = new Map<string, string>();
@@ -34,13 +46,16 @@ function throwStoreError(error: Error & { code?: string }): never {
 }
 
 /** Runs each parameterised query as a prepared statement, which a connection parses once. */
-function wrapClient(client: pg.PoolClient): PostgresPoolClient {
-  const runQuery = (text: string, values: unknown[]): Promise<pg.QueryResult> => {
-    const name = values.length > 0 ? getStatementName(text) : undefined;
-    return client.query({ name, text, values }).catch(throwStoreError);
-  };
+function toConnection(client: pg.PoolClient): Connection {
+  const socket = client.connection.stream;
   return {
-    query: runQuery as unknown as PostgresPoolClient['query'],
+    query(text, values = []) {
+      // The queries of one tick share a system call and a wake-up of the database process.
+      socket.cork();
+      process.nextTick(() => socket.uncork());
+      const name = values.length > 0 ? getStatementName(text) : undefined;
+      return client.query({ name, text, values }).catch(throwStoreError);
+    },
     release: (isDiscarded) => client.release(isDiscarded),
   };
 }
@@ -52,19 +67,34 @@ export function getClientConfig(databaseUrl: string): pg.ClientConfig {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: 30 * SECOND_MS,
-    types: typeParsers,
   };
 }
 
-export function createPool(databaseUrl: string, logger: Logger): PostgresPool {
-  const pool = new pg.Pool({ ...getClientConfig(databaseUrl), max: POOL_SIZE });
+export function createPool(databaseUrl: string, logger: Logger): ConnectionPool {
   const logConnectionError = (error: Error): void =>
     logger.warn({ err: error }, 'database connection lost');
-  // An `error` event without a listener ends the process. The pool listens to idle clients only.
-  pool.on('connect', (client) => client.on('error', logConnectionError));
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseTimestamp);
+  const config = {
+    ...getClientConfig(databaseUrl),
+    types,
+    max: POOL_SIZE,
+    pipeline: true,
+    async onConnect(client: pg.ClientBase): Promise<void> {
+      // An `error` event without a listener ends the process. The pool listens to idle clients only.
+      client.on('error', logConnectionError);
+      await client.query(SESSION_SETTINGS_SQL);
+    },
+  };
+  const pool = new pg.Pool(config);
   pool.on('error', logConnectionError);
   return {
-    connect: () => pool.connect().then(wrapClient, throwStoreError),
+    connect: () => pool.connect().then(toConnection, throwStoreError),
     end: () => pool.end(),
   };
+}
+
+export function createDatabase(pool: ConnectionPool): Database {
+  // `PostgresPool` also declares cursors, which no repository uses.
+  return new Kysely({ dialect: new PostgresDialect({ pool: pool as unknown as PostgresPool }) });
 }

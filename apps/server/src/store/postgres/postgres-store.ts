@@ -1,5 +1,4 @@
-import { Kysely, PostgresDialect, sql } from 'kysely';
-import pg from 'pg';
+import { sql } from 'kysely';
 import type { Logger } from 'pino';
 import type { Repositories, Store, StoreEvent } from '../store';
 import { createAlertRepository } from './alerts';
@@ -8,27 +7,21 @@ import { createAttentionRepository } from './attention';
 import { createAuditRepository } from './audit';
 import { createCatalogRepositories } from './catalog';
 import { createCodeRepository } from './codes';
-import type { Database, Tables } from './database';
-import { listenForEvents, publishEvents } from './events';
+import type { Database } from './database';
+import { buildNotifySql, listenForEvents } from './events';
 import { createIdempotencyKeyRepository } from './idempotency-keys';
 import { createImportRepositories } from './imports';
 import { createMatchRepository } from './matches';
 import { migrateDatabase } from './migrate';
 import { createNotificationRepository } from './notifications';
-import { createPool } from './pool';
+import { createDatabase, createPool } from './pool';
 import { createReminderRepository } from './reminders';
 import { createRoundRepositories } from './rounds';
 import { createSessionRepository } from './sessions';
+import { runTransaction } from './transaction';
 import { createUserRepository } from './users';
 
-const MAX_TRANSACTION_ATTEMPTS = 5;
-/**
- * `deadlock_detected`, `unique_violation` and `foreign_key_violation`. Use cases check constraints
- * first, so a violation is a lost race, which the next attempt reports as a `DomainError`.
- */
-const RETRYABLE_CODES = ['40P01', '23505', '23503'];
-
-function createRepositories(database: Database): Repositories {
+function createRepositories(database: Database, publish: Repositories['publish']): Repositories {
   return {
     users: createUserRepository(database),
     sessions: createSessionRepository(database),
@@ -44,31 +37,14 @@ function createRepositories(database: Database): Repositories {
     idempotencyKeys: createIdempotencyKeyRepository(database),
     ...createImportRepositories(database),
     ...createRoundRepositories(database),
-    publish: (events) => publishEvents(database, events),
+    publish,
   };
-}
-
-async function runWithRetries<Result>(
-  database: Database,
-  work: (transaction: Repositories) => Promise<Result>,
-): Promise<Result> {
-  for (let attemptCount = 1; ; attemptCount += 1) {
-    try {
-      return await database
-        .transaction()
-        .execute((transaction) => work(createRepositories(transaction)));
-    } catch (error) {
-      const isRetryable =
-        error instanceof pg.DatabaseError && RETRYABLE_CODES.includes(error.code ?? '');
-      if (!isRetryable || attemptCount === MAX_TRANSACTION_ATTEMPTS) throw error;
-    }
-  }
 }
 
 /** Connects to `databaseUrl` and migrates the database to this release's schema. */
 export async function openPostgresStore(databaseUrl: string, logger: Logger): Promise<Store> {
-  const dialect = new PostgresDialect({ pool: createPool(databaseUrl, logger) });
-  const database = new Kysely<Tables>({ dialect });
+  const pool = createPool(databaseUrl, logger);
+  const database = createDatabase(pool);
   try {
     await migrateDatabase(database);
   } catch (error) {
@@ -84,8 +60,13 @@ export async function openPostgresStore(databaseUrl: string, logger: Logger): Pr
   });
 
   return {
-    ...createRepositories(database),
-    runTransaction: (work) => runWithRetries(database, work),
+    ...createRepositories(database, async (events) => {
+      await sql.raw(buildNotifySql(events)).execute(database);
+    }),
+    runTransaction: (work) =>
+      runTransaction(pool, (transaction, publish) =>
+        work(createRepositories(transaction, publish)),
+      ),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

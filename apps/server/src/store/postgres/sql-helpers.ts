@@ -1,8 +1,12 @@
-import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import { difference } from 'es-toolkit/array';
+import { CompiledQuery, sql, type Expression, type SqlBool } from 'kysely';
 import type { Database, Tables } from './database';
 
 type Condition = Expression<SqlBool>;
 type Operator = '=' | '<' | '<=' | '>' | '>=';
+
+/** The length that PostgreSQL assumes for an array parameter when it costs a generic plan. */
+const GENERIC_ARRAY_LENGTH = 10;
 
 /** Returns no condition for an undefined `value`, as an absent filter field matches everything. */
 export function compareColumn(
@@ -13,6 +17,16 @@ export function compareColumn(
   return value === undefined ? undefined : sql`${sql.ref(column)} ${sql.raw(operator)} ${value}`;
 }
 
+/**
+ * Repeats the first of `values` up to `GENERIC_ARRAY_LENGTH`. A shorter array makes the generic
+ * plan look more costly than a custom one, and the statement is then planned at every execution.
+ */
+export function padArray(values: readonly string[]): readonly string[] {
+  const [firstValue] = values;
+  if (firstValue === undefined || values.length >= GENERIC_ARRAY_LENGTH) return values;
+  return Array.from({ length: GENERIC_ARRAY_LENGTH }, (_, index) => values[index] ?? firstValue);
+}
+
 /** Unlike `in (...)`, the SQL text does not depend on the number of `values`. */
 export function matchAny(
   column: string,
@@ -20,7 +34,12 @@ export function matchAny(
 ): Condition | undefined {
   // A scalar comparison lets the planner read the next index column in order.
   if (values?.length === 1) return compareColumn(column, '=', values[0]);
-  return values && sql`${sql.ref(column)} = any(${values})`;
+  return values && sql`${sql.ref(column)} = any(${padArray(values)})`;
+}
+
+/** The subquery hides `version` from the planner, which then keeps to the generic plan. */
+export function matchVersionsAfter(version: number | undefined): Condition | undefined {
+  return version === undefined ? undefined : sql`"syncVersion" > (select ${version}::integer)`;
 }
 
 /** Keyset pagination: the rows whose (`column`, id) sorts after that of the row `afterId`. */
@@ -44,8 +63,22 @@ export function matchAll(conditions: readonly (Condition | undefined)[]): Condit
 }
 
 /** Column names come from record types in the source, never from a request. */
-function quoteColumns(columns: readonly string[], prefix = ''): RawBuilder<unknown> {
-  return sql.raw(columns.map((column) => `${prefix}"${column}"`).join(', '));
+function quoteColumns(columns: readonly string[], prefix = ''): string {
+  return columns.map((column) => `${prefix}"${column}"`).join(', ');
+}
+
+function buildWriteSql(
+  table: string,
+  columnNames: string[],
+  keyColumns?: readonly string[],
+): string {
+  const columns = quoteColumns(columnNames);
+  const insertSql = `insert into ${table} (${columns})
+    select ${columns} from json_populate_recordset(null::${table}, $1)`;
+  if (!keyColumns) return insertSql;
+  const valueColumns = difference(columnNames, keyColumns);
+  return `${insertSql} on conflict (${quoteColumns(keyColumns)}) do update
+    set (${quoteColumns(valueColumns)}) = row(${quoteColumns(valueColumns, 'excluded.')})`;
 }
 
 /**
@@ -60,15 +93,6 @@ export async function writeRows<Table extends keyof Tables>(
 ): Promise<void> {
   const [firstRow] = rows;
   if (!firstRow) return;
-  const columnNames = Object.keys(firstRow).sort();
-  const columns = quoteColumns(columnNames);
-  const valueColumns = columnNames.filter((name) => !keyColumns?.some((key) => key === name));
-  const conflictClause = keyColumns
-    ? sql`on conflict (${quoteColumns(keyColumns)}) do update
-        set (${quoteColumns(valueColumns)}) = row(${quoteColumns(valueColumns, 'excluded.')})`
-    : sql``;
-  await sql`
-    insert into ${sql.id(table)} (${columns})
-    select ${columns} from json_populate_recordset(null::${sql.id(table)}, ${JSON.stringify(rows)})
-    ${conflictClause}`.execute(database);
+  const text = buildWriteSql(table, Object.keys(firstRow).sort(), keyColumns);
+  await database.executeQuery(CompiledQuery.raw(text, [JSON.stringify(rows)]));
 }

@@ -1,10 +1,17 @@
 import { foldCase } from '@centrespot/domain/common/text';
 import type { UserRecord } from '@centrespot/domain/users/types';
 import { getUserSearchText } from '@centrespot/domain/users/user-record';
-import { sql, type SqlBool } from 'kysely';
-import type { UserRepository } from '../users';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { UserFilter, UserRepository } from '../users';
 import type { Database, Tables } from './database';
-import { compareColumn, matchAll, matchAny, matchRowsAfter, writeRows } from './sql-helpers';
+import {
+  compareColumn,
+  matchAll,
+  matchAny,
+  matchRowsAfter,
+  padArray,
+  writeRows,
+} from './sql-helpers';
 
 export function toUserRecord({ licenceKey, searchText, ...user }: Tables['users']): UserRecord {
   return user;
@@ -15,33 +22,40 @@ function toUserRow(user: UserRecord): Tables['users'] {
   return { ...user, licenceKey, searchText: getUserSearchText(user) };
 }
 
+function buildListQuery(
+  database: Database,
+  filter: UserFilter,
+): SelectQueryBuilder<Tables, 'users', object> {
+  return database
+    .selectFrom('users')
+    .where(
+      matchAll([
+        matchAny('id', filter.ids),
+        matchAny('email', filter.emails),
+        matchAny('licenceKey', filter.licenceNos?.map(foldCase)),
+        matchAny('role', filter.roles),
+        compareColumn('active', '=', filter.active),
+        compareColumn('category', '=', filter.category),
+        compareColumn('calendarFeedTokenHash', '=', filter.calendarFeedTokenHash),
+        // A search term holds only letters and digits, so it cannot contain a wildcard.
+        filter.searchTerms &&
+          sql<SqlBool>`"searchText" like all(${filter.searchTerms.map((term) => `%${term}%`)})`,
+        matchRowsAfter('users', 'searchText', 'asc', filter.afterId),
+      ]),
+    )
+    .orderBy('searchText')
+    .orderBy('id')
+    .limit(filter.limit ?? null);
+}
+
 export function createUserRepository(database: Database): UserRepository {
   return {
     async list(filter) {
-      const rows = await database
-        .selectFrom('users')
-        .selectAll()
-        .where(
-          matchAll([
-            matchAny('id', filter.ids),
-            matchAny('email', filter.emails),
-            matchAny('licenceKey', filter.licenceNos?.map(foldCase)),
-            matchAny('role', filter.roles),
-            compareColumn('active', '=', filter.active),
-            compareColumn('category', '=', filter.category),
-            compareColumn('calendarFeedTokenHash', '=', filter.calendarFeedTokenHash),
-            // A search term holds only letters and digits, so it cannot contain a wildcard.
-            filter.searchTerms &&
-              sql<SqlBool>`"searchText" like all(${filter.searchTerms.map((term) => `%${term}%`)})`,
-            matchRowsAfter('users', 'searchText', 'asc', filter.afterId),
-          ]),
-        )
-        .orderBy('searchText')
-        .orderBy('id')
-        .limit(filter.limit ?? null)
-        .execute();
+      const rows = await buildListQuery(database, filter).selectAll().execute();
       return rows.map(toUserRecord);
     },
+
+    listNames: (filter) => buildListQuery(database, filter).select(['id', 'fullName']).execute(),
 
     async lock(ids, { skipLocked = false } = {}) {
       const rows = await database
@@ -63,7 +77,7 @@ export function createUserRepository(database: Database): UserRepository {
         set "syncVersion" = "syncVersion" + 1,
             "reminderSyncVersion" = case when id = any(${reminderUserIds})
               then "syncVersion" + 1 else "reminderSyncVersion" end
-        where id = any(array(select id from users where id = any(${ids}) order by id for no key update))
+        where id = any(array(select id from users where id = any(${padArray(ids)}) order by id for no key update))
         returning id, "syncVersion"`.execute(database);
       return new Map(rows.map(({ id, syncVersion }) => [id, syncVersion]));
     },
