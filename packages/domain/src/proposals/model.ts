@@ -29,21 +29,33 @@ export interface CrewPick {
   refereeIndex: number;
 }
 
+function getNextSurcharge(group: DemandGroup, pickCount: number, refereeIndex: number): number {
+  if (pickCount === 0) return 0;
+  return pickCount < group.maxPickCount ? group.getSurcharge(pickCount, refereeIndex) : Infinity;
+}
+
 /** Tracks the picks made so far, on which the cost of the next one depends. */
 export class PickTally {
   private readonly countsByGroup = new Map<DemandGroup, Map<number, number>>();
+  private costBuffer: Float64Array | undefined;
 
-  /** Returns the cost of adding each referee to `demand`, by roster index. */
-  getMarginalCosts(demand: Demand): Float64Array {
-    const costs = new Float64Array(demand.costs);
+  getMarginalCost({ demand, refereeIndex }: CrewPick): number {
+    const surcharge = sumBy(demand.groups, (group) =>
+      getNextSurcharge(group, this.countsByGroup.get(group)?.get(refereeIndex) ?? 0, refereeIndex),
+    );
+    return (demand.costs[refereeIndex] ?? Infinity) + surcharge;
+  }
+
+  /** Returns the `count` allowed picks for `demand` with the lowest marginal costs. */
+  findCheapestPicks(demand: Demand, count: number): CrewPick[] {
+    const costs = (this.costBuffer ??= new Float64Array(demand.costs.length));
+    costs.set(demand.costs);
     for (const group of demand.groups) {
-      this.countsByGroup.get(group)?.forEach((pickCount, refereeIndex) => {
-        const surcharge =
-          pickCount < group.maxPickCount ? group.getSurcharge(pickCount, refereeIndex) : Infinity;
-        costs[refereeIndex] = (costs[refereeIndex] ?? Infinity) + surcharge;
+      this.countsByGroup.get(group)?.forEach((pickCount, index) => {
+        costs[index] = (costs[index] ?? Infinity) + getNextSurcharge(group, pickCount, index);
       });
     }
-    return costs;
+    return findCheapestIndices(costs, count).map((refereeIndex) => ({ demand, refereeIndex }));
   }
 
   addPick({ demand, refereeIndex }: CrewPick): void {
@@ -59,7 +71,7 @@ export class PickTally {
 export function getTotalCost(picks: readonly CrewPick[]): number {
   const tally = new PickTally();
   return sumBy(picks, (pick) => {
-    const cost = tally.getMarginalCosts(pick.demand)[pick.refereeIndex] ?? Infinity;
+    const cost = tally.getMarginalCost(pick);
     tally.addPick(pick);
     return cost;
   });

@@ -8,6 +8,8 @@ import { loadProposalInput, loadRoundState } from './load-input';
 import { lockProposal, saveProposal } from './proposal-records';
 
 const WORKER_URL = new URL('./propose.worker', import.meta.url);
+/** V8 collects garbage sooner under a limit. The largest round needs a fraction of this one. */
+const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 512 };
 const MAX_ATTEMPTS = 3;
 
 /** Saves the picks as drafts, or returns false if the round should be solved again. */
@@ -51,7 +53,10 @@ export async function runProposal(
     workerOptions.signal.throwIfAborted();
     const context = { store, now: clock.getNow() };
     const input = await loadProposalInput(context, await loadRoundState(context, record, timeZone));
-    const slots = await runWorker<ProposalSlot[], number>(WORKER_URL, input, workerOptions);
+    const slots = await runWorker<ProposalSlot[], number>(WORKER_URL, input, {
+      ...workerOptions,
+      resourceLimits: RESOURCE_LIMITS,
+    });
     const options = { timeZone, canRetry: attemptCount < MAX_ATTEMPTS };
     isFinished = await store.runTransaction((transaction) =>
       finishProposal({ store: transaction, now: clock.getNow() }, record.id, slots, options),

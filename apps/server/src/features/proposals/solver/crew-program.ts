@@ -33,6 +33,7 @@ function getValue({ columnValues }: Solution, { columnIndex }: PickColumn): numb
  * Row `i` and column `i` are demand `i`'s: its picks plus its empty slots equal its roles.
  */
 export class CrewProgram {
+  readonly refereeCount: number;
   private readonly pickColumns: PickColumn[] = [];
   private readonly stateByDemand: Map<Demand, { rowIndex: number; refereeIndices: number[] }>;
   private readonly limitsByGroup = new Map<DemandGroup, Map<number, GroupLimit>>();
@@ -41,6 +42,7 @@ export class CrewProgram {
     private readonly program: LinearProgram,
     readonly demands: readonly Demand[],
   ) {
+    this.refereeCount = demands[0]?.costs.length ?? 0;
     this.stateByDemand = new Map(
       demands.map((demand, rowIndex) => [demand, { rowIndex, refereeIndices: [] }]),
     );
@@ -119,7 +121,10 @@ export class CrewProgram {
       .sort((first, second) => getValue(solution, second) - getValue(solution, first));
   }
 
-  /** The function returns a cost by roster index, which is `Infinity` for a pick already added. */
+  /**
+   * The function returns a cost by roster index, which is `Infinity` for a pick already added.
+   * Each call overwrites the previous result.
+   */
   createReducedCostFunction({ rowDuals }: Solution): (demand: Demand) => Float64Array {
     const listDuals = memoize((group: DemandGroup) =>
       [...(this.limitsByGroup.get(group)?.values() ?? [])]
@@ -129,10 +134,10 @@ export class CrewProgram {
         }))
         .filter(({ dual }) => dual !== 0),
     );
+    const costs = new Float64Array(this.refereeCount);
     return (demand) => {
       const { rowIndex, refereeIndices } = getRequired(this.stateByDemand, demand);
       const slotDual = rowDuals[rowIndex] ?? 0;
-      const costs = new Float64Array(demand.costs.length);
       for (let index = 0; index < costs.length; index += 1) {
         costs[index] = (demand.costs[index] ?? Infinity) - slotDual;
       }

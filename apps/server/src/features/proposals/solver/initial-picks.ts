@@ -1,63 +1,53 @@
-import { getRoleGroup } from '@centrespot/domain/fairness/role-groups';
-import {
-  findCheapestIndices,
-  PickTally,
-  type CrewPick,
-  type Demand,
-} from '@centrespot/domain/proposals/model';
-import { groupBy, uniq } from 'es-toolkit/array';
+import { getRoleGroup, ROLE_GROUPS } from '@centrespot/domain/fairness/role-groups';
+import { PickTally, type CrewPick, type Demand } from '@centrespot/domain/proposals/model';
+import { uniq, uniqBy } from 'es-toolkit/array';
+import { PickQuota } from './pick-quota';
 
-const EXCHANGE_COUNT = 8;
-const RESERVE_COUNT = 2;
+const EXCHANGE_COUNT = 4;
+const RESERVE_COUNT = 1;
 
-/** Maps each of `refereeIndices` to that referee's lowest cost among `demands`. */
-function findLowestCosts(
-  demands: readonly Demand[],
-  refereeIndices: readonly number[],
-): Map<number, number> {
-  return new Map(
-    refereeIndices.map((index) => [
-      index,
-      demands.reduce((lowest, { costs }) => Math.min(lowest, costs[index] ?? Infinity), Infinity),
-    ]),
-  );
+/** Pairs each demand with those of `refereeIndices` whom it suits best, whatever their load. */
+function listExchanges(demands: readonly Demand[], refereeIndices: readonly number[]): CrewPick[] {
+  const refereeCount = demands[0]?.costs.length ?? 0;
+  const lowestCosts = new Float64Array(refereeCount).fill(Infinity);
+  for (const { costs } of demands) {
+    for (const index of refereeIndices) {
+      lowestCosts[index] = Math.min(lowestCosts[index] ?? Infinity, costs[index] ?? Infinity);
+    }
+  }
+
+  const quota = new PickQuota(EXCHANGE_COUNT, demands.length / refereeIndices.length);
+  const extraCosts = new Float64Array(refereeCount).fill(Infinity);
+  return demands.flatMap((demand) => {
+    for (const index of refereeIndices) {
+      extraCosts[index] = (demand.costs[index] ?? Infinity) - (lowestCosts[index] ?? 0);
+    }
+    return quota.selectRefereeIndices(extraCosts).map((refereeIndex) => ({ demand, refereeIndex }));
+  });
 }
 
 /**
  * Chooses the picks with which the program starts. `greedyPicks` use about the right referees, but
- * not in the right places. So each demand also gets those of them whom it suits best, whatever
- * their load, and the cheapest referees who are left.
+ * not for the right matches. So each demand also gets some of them in exchange, and the cheapest
+ * referee who is left in reserve.
  */
 export function listInitialPicks(
   demands: readonly Demand[],
   greedyPicks: readonly CrewPick[],
 ): CrewPick[] {
+  const exchanges = ROLE_GROUPS.flatMap((roleGroup) => {
+    const isMember = ({ slot }: Demand): boolean => getRoleGroup(slot.role) === roleGroup;
+    const picks = greedyPicks.filter(({ demand }) => isMember(demand));
+    return listExchanges(
+      demands.filter(isMember),
+      uniq(picks.map(({ refereeIndex }) => refereeIndex)),
+    );
+  });
   const tally = new PickTally();
-  const pickedIndicesByDemand = new Map<Demand, number[]>();
-  for (const pick of greedyPicks) {
-    tally.addPick(pick);
-    pickedIndicesByDemand.set(pick.demand, [
-      ...(pickedIndicesByDemand.get(pick.demand) ?? []),
-      pick.refereeIndex,
-    ]);
-  }
-  const listPickedIndices = (demand: Demand): number[] => pickedIndicesByDemand.get(demand) ?? [];
-
-  return Object.values(groupBy(demands, ({ slot }) => getRoleGroup(slot.role))).flatMap(
-    (members) => {
-      const lowestCosts = findLowestCosts(members, uniq(members.flatMap(listPickedIndices)));
-      return members.flatMap((demand) => {
-        const extraCosts = new Float64Array(demand.costs.length).fill(Infinity);
-        lowestCosts.forEach((lowestCost, index) => {
-          extraCosts[index] = (demand.costs[index] ?? Infinity) - lowestCost;
-        });
-        const indices = uniq([
-          ...listPickedIndices(demand),
-          ...findCheapestIndices(extraCosts, EXCHANGE_COUNT),
-          ...findCheapestIndices(tally.getMarginalCosts(demand), RESERVE_COUNT),
-        ]);
-        return indices.map((refereeIndex) => ({ demand, refereeIndex }));
-      });
-    },
+  for (const pick of greedyPicks) tally.addPick(pick);
+  const reserves = demands.flatMap((demand) => tally.findCheapestPicks(demand, RESERVE_COUNT));
+  return uniqBy(
+    [...greedyPicks, ...exchanges, ...reserves],
+    ({ demand, refereeIndex }) => `${demand.match.id}:${demand.slot.role}:${refereeIndex}`,
   );
 }

@@ -2,6 +2,7 @@ import { findCheapestIndices, type CrewPick } from '@centrespot/domain/proposals
 import { sumBy } from 'es-toolkit/math';
 import type { CrewProgram } from './crew-program';
 import type { Solution } from './linear-program';
+import { PickQuota } from './pick-quota';
 
 interface PricingResult {
   picks: CrewPick[];
@@ -9,11 +10,7 @@ interface PricingResult {
   maxSaving: number;
 }
 
-/**
- * Finds up to `countPerDemand` picks outside the program with a reduced cost below `limit`.
- * Every demand favours the same few underpriced referees, who can take only a few matches, so a
- * referee gets at most twice an even share of the new picks.
- */
+/** Finds up to `countPerDemand` picks outside the program with a reduced cost below `limit`. */
 export function findCheaperPicks(
   crews: CrewProgram,
   solution: Solution,
@@ -21,22 +18,14 @@ export function findCheaperPicks(
   limit: number,
 ): PricingResult {
   const getReducedCosts = crews.createReducedCostFunction(solution);
+  const quota = new PickQuota(countPerDemand, crews.demands.length / crews.refereeCount);
   const result: PricingResult = { picks: [], maxSaving: 0 };
-  const pickCounts = new Map<number, number>();
-  const exhaustedIndices: number[] = [];
-
   for (const demand of crews.demands) {
     const costs = getReducedCosts(demand);
     const bestIndices = findCheapestIndices(costs, demand.roles.length, limit);
     if (bestIndices.length === 0) continue;
     result.maxSaving -= sumBy(bestIndices, (index) => Math.min(0, costs[index] ?? 0));
-
-    const maxPickCount = (2 * countPerDemand * crews.demands.length) / costs.length;
-    for (const index of exhaustedIndices) costs[index] = Infinity;
-    for (const refereeIndex of findCheapestIndices(costs, countPerDemand, limit)) {
-      const pickCount = (pickCounts.get(refereeIndex) ?? 0) + 1;
-      pickCounts.set(refereeIndex, pickCount);
-      if (pickCount >= maxPickCount) exhaustedIndices.push(refereeIndex);
+    for (const refereeIndex of quota.selectRefereeIndices(costs, limit)) {
       result.picks.push({ demand, refereeIndex });
     }
   }

@@ -27,7 +27,7 @@ export function proposeCrews(
     const reportSolverProgress = (progress: number): void =>
       reportProgress?.((stageIndex + 1 - SOLVER_SHARE * (1 - progress)) / stages.length);
     reportSolverProgress(0);
-    const { picks } = solveDemands(highs, demands, reportSolverProgress);
+    const { picks } = solveDemands(highs, demands, { reportProgress: reportSolverProgress });
     slots.push(...explainPicks(stageInput, demands, picks));
   }
   return slots;
