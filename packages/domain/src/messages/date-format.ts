@@ -1,23 +1,18 @@
-import type { Locale } from 'date-fns';
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { format } from 'date-fns/format';
 import { formatDistance } from 'date-fns/formatDistance';
-import { enGB } from 'date-fns/locale/en-GB';
-import { es } from 'date-fns/locale/es';
 import { getLaterTimestamp, type Timestamp } from '../common/time';
 import type { Catalog } from './en';
-import type { Language } from './languages';
+import { LOCALES, type Language } from './languages';
 import { getTranslator } from './translator';
 
 export type DateFormatName = keyof Catalog['common']['dateFormats'];
 export type FormatDate = (instant: Timestamp | Date, formatName: DateFormatName) => string;
 
-const LOCALES: Record<Language, Locale> = { en: enGB, es };
-
 /** Returns a formatter for `timeZone`, or for the device's zone when it is omitted. */
 export function createDateFormatter(language: Language, timeZone?: string): FormatDate {
   const patterns = getTranslator(language)('common.dateFormats', { returnObjects: true });
-  const options = { locale: LOCALES[language] };
+  const options = { locale: LOCALES[language].dateLocale };
   return (instant, formatName) =>
     timeZone === undefined
       ? format(instant, patterns[formatName], options)
@@ -27,7 +22,7 @@ export function createDateFormatter(language: Language, timeZone?: string): Form
 /** Returns a phrase such as "5 minutes ago" for a past `instant`, which `now` may lag behind. */
 export function formatRelativeTime(instant: Timestamp, now: Timestamp, language: Language): string {
   return formatDistance(instant, getLaterTimestamp(instant, now), {
-    locale: LOCALES[language],
+    locale: LOCALES[language].dateLocale,
     addSuffix: true,
   });
 }

@@ -64,5 +64,15 @@ export const en = {
   validation,
 };
 
-/** The keys that every language must define. */
 export type Catalog = typeof en;
+
+type ExtraPluralKey<Key> = Key extends `${infer Stem}_other`
+  ? `${Stem}_${'two' | 'few' | 'many'}`
+  : never;
+
+type Translated<Messages> = {
+  [Key in keyof Messages]: Messages[Key] extends string ? string : Translated<Messages[Key]>;
+} & Partial<Record<ExtraPluralKey<keyof Messages>, string>>;
+
+/** Exactly the English keys, plus any plural categories that English lacks. */
+export type TranslatedCatalog = Translated<Catalog>;

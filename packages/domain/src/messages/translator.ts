@@ -1,7 +1,8 @@
+import { mapValues } from 'es-toolkit/object';
 import { createInstance, type i18n } from 'i18next';
 import type { FieldErrors } from '../common/errors';
-import { en, type Catalog } from './en';
-import type { Language } from './languages';
+import type { Catalog } from './en';
+import { LOCALES, type Language } from './languages';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -11,12 +12,33 @@ declare module 'i18next' {
 
 export type Translate = i18n['t'];
 
+interface Messages {
+  [key: string]: string | Messages;
+}
+
+/**
+ * Copies each `key_other` to `key`, which i18next reads when a count's plural category is missing.
+ * Spanish would otherwise repeat every plural as `key_many`, its category for whole millions.
+ */
+function addPluralFallbacks(messages: Messages): Messages {
+  const result = { ...messages };
+  for (const [key, value] of Object.entries(messages)) {
+    if (typeof value !== 'string') result[key] = addPluralFallbacks(value);
+    else if (key.endsWith('_other')) result[key.replace(/_other$/, '')] ??= value;
+  }
+  return result;
+}
+
+const RESOURCES = mapValues(LOCALES, ({ catalog }) => ({
+  translation: addPluralFallbacks(catalog),
+}));
+
 export function createI18n(language: Language): i18n {
   const instance = createInstance();
   void instance.init({
     lng: language,
     fallbackLng: 'en',
-    resources: { en: { translation: en } },
+    resources: RESOURCES,
     initAsync: false,
     // Output is plain text. React and the mail templates escape it where it enters markup.
     interpolation: { escapeValue: false },

@@ -1,0 +1,68 @@
+import type { TranslatedCatalog } from '../en';
+
+export const assignment: TranslatedCatalog['assignment'] = {
+  title: 'Designación',
+  timeLeft: 'Vence en {{duration}}',
+  respondBy: 'Responde antes del {{deadline}}',
+  notFoundTitle: 'No encontramos esta designación',
+  notFoundMessage: 'Es de otra cuenta o aún no ha llegado a este dispositivo.',
+  stadium: { title: 'Estadio', name: 'Nombre', address: 'Dirección', openInMaps: 'Ver en el mapa' },
+  crew: {
+    title: 'Equipo arbitral',
+    you: '{{name}} (tú)',
+    empty: 'Este partido no tiene designaciones.',
+    call: 'Llamar a {{name}}',
+  },
+  notesTitle: 'Notas para el equipo arbitral',
+  linkFailed: 'Ninguna app de este dispositivo puede abrirlo',
+  change: {
+    flag: 'Con cambios',
+    kickoffTitle: 'Cambio de horario',
+    detailsTitle: 'Cambios en el partido',
+    previous: 'Antes: {{value}}',
+    current: 'Ahora: {{value}}',
+    fields: {
+      kickoffAt: 'Inicio',
+      stadium: 'Estadio',
+      homeTeam: 'Equipo local',
+      awayTeam: 'Equipo visitante',
+      competition: 'Competición',
+      round: 'Jornada',
+      notes: 'Notas',
+    },
+  },
+  outcome: {
+    cancelled: 'Este partido se canceló',
+    postponed: 'Este partido se aplazó',
+    declined: 'Rechazaste este partido',
+    expired: 'Venció el plazo para responder',
+    withdrawn: 'Ya no estás en este equipo arbitral',
+  },
+  offlineNote:
+    'No tienes conexión. La necesitas para aceptar o rechazar, y que el comité reciba tu respuesta.',
+  accept: {
+    action: 'Aceptar',
+    title: '¿Aceptar este partido?',
+    message: 'Se añade a tu calendario y te lo recordamos antes del inicio.',
+    confirm: 'Aceptar partido',
+    done: 'Designación aceptada',
+  },
+  decline: {
+    action: 'Rechazar',
+    title: '¿Rechazar este partido?',
+    confirm: 'Rechazar partido',
+    done: 'Designación rechazada',
+  },
+  reasonLabel: 'Motivo',
+  reasonHint: 'Al menos {{min}} caracteres. Solo lo ve el comité.',
+  release: {
+    action: 'Pedir relevo',
+    title: '¿Pedir el relevo?',
+    message: 'Tu designación sigue en pie hasta que el comité te sustituya.',
+    confirm: 'Enviar solicitud',
+    done: 'Solicitud enviada al comité',
+    requested: 'Relevo solicitado',
+    refused: 'Relevo denegado',
+    refusedMessage: 'Tu designación para este partido sigue en pie.',
+  },
+};

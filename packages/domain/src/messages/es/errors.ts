@@ -1,0 +1,25 @@
+import type { TranslatedCatalog } from '../en';
+
+export const errors: TranslatedCatalog['errors'] = {
+  invalid: 'Hay datos que corregir',
+  unauthorized: 'Inicia sesión para continuar',
+  wrong_code: 'El código es incorrecto o ha vencido',
+  not_registered: 'Cuenta no registrada en el comité de árbitros',
+  forbidden: 'Tu cuenta no tiene permiso para hacer esto',
+  not_found: 'No encontramos lo que buscas',
+  no_longer_active: 'Esta designación ya no está vigente',
+  already_accepted: 'Ya aceptaste este partido. Si no puedes ir, pide el relevo.',
+  clash: 'Un árbitro tiene otro partido a menos de 4 horas de este',
+  ineligible: 'Un árbitro no está disponible o no cumple los requisitos de este partido',
+  slot_taken: 'Mientras tanto, ese puesto se ha cubierto o ha recibido respuesta',
+  match_changed: 'Este partido ha cambiado desde que lo abriste',
+  match_closed: 'Este partido ya empezó o ya no está programado',
+  match_not_played: 'El equipo arbitral solo se puede corregir una vez iniciado el partido',
+  duplicate: 'Eso ya existe',
+  last_admin: 'El comité necesita al menos una cuenta de administración activa',
+  user_anonymised: 'Esta cuenta se anonimizó y ya no se puede cambiar',
+  too_large: 'Es demasiado grande para enviarlo',
+  rate_limited: 'Demasiados intentos. Espera un poco e inténtalo de nuevo.',
+  internal: 'Algo falló en nuestro sistema. Inténtalo de nuevo.',
+  unavailable: 'El servicio no está disponible ahora. Inténtalo de nuevo en un momento.',
+};

@@ -1,0 +1,55 @@
+import type { TranslatedCatalog } from '../en';
+
+export const fairness: TranslatedCatalog['fairness'] = {
+  title: 'Equidad',
+  subtitle_one: 'Temporada {{season}} · {{count}} partido',
+  subtitle_other: 'Temporada {{season}} · {{count}} partidos',
+  competition: 'Competición y temporada',
+  competitionName: 'Competición y temporada: {{name}}',
+  includeDrafts: 'Contar borradores',
+  roleGroups: { main: 'Principal', assistant: 'Asistente', fourth: 'Cuarto árbitro' },
+  search: 'Buscar árbitros',
+  viewLabel: 'Vista',
+  views: { load: 'Carga', teams: 'Por equipos' },
+  figures: {
+    range: 'Partidos por árbitro',
+    rangeValue: '{{min}}–{{max}}',
+    mean: 'Carga media',
+    meanValue: '{{mean, number(maximumFractionDigits: 1)}}',
+    maxTeamCount: 'Máximo con un equipo',
+    consecutiveCount: 'Mismo equipo seguido',
+  },
+  refereeCount_one: '{{count}} árbitro',
+  refereeCount_other: '{{count}} árbitros',
+  loadColumn: 'Partidos',
+  teamPage: 'Equipos {{first}}–{{last}} de {{total}}',
+  teamPageCaption: 'Cuanto más claro, más partidos',
+  previousTeams: 'Equipos anteriores',
+  nextTeams: 'Equipos siguientes',
+  rowName_zero: '{{name}}: sin partidos',
+  rowName_one: '{{name}}: {{count}} partido, con {{teams}}',
+  rowName_other: '{{name}}: {{count}} partidos, sobre todo con {{teams}}',
+  teamAndCount: '{{team}} ({{count}})',
+  referee: {
+    inactive: 'De baja',
+    teamsTitle: {
+      main: 'Equipos como árbitro principal',
+      assistant: 'Equipos como asistente',
+      fourth: 'Equipos como cuarto árbitro',
+    },
+    noTeams: 'Aún no tiene partidos en este puesto.',
+    open: 'Abrir perfil',
+  },
+  noCompetitions: {
+    title: 'Aún no hay competiciones',
+    message:
+      'Cuando una competición tenga designaciones, aquí verás cómo se reparten sus partidos.',
+    action: 'Añadir una competición',
+  },
+  noAppointments: {
+    title: 'Aún no hay designaciones',
+    message: 'Designa una jornada de esta competición o cuenta los borradores pendientes.',
+    action: 'Abrir el panel de jornada',
+  },
+  noResults: { title: 'Sin resultados', message: 'Revisa el nombre o elige otro puesto.' },
+};

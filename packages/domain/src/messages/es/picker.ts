@@ -1,0 +1,32 @@
+import type { TranslatedCatalog } from '../en';
+
+export const picker: TranslatedCatalog['picker'] = {
+  subtitle: '{{kickoff}} · {{fixture}}',
+  search: 'Buscar árbitros',
+  available: 'Disponible',
+  notAvailable: 'No disponible',
+  notEligible: 'No designable',
+  inactive: 'De baja',
+  selected: 'Tu elección',
+  picked: 'Tu elección como {{role}}',
+  drafted: 'En borrador como {{role}}',
+  appointed: 'Ya es {{role}}',
+  hasDeclined: 'Ya rechazó este partido',
+  seasonCount_zero: 'Sin partidos esta temporada',
+  seasonCount_one: '{{count}} partido esta temporada, {{roleCount}} en este puesto',
+  seasonCount_other: '{{count}} partidos esta temporada, {{roleCount}} en este puesto',
+  distance: 'A {{distanceKm}} km',
+  newToTeams: 'Primera vez con ambos equipos',
+  teamCount_one: '{{team}} una vez',
+  teamCount_other: '{{team}} {{count}} veces',
+  teamCountAndDate_one: '{{team}} una vez, el {{date}}',
+  teamCountAndDate_other: '{{team}} {{count}} veces, la última el {{date}}',
+  consecutive: 'Arbitraría a {{team}} dos veces seguidas',
+  nearbyMatch: 'También tiene {{fixture}}, {{kickoff}}',
+  nearbyDraft: 'También en borrador para {{fixture}}, {{kickoff}}',
+  noResults: { title: 'Sin resultados', message: 'Busca por nombre, correo o número de licencia.' },
+  noReferees: {
+    title: 'Aún no hay árbitros',
+    message: 'Registra o importa árbitros y vuelve para designarlos.',
+  },
+};
