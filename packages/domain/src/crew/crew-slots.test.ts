@@ -8,6 +8,7 @@ import {
   listCrewSlots,
   listPostponedCrew,
   listReadyPicks,
+  listVacatedRoles,
   toSlotRequest,
   type CrewPick,
 } from './crew-slots';
@@ -75,6 +76,18 @@ describe('listReadyPicks', () => {
     const slots = listSlots([{ ...offer, status: 'declined' }], [replacement]);
 
     expect(listReadyPicks(slots)).toMatchObject([{ refereeId: 'jo' }]);
+  });
+});
+
+describe('listVacatedRoles', () => {
+  const move: CrewPick = { ...pick, role: 'assistant1', refereeId: offer.refereeId };
+
+  test('lists the role that a picked official leaves', () => {
+    expect(listVacatedRoles(listSlots([offer], [move]))).toEqual(['main']);
+  });
+
+  test('leaves out a role for which someone else is picked', () => {
+    expect(listVacatedRoles(listSlots([offer], [move, replacement]))).toEqual([]);
   });
 });
 

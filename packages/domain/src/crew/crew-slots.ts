@@ -66,6 +66,14 @@ export function listReadyPicks(slots: readonly CrewSlot[]): CrewPick[] {
   return slots.flatMap((slot) => (slot.pick && !isPickStale(slot) ? slot.pick : []));
 }
 
+/** Lists the roles whose holder is picked for another role, with nobody picked in their place. */
+export function listVacatedRoles(slots: readonly CrewSlot[]): CrewRole[] {
+  const pickedIds = listReadyPicks(slots).map(({ refereeId }) => refereeId);
+  return slots
+    .filter(({ holder, pick }) => holder && !pick && pickedIds.includes(holder.refereeId))
+    .map(({ role }) => role);
+}
+
 export function toSlotRequest({ fullName, problems, ...request }: CrewPick): SlotRequest {
   return request;
 }

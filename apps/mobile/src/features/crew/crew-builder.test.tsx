@@ -266,6 +266,20 @@ test('after kick-off, removing an official is a correction', async () => {
   ]);
 });
 
+test('an official who took over another role at the ground leaves their own unfilled', async () => {
+  const fourthOfficial = { ...accepted, role: 'fourth', refereeId: CANDIDATE.id } as const;
+  const app = await openCrewBuilder({ kickoffAt: NOW, assignments: [fourthOfficial] });
+  await pickMainReferee();
+
+  await pressControl('Save correction');
+
+  const crew = [
+    { role: 'main', refereeId: CANDIDATE.id },
+    { role: 'fourth', refereeId: null },
+  ];
+  expect(app.server.listRequests(correctCrew)).toMatchObject([{ body: { crew } }]);
+});
+
 test('the timeline says who moved the kick-off, and from when to when', async () => {
   const app = await openCrewBuilder();
   const kickoffAt = addDuration(KICKOFF, DAY_MS);

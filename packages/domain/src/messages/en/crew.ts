@@ -109,6 +109,7 @@ export const crew = {
   },
   correction: {
     hint: 'This match has kicked off. Correct the crew so that it counts for whoever officiated.',
+    vacated: '{{role}} will be recorded as unfilled, unless you correct that role too.',
     save_one: 'Save correction',
     save_other: 'Save {{count}} corrections',
     done: 'Crew corrected',

@@ -3,6 +3,7 @@ import {
   listCrewSlots,
   listPostponedCrew,
   listReadyPicks,
+  listVacatedRoles,
   type CrewPick,
 } from '@centrespot/domain/crew/crew-slots';
 import type { MatchDetail } from '@centrespot/domain/matches/types';
@@ -44,7 +45,6 @@ export function CrewBuilder({ match, picks, onPicksChange }: CrewBuilderProps): 
   const holders = slots.flatMap(({ holder }) => holder ?? []);
   const sheetSlot = slots.find(({ role }) => role === sheetRole);
   const readyPicks = listReadyPicks(slots);
-  const Footer = mode === 'offer' ? SendFooter : CorrectionFooter;
 
   // A pick ends when its match closes, or when a request that timed out has taken effect.
   useEffect(() => {
@@ -56,14 +56,24 @@ export function CrewBuilder({ match, picks, onPicksChange }: CrewBuilderProps): 
     onPicksChange(addPick(picks, pick));
   }
 
+  function renderFooter(): ReactNode {
+    if (readyPicks.length === 0) return null;
+    const footerProps = { picks: readyPicks, onSaved: () => onPicksChange([]) };
+    return mode === 'offer' ? (
+      <SendFooter match={match} {...footerProps} />
+    ) : (
+      <CorrectionFooter
+        matchId={match.id}
+        vacatedRoles={listVacatedRoles(slots)}
+        {...footerProps}
+      />
+    );
+  }
+
   return (
     <Screen
       header={<PushedHeader title={t('matches.detail.title')} subtitle={formatFixture(match, t)} />}
-      footer={
-        readyPicks.length > 0 && (
-          <Footer match={match} picks={readyPicks} onSaved={() => onPicksChange([])} />
-        )
-      }
+      footer={renderFooter()}
     >
       <ScrollArea>
         {mode === 'offer' &&

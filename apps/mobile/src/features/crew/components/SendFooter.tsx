@@ -22,14 +22,14 @@ import { listWarnings } from '../list-warnings';
 import { DeadlineSheet } from './DeadlineSheet';
 import { WarningBanner } from './WarningBanner';
 
-export interface CrewFooterProps {
+interface SendFooterProps {
   match: MatchView;
   picks: readonly CrewPick[];
   onSaved: () => void;
 }
 
 /** Sends the offers whole. Only warnings that the server reported and staff saw are overridden. */
-export function SendFooter({ match, picks, onSaved }: CrewFooterProps): ReactNode {
+export function SendFooter({ match, picks, onSaved }: SendFooterProps): ReactNode {
   const { t } = useTranslation();
   const formatDate = useFormatDate();
   const now = useServerNow();
