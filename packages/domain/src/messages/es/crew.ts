@@ -106,6 +106,7 @@ export const crew: TranslatedCatalog['crew'] = {
   },
   correction: {
     hint: 'Este partido ya empezó. Corrige el equipo arbitral para que cuente para quienes lo arbitraron.',
+    vacated: 'El puesto «{{role}}» constará como sin cubrir, salvo que también lo corrijas.',
     save_one: 'Guardar corrección',
     save_other: 'Guardar {{count}} correcciones',
     done: 'Equipo arbitral corregido',
