@@ -1,5 +1,8 @@
 import type { Highs, Model, SparseMatrix } from 'highs';
 
+/** Values of the HiGHS option `simplex_strategy`. */
+const SIMPLEX_STRATEGIES = { dual: 1, primal: 4 };
+
 export interface Column {
   cost: number;
   upperBound: number;
@@ -44,9 +47,15 @@ export class LinearProgram {
   rowCount = 0;
   private readonly model: Model;
 
-  constructor(private readonly highs: Highs) {
+  constructor(
+    private readonly highs: Highs,
+    simplexMethod: keyof typeof SIMPLEX_STRATEGIES,
+  ) {
     this.model = highs.createModel();
-    this.model.options.set({ output_flag: false });
+    this.model.options.set({
+      output_flag: false,
+      simplex_strategy: SIMPLEX_STRATEGIES[simplexMethod],
+    });
   }
 
   addColumns(columns: readonly Column[]): void {

@@ -1,6 +1,7 @@
 import { pickGreedily } from '@centrespot/domain/proposals/greedy';
 import { getTotalCost, type CrewPick, type Demand } from '@centrespot/domain/proposals/model';
 import { minBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import type { Highs } from 'highs';
 import { CrewProgram } from './crew-program';
 import { getEmptyCost } from './empty-slot-cost';
@@ -12,6 +13,7 @@ import { roundSolution } from './rounding';
 
 /** Up to this size, an exact search is quick, and one poor pick would weigh heavily. */
 const MAX_SMALL_ROUND_DEMANDS = 150;
+const SHORTAGE_FILLED_SHARE = 0.95;
 const SEARCH_PICKS_PER_DEMAND = 10;
 const SEARCH_TIMEOUT_SECONDS = 2;
 
@@ -34,7 +36,9 @@ export function solveDemands(
     getTotalCost(picks) + getEmptyCost(demands, picks);
   const greedyObjective = getObjective(greedyPicks);
 
-  const program = new LinearProgram(highs);
+  // Measured: the primal method is four times as fast in a shortage, and half as fast otherwise.
+  const filledShare = greedyPicks.length / sumBy(demands, ({ roles }) => roles.length);
+  const program = new LinearProgram(highs, filledShare < SHORTAGE_FILLED_SHARE ? 'primal' : 'dual');
   try {
     const crews = new CrewProgram(program, demands);
     crews.addPicks(listInitialPicks(demands, greedyPicks));
