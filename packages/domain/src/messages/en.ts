@@ -17,6 +17,7 @@ import { feed } from './en/feed';
 import { history } from './en/history';
 import { importing } from './en/importing';
 import { inbox } from './en/inbox';
+import { lists } from './en/lists';
 import { mail } from './en/mail';
 import { matches } from './en/matches';
 import { navigation } from './en/navigation';
@@ -50,6 +51,7 @@ export const en = {
   history,
   importing,
   inbox,
+  lists,
   mail,
   matches,
   navigation,

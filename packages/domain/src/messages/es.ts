@@ -18,6 +18,7 @@ import { feed } from './es/feed';
 import { history } from './es/history';
 import { importing } from './es/importing';
 import { inbox } from './es/inbox';
+import { lists } from './es/lists';
 import { mail } from './es/mail';
 import { matches } from './es/matches';
 import { navigation } from './es/navigation';
@@ -51,6 +52,7 @@ export const es: TranslatedCatalog = {
   history,
   importing,
   inbox,
+  lists,
   mail,
   matches,
   navigation,

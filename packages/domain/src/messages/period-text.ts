@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { setISODay } from 'date-fns/setISODay';
 import type { UnavailablePeriod } from '../availability/types';
 import type { FormatDate } from './date-format';
+import { formatList } from './list-format';
 import type { Translate } from './translator';
 
 // A period's dates are wall-clock dates, so `formatDate` must be for the device's time zone.
@@ -31,7 +32,7 @@ export function formatPeriodDays(
   if (weekdays === null) return formatPeriodDates(period, t, formatDate);
   const formatName = weekdays.length === 1 ? 'weekday' : 'shortWeekday';
   const names = weekdays.map((day) => formatDate(setISODay(parseISO(startDate), day), formatName));
-  return t('availability.period.weekly', { weekdays: names.join(', ') });
+  return t('availability.period.weekly', { weekdays: formatList(names, t) });
 }
 
 /** Returns null for a period of whole days. */

@@ -1,3 +1,5 @@
+// Hermes lacks Intl.PluralRules, without which i18next applies the English rule to every language.
+import 'intl-pluralrules';
 import { mapValues } from 'es-toolkit/object';
 import { createInstance, type i18n } from 'i18next';
 import type { FieldErrors } from '../common/errors';
