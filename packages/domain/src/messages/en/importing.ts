@@ -97,6 +97,8 @@ export const importing = {
       'These were guessed from the file. A correction is remembered for files like this one.',
     remembered: 'These are the columns that were chosen for the last file like this one.',
     none: 'Not in the file',
+    withDate: 'In the date column',
+    example: 'For example: {{sample}}',
     emptyColumn: 'Empty',
     showAll: 'Show more fields',
     sample: 'How a row reads',

@@ -29,6 +29,11 @@ export function ColumnFields({ draft, report: { layout } }: DraftProps): ReactNo
     description: samples.join(' · ') || t('importing.columns.emptyColumn'),
   }));
 
+  function getHint(field: ImportField): string | undefined {
+    const sample = layout.fileColumns.find(({ header }) => header === columns[field])?.samples[0];
+    return sample && t('importing.columns.example', { sample });
+  }
+
   return (
     <InfoCard title={t('importing.columns.title')}>
       <Text size="secondary" tone="grey">
@@ -41,9 +46,11 @@ export function ColumnFields({ draft, report: { layout } }: DraftProps): ReactNo
               control={control}
               name={field}
               label={t(`importing.fields.${field}`)}
-              hint={layout.fileColumns.find(({ header }) => header === columns[field])?.samples[0]}
+              hint={getHint(field)}
               options={options}
-              noneLabel={t('importing.columns.none')}
+              noneLabel={t(
+                field === 'time' ? 'importing.columns.withDate' : 'importing.columns.none',
+              )}
               onSelect={(header) =>
                 draft.updateOptions({ columns: assignColumn(kind, columns, field, header) })
               }
