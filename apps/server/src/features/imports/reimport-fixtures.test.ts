@@ -232,6 +232,23 @@ describe('an old sheet', () => {
     expect(await listMatches(department)).toMatchObject([{ status, kickoffAt }]);
   });
 
+  test('adds the replay of a cancelled match when staff say so', async ({ department }) => {
+    const { id } = await importMatch(department, { round: '1' });
+    await department.admin.api.call(matchEndpoints.cancelMatch, {
+      params: { id },
+      body: { reason: 'Frozen pitch' },
+    });
+
+    await importRows(department, [{ round: '1', date: '2030-11-27' }], {
+      decisions: [{ line: 2, decision: 'create' }],
+    });
+
+    expect(await listMatches(department)).toMatchObject([
+      { status: 'cancelled' },
+      { status: 'scheduled' },
+    ]);
+  });
+
   test('reschedules a postponed match when staff say so', async ({ department }) => {
     const { id } = await importMatch(department);
     await department.admin.api.call(matchEndpoints.postponeMatch, {

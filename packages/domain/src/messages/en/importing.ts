@@ -167,8 +167,7 @@ export const importing = {
     changedValue: '{{field}}: {{storedValue}} → {{fileValue}}',
     keptValue: '{{field}} stays {{storedValue}}. The file has {{fileValue}}.',
     decision: 'What to do with line {{line}}',
-    keep: 'Keep ours',
-    overwrite: 'Use the file',
+    conflict: { keep: 'Keep ours', overwrite: 'Use the file', create: 'Add it as another' },
     identity: { overwrite: 'It is the same one', create: 'Add it as another' },
   },
   save: {

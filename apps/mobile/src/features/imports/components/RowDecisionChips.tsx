@@ -15,12 +15,13 @@ export function RowDecisionChips({ row, decision, onDecide }: RowDecisionChipsPr
   const { t } = useTranslation();
   const { line, decisions } = row;
   if (!decisions) return null;
-  const choices = decisions.includes('create')
-    ? decisions.map((value) => ({ value, label: t(`importing.row.identity.${value}`) }))
-    : [
-        { value: undefined, label: t('importing.row.keep') },
-        { value: 'overwrite' as const, label: t('importing.row.overwrite') },
-      ];
+  const choices =
+    decisions.length > 1
+      ? decisions.map((value) => ({ value, label: t(`importing.row.identity.${value}`) }))
+      : [undefined, ...decisions].map((value) => ({
+          value,
+          label: t(`importing.row.conflict.${value ?? 'keep'}`),
+        }));
 
   return (
     <View
