@@ -125,6 +125,25 @@ describe('referees', () => {
   });
 });
 
+test.for([
+  ['appointments', 'fixtures'],
+  ['referees', 'referees'],
+] as const)(
+  'the Spanish %s file imports back as unchanged',
+  async ([name, kind], { department }) => {
+    const { match } = await department.createAcceptedAssignment();
+    await cancelMatch(department, match);
+
+    const response = await department.admin.api.fetchPath(`/exports/${name}?format=csv`, {
+      headers: { 'Accept-Language': 'es' },
+    });
+
+    expect(listOutcomes(await importFile(department, kind, await response.text()))).toEqual([
+      'unchanged',
+    ]);
+  },
+);
+
 test('matches per referee counts the accepted roles of completed matches in the period', async ({
   department,
   server,

@@ -29,7 +29,11 @@ export function createCategoryResolver(settings: NameSettings): NameResolver<Cat
 
 /** Returns an empty list when `text` names no duty. */
 export function parseDuties(text: string): Duty[] {
-  const plainText = normalizeSearchText(text);
+  // The separators tell "Assistant, Referee" from "Assistant referee".
+  const plainText = text
+    .split(/[,;/&+]/)
+    .map(normalizeSearchText)
+    .join();
   if (/^(both|all|any|ambos|beide)$/.test(plainText)) return [...DUTIES];
   const otherText = plainText.replace(ASSISTANT_PATTERN, '');
   return DUTIES.filter((duty) =>

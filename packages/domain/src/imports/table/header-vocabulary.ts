@@ -97,7 +97,7 @@ export const HEADER_VOCABULARY: {
       general: 'match, game, fixture, spiel, partido, jogo, kamp, id',
     },
     season: { specific: 'season, temporada, época, saison, stagione, seizoen, sesong, säsong' },
-    status: { specific: 'status, match status, statut, stato' },
+    status: { specific: 'status, match status, estado del partido, statut, stato' },
     timeZone: { specific: 'time zone, tz, zona horaria, fuseau horaire, fuso orario, zeitzone' },
     city: { specific: city.specific },
     address,
@@ -143,7 +143,7 @@ export const HEADER_VOCABULARY: {
       general: 'level, grade, class, nivel, niveau, livello, klasse, klasa, nivå',
     },
     duties: {
-      specific: 'duties, duty',
+      specific: 'duties, duty, funciones, especialidad',
       general: 'role, roles, función, função, fonction, ruolo, funktion, rolle, rol',
     },
   },
