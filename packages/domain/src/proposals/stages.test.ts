@@ -22,6 +22,10 @@ test('a few matches over several weeks are solved together', () => {
   expect(listStageSizes({ '09T15:00': 5, '16T15:00': 5, '23T15:00': 5 })).toEqual([15]);
 });
 
+test('a weekend of more than 500 matches is split between its days', () => {
+  expect(listStageSizes({ '08T19:00': 100, '09T15:00': 400, '10T15:00': 1 })).toEqual([500, 1]);
+});
+
 test('a stage never ends within a day', () => {
   expect(listStageSizes({ '08T15:00': 20, '13T09:00': 1, '13T20:00': 1 })).toEqual([22]);
 });

@@ -1,5 +1,6 @@
 import { getLocalDate } from '../availability/local-date';
 import type { DraftKey } from '../board/types';
+import { requireFirst } from '../common/errors';
 import { DAY_MS, getDurationMs } from '../common/time';
 import { areClashing } from '../eligibility/clash';
 import { addDraftsToFixtures, addDraftsToRoster } from '../fairness/season';
@@ -8,33 +9,39 @@ import type { ProposalInput, ProposalMatch } from './input';
 /** Longer than Friday to Monday, and shorter than Friday evening to the next Friday noon. */
 const MIN_STAGE_DURATION_MS = 5 * DAY_MS;
 const MIN_STAGE_MATCH_COUNT = 20;
+const MAX_STAGE_MATCH_COUNT = 500;
 
-function startsNewStage(
-  stage: readonly ProposalMatch[],
-  { kickoffAt }: ProposalMatch,
-  timeZone: string,
-): boolean {
-  const firstMatch = stage[0];
-  const lastMatch = stage.at(-1);
-  if (!firstMatch || !lastMatch || stage.length < MIN_STAGE_MATCH_COUNT) return false;
-  return (
-    getDurationMs(firstMatch.kickoffAt, kickoffAt) >= MIN_STAGE_DURATION_MS &&
-    !areClashing(lastMatch.kickoffAt, kickoffAt) &&
-    getLocalDate(lastMatch.kickoffAt, timeZone) !== getLocalDate(kickoffAt, timeZone)
-  );
+/** Splits `matches` at each midnight that no clash spans, so that no hard rule links two parts. */
+function splitIntoDays({ matches, timeZone }: ProposalInput): ProposalMatch[][] {
+  const areLinked = (first: ProposalMatch, second: ProposalMatch): boolean =>
+    areClashing(first.kickoffAt, second.kickoffAt) ||
+    getLocalDate(first.kickoffAt, timeZone) === getLocalDate(second.kickoffAt, timeZone);
+  const days: ProposalMatch[][] = [];
+  for (const match of matches) {
+    const day = days.at(-1);
+    const previousMatch = day?.at(-1);
+    if (day && previousMatch && areLinked(previousMatch, match)) day.push(match);
+    else days.push([match]);
+  }
+  return days;
+}
+
+function canExtendStage(stage: readonly ProposalMatch[], day: readonly ProposalMatch[]): boolean {
+  if (stage.length + day.length > MAX_STAGE_MATCH_COUNT) return false;
+  const durationMs = getDurationMs(requireFirst(stage).kickoffAt, requireFirst(day).kickoffAt);
+  return stage.length < MIN_STAGE_MATCH_COUNT || durationMs < MIN_STAGE_DURATION_MS;
 }
 
 /**
- * Splits a long period into stages of about a week, to be solved one after another, so that the
- * time taken is proportional to the number of weeks. No hard rule links two stages, so together
- * they still fill as many slots as possible.
+ * Splits a long or busy period into stages of whole days, to be solved one after another, so that
+ * the time taken is proportional to its length. Together they still fill as many slots as possible.
  */
-export function splitIntoStages({ matches, timeZone }: ProposalInput): ProposalMatch[][] {
+export function splitIntoStages(input: ProposalInput): ProposalMatch[][] {
   const stages: ProposalMatch[][] = [];
-  for (const match of matches) {
+  for (const day of splitIntoDays(input)) {
     const stage = stages.at(-1);
-    if (stage && !startsNewStage(stage, match, timeZone)) stage.push(match);
-    else stages.push([match]);
+    if (stage && canExtendStage(stage, day)) stage.push(...day);
+    else stages.push(day);
   }
   return stages;
 }
