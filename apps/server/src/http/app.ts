@@ -91,6 +91,7 @@ export async function createHttpApp(services: Services): Promise<FastifyInstance
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     frameworkErrors: sendErrorResponse,
   });
+  app.decorate('defaultLanguage', settings.association.language);
   app.decorateRequest('caller', null);
   app.setErrorHandler(sendErrorResponse);
   app.setNotFoundHandler((request, reply) =>
