@@ -83,6 +83,22 @@ export default defineConfig(
     files: TEST_FILES,
     rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
+  // TypeScript's ES2023 library declares these, but Hermes, the engine on phones, lacks them.
+  {
+    files: ['{apps/mobile,packages/domain}/src/**'],
+    ignores: [...TEST_FILES, '**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it. Sort a copy.' },
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+          message: 'Hermes lacks it.',
+        },
+      ],
+    },
+  },
 
   restrictImports(['apps/**'], []),
   restrictImports(
