@@ -42,7 +42,7 @@ const config: ExpoConfig = {
       { image: './assets/logo.png', imageWidth: 96, backgroundColor: colors.page },
     ],
     'expo-background-task',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
   ],
   experiments: { typedRoutes: true, reactCompiler: true, baseUrl: '/app' },
   extra: { apiUrl: process.env.CENTRESPOT_API_URL },

@@ -1,6 +1,10 @@
 export const account = {
   title: 'Account',
-  language: { title: 'Language', device: 'Same as this device' },
+  language: {
+    title: 'Language',
+    device: 'Same as this device',
+    mailLanguage: 'Language of your e-mails: {{language}}',
+  },
   download: {
     title: 'Download my data',
     description: 'Everything that the department holds about you',

@@ -45,7 +45,7 @@ export const common = {
     choose: 'Choose…',
     none: 'None',
     noOptions: 'Nothing matches',
-    moreOptions: 'Type to search {{count}} more',
+    moreOptions: 'Type to search {{count, number}} more',
     date: '{{label}} date',
     time: '{{label}} time',
     dateAndTimeRequired: 'Choose a date and a time',

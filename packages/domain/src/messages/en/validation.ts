@@ -4,7 +4,7 @@ export const validation = {
   invalidJson: 'The request must be JSON, sent as application/json',
   invalidCharacters: 'This contains characters that cannot be saved',
   tooShort: 'Write at least {{min}} characters',
-  tooLong: 'Use at most {{max}} characters',
+  tooLong: 'Use at most {{max, number}} characters',
   tooMany: 'Choose at most {{max}}',
   tooDeep: 'Nest JSON at most {{max}} levels deep',
   chooseOne: 'Choose at least one',
@@ -41,7 +41,7 @@ export const validation = {
   roleHasAssignments: 'Withdraw this referee’s upcoming matches before changing their role',
   idempotencyKeyReused: 'This key was already used for a different request',
   fileTooLarge: 'The file is larger than {{max}} MB. Split it and import each part.',
-  fileTooManyRows: 'The file has more than {{max}} rows. Split it and import each part.',
+  fileTooManyRows: 'The file has more than {{max, number}} rows. Split it and import each part.',
   fileTooManyColumns: 'The file has more than {{max}} columns. Delete those that are not needed.',
   workbookTooLarge: 'The workbook is too large once unpacked. Save the sheet that you need as CSV.',
   fileEmpty: 'The file has no rows to import',
@@ -53,5 +53,5 @@ export const validation = {
   unknownSheet: 'The workbook has no sheet named “{{name}}”',
   invalidTimeZone: 'Enter a time zone, such as Europe/London',
   exportTooLarge:
-    'This covers more than {{max}} matches. Choose a shorter period or one competition.',
+    'This covers more than {{max, number}} matches. Choose a shorter period or one competition.',
 };

@@ -2,7 +2,11 @@ import type { TranslatedCatalog } from '../en';
 
 export const account: TranslatedCatalog['account'] = {
   title: 'Cuenta',
-  language: { title: 'Idioma', device: 'El de este dispositivo' },
+  language: {
+    title: 'Idioma',
+    device: 'El de este dispositivo',
+    mailLanguage: 'Idioma de tus correos: {{language}}',
+  },
   download: { title: 'Descargar mis datos', description: 'Todo lo que el comité guarda sobre ti' },
   devices: {
     title: 'Sesiones abiertas',

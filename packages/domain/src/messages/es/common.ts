@@ -47,7 +47,7 @@ export const common: TranslatedCatalog['common'] = {
     choose: 'Elegir…',
     none: 'Sin indicar',
     noOptions: 'Sin resultados',
-    moreOptions: 'Escribe para buscar entre {{count}} más',
+    moreOptions: 'Escribe para buscar entre {{count, number}} más',
     date: '{{label}}: fecha',
     time: '{{label}}: hora',
     dateAndTimeRequired: 'Elige una fecha y una hora',

@@ -6,7 +6,7 @@ export const validation: TranslatedCatalog['validation'] = {
   invalidJson: 'La solicitud debe ser JSON y enviarse como application/json',
   invalidCharacters: 'Contiene caracteres que no se pueden guardar',
   tooShort: 'Escribe al menos {{min}} caracteres',
-  tooLong: 'Usa como máximo {{max}} caracteres',
+  tooLong: 'Usa como máximo {{max, number}} caracteres',
   tooMany: 'Elige como máximo {{max}}',
   tooDeep: 'El JSON puede tener como máximo {{max}} niveles',
   chooseOne: 'Elige al menos una opción',
@@ -43,7 +43,7 @@ export const validation: TranslatedCatalog['validation'] = {
   roleHasAssignments: 'Retira sus próximas designaciones antes de cambiar su rol',
   idempotencyKeyReused: 'Esta clave ya se usó para otra solicitud',
   fileTooLarge: 'El archivo ocupa más de {{max}} MB. Divídelo e importa cada parte.',
-  fileTooManyRows: 'El archivo tiene más de {{max}} filas. Divídelo e importa cada parte.',
+  fileTooManyRows: 'El archivo tiene más de {{max, number}} filas. Divídelo e importa cada parte.',
   fileTooManyColumns: 'El archivo tiene más de {{max}} columnas. Elimina las que no hagan falta.',
   workbookTooLarge:
     'El libro es demasiado grande al descomprimirlo. Guarda como CSV la hoja que necesitas.',
@@ -56,5 +56,5 @@ export const validation: TranslatedCatalog['validation'] = {
   unknownSheet: 'El libro no tiene ninguna hoja llamada «{{name}}»',
   invalidTimeZone: 'Escribe una zona horaria, como Europe/Madrid',
   exportTooLarge:
-    'Abarca más de {{max}} partidos. Elige un periodo más corto o una sola competición.',
+    'Abarca más de {{max, number}} partidos. Elige un periodo más corto o una sola competición.',
 };

@@ -9,6 +9,7 @@ import { InfoCard } from '@/shared/components/cards/InfoCard';
 import { MenuRow } from '@/shared/components/cards/MenuRow';
 import { showErrorToast } from '@/shared/components/feedback/toast';
 import { OptionSheet } from '@/shared/components/form/OptionSheet';
+import { useSnapshot } from '@/shared/sync/useSnapshot';
 import { usePreferences } from '../hooks/usePreferences';
 import { DevicesSheet } from './DevicesSheet';
 
@@ -20,6 +21,7 @@ function getLanguageName(language: Language): string {
 export function AccountCard(): ReactNode {
   const { t } = useTranslation();
   const { user, savePreference } = usePreferences();
+  const { association } = useSnapshot();
   const [openSheet, setOpenSheet] = useState<'language' | 'devices' | null>(null);
   const sessions = useApiQuery(
     accountEndpoints.listOwnSessions,
@@ -53,6 +55,9 @@ export function AccountCard(): ReactNode {
       {openSheet === 'language' && (
         <OptionSheet
           title={t('account.language.title')}
+          subtitle={t('account.language.mailLanguage', {
+            language: getLanguageName(user.language ?? association.language),
+          })}
           options={LANGUAGES.map((value) => ({ value, label: getLanguageName(value) }))}
           value={user.language}
           noneLabel={t('account.language.device')}

@@ -18,6 +18,7 @@ export interface Option<Value extends string = string> {
 
 interface OptionSheetProps<Value extends string> {
   title: string;
+  subtitle?: string;
   options: readonly Option<Value>[];
   value: Value | null;
   /** Adds a first row that selects null. */
@@ -56,6 +57,7 @@ function OptionRow({ label, description, isSelected, onPress }: OptionRowProps):
 
 export function OptionSheet<Value extends string>({
   title,
+  subtitle,
   options,
   value,
   noneLabel,
@@ -77,6 +79,7 @@ export function OptionSheet<Value extends string>({
   return (
     <Sheet
       title={title}
+      subtitle={subtitle}
       onClose={onClose}
       searchField={
         options.length > MAX_OPTIONS_WITHOUT_SEARCH && (

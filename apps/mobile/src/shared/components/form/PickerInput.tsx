@@ -1,10 +1,12 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { LOCALES } from '@centrespot/domain/messages/languages';
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, Pressable, View } from 'react-native';
 import { useFormatDate } from '../../i18n/useFormatDate';
+import { useLanguage } from '../../i18n/useLanguage';
 import { Sheet } from '../layout/Sheet';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -21,6 +23,7 @@ export function PickerInput({
 }: PickerInputProps): ReactNode {
   const { t } = useTranslation();
   const formatDate = useFormatDate();
+  const { dateLocale } = LOCALES[useLanguage()];
   const [wheelDate, setWheelDate] = useState<Date | null>(null);
   const selectedDate = value === '' ? null : parse(value, PICKER_FORMATS[mode], new Date());
   const displayedText = selectedDate ? formatDate(selectedDate, mode) : t('common.form.choose');
@@ -70,6 +73,7 @@ export function PickerInput({
             <DateTimePicker
               mode={mode}
               display="spinner"
+              locale={dateLocale.code}
               themeVariant="dark"
               value={wheelDate}
               onChange={(_event, date) => setWheelDate(date ?? wheelDate)}
