@@ -1,5 +1,6 @@
 import { toSlotRequest, type CrewPick } from '@centrespot/domain/crew/crew-slots';
 import { crewEndpoints } from '@centrespot/domain/crew/endpoints';
+import { formatList } from '@centrespot/domain/messages/list-format';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/shared/api/useApiMutation';
@@ -43,13 +44,13 @@ export function SameCrewBanner({
   if (previousCrew.length === 0) return null;
 
   const crew = previousCrew.map(toSlotRequest);
-  const names = previousCrew.map(({ fullName }) => fullName).join(', ');
+  const names = previousCrew.map(({ fullName }) => fullName);
   return (
     <Banner
       tone="lime"
       icon="calendar-outline"
       title={t('crew.sameCrew.title')}
-      message={t('crew.sameCrew.message', { names })}
+      message={t('crew.sameCrew.message', { names: formatList(names, t) })}
     >
       <Button
         size="pill"

@@ -1,4 +1,5 @@
 import type { Match } from '@centrespot/domain/matches/types';
+import { formatList } from '@centrespot/domain/messages/list-format';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +41,7 @@ export function EditConflictSheet({
     >
       {overlappingLabels.length > 0 && (
         <Banner
-          title={t('matches.conflict.overlapTitle', { fields: overlappingLabels.join(', ') })}
+          title={t('matches.conflict.overlapTitle', { fields: formatList(overlappingLabels, t) })}
           message={t('matches.conflict.overlapMessage')}
         />
       )}

@@ -1,6 +1,7 @@
 import { matchEndpoints } from '@centrespot/domain/matches/endpoints';
 import { MAX_STATUS_REASON_LENGTH, statusReasonSchema } from '@centrespot/domain/matches/schemas';
 import type { MatchView } from '@centrespot/domain/matches/types';
+import { formatList } from '@centrespot/domain/messages/list-format';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/shared/api/useApiMutation';
@@ -78,7 +79,7 @@ export function MatchStatusSheet({
         multiline
       />
       <Text size="secondary" tone="grey">
-        {t('matches.crewWithdrawn', { count: crewNames.length, names: crewNames.join(', ') })}
+        {t('matches.crewWithdrawn', { count: crewNames.length, names: formatList(crewNames, t) })}
       </Text>
     </Sheet>
   );
