@@ -1,3 +1,4 @@
+import { formatList } from '@centrespot/domain/messages/list-format';
 import { uniq } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +22,7 @@ function NotifiedBanner({ names }: { names: string[] }): ReactNode {
       tone="cyan"
       icon="notifications-outline"
       title={title}
-      message={isInline ? names.join(', ') : undefined}
+      message={isInline ? formatList(names, t) : undefined}
     >
       {!isInline && (
         <Button
@@ -72,7 +73,7 @@ export function PreviewBanners({ draft, report }: DraftProps): ReactNode {
         <SwitchRow
           label={t('importing.preview.override')}
           description={t('importing.preview.overrideHint', {
-            names: uniq(warnings.map(({ fullName }) => fullName)).join(', '),
+            names: formatList(uniq(warnings.map(({ fullName }) => fullName)), t),
           })}
           value={warnedIds.every((id) => overriddenIds.includes(id))}
           onChange={(isOn) =>
