@@ -26,7 +26,7 @@ export interface AssignmentFilter {
 
 export interface AssignmentWithMatch extends Assignment {
   match: MatchView;
-  /** The match's assignments that are stored as active, in no particular order. */
+  /** The match's assignments that are active at `now`, in no particular order. */
   crewRows: CrewmateRow[];
 }
 
@@ -34,9 +34,12 @@ export interface AssignmentRepository {
   /** Ordered by `creationIndex`, so the assignments of one match are in creation order. */
   list(filter: AssignmentFilter): Promise<AssignmentRecord[]>;
   /** In no particular order. */
-  listWithMatches(filter: Omit<AssignmentFilter, 'limit'>): Promise<AssignmentWithMatch[]>;
+  listWithMatches(
+    filter: Omit<AssignmentFilter, 'limit'>,
+    now: Timestamp,
+  ): Promise<AssignmentWithMatch[]>;
   /** Every assignment of the matches, ended ones included, ordered by `creationIndex`. */
-  listCrewRows(matchIds: readonly string[]): Promise<CrewRow[]>;
+  listCrewRows(matchIds: readonly string[]): Promise<(CrewRow & Pick<Assignment, 'matchId'>)[]>;
   /** Writes in array order, so a withdrawal must precede the assignment that replaces it. */
   save(assignments: readonly AssignmentRecord[]): Promise<void>;
 }

@@ -1,3 +1,4 @@
+import type { CrewRow } from '@centrespot/domain/assignments/types';
 import type { Timestamp } from '@centrespot/domain/common/time';
 import type { Match, MatchStatus, MatchView } from '@centrespot/domain/matches/types';
 import type { LockOptions, PageFilter } from './filters';
@@ -18,9 +19,15 @@ export interface MatchFilter extends PageFilter {
   order?: 'asc' | 'desc';
 }
 
+export interface MatchWithCrew extends MatchView {
+  /** Every assignment of the match, ended ones included, in creation order. */
+  crew: CrewRow[];
+}
+
 export interface MatchRepository {
   list(filter: MatchFilter): Promise<Match[]>;
   listViews(filter: MatchFilter): Promise<MatchView[]>;
+  listWithCrews(filter: MatchFilter): Promise<MatchWithCrew[]>;
   /** Locks the matches in id order until the transaction ends, and returns them. */
   lock(ids: readonly string[], options?: LockOptions): Promise<Match[]>;
   save(matches: readonly Match[]): Promise<void>;

@@ -1,5 +1,6 @@
 import { toAssignment } from '@centrespot/domain/assignments/referee-view';
-import { ACTIVE_STATUSES, type AssignmentRecord } from '@centrespot/domain/assignments/types';
+import { isAssignmentActive } from '@centrespot/domain/assignments/status';
+import type { AssignmentRecord } from '@centrespot/domain/assignments/types';
 import type { Timestamp } from '@centrespot/domain/common/time';
 import type { AssignmentFilter, AssignmentRepository } from '@centrespot/server/store/assignments';
 import { pick } from 'es-toolkit/object';
@@ -32,20 +33,20 @@ export function createAssignmentRepository(tables: SharedTables): AssignmentRepo
   return {
     list: async (filter) => selectAssignments(filter),
 
-    listWithMatches: async (filter) =>
+    listWithMatches: async (filter, now) =>
       selectAssignments(filter).map((record) => ({
         ...toAssignment(record),
         match: toMatchView(tables, getReferencedRow(matches, record.matchId)),
-        crewRows: selectAssignments({ matchIds: [record.matchId], statuses: ACTIVE_STATUSES }).map(
-          (crewmate) => ({
-            ...pick(crewmate, ['id', 'role', 'status', 'respondBy']),
+        crewRows: selectAssignments({ matchIds: [record.matchId] })
+          .filter((crewmate) => isAssignmentActive(crewmate, now))
+          .map((crewmate) => ({
+            ...pick(crewmate, ['role', 'status']),
             ...pick(getReferencedRow(users, crewmate.refereeId), [
               'fullName',
               'phone',
               'sharesPhone',
             ]),
-          }),
-        ),
+          })),
       })),
 
     listCrewRows: async (matchIds) =>

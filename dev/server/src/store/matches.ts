@@ -1,3 +1,4 @@
+import type { CrewRow } from '@centrespot/domain/assignments/types';
 import type { Match, MatchView } from '@centrespot/domain/matches/types';
 import type { MatchFilter, MatchRepository } from '@centrespot/server/store/matches';
 import { pick } from 'es-toolkit/object';
@@ -27,6 +28,17 @@ export function toMatchView(
   };
 }
 
+function listCrewRows({ assignments, users }: SharedTables, match: Match): CrewRow[] {
+  return assignments
+    .select(({ matchId }) => matchId === match.id, {
+      getSortKey: ({ creationIndex }) => creationIndex,
+    })
+    .map((record) => ({
+      ...pick(record, ['id', 'refereeId', 'role', 'status', 'respondBy']),
+      fullName: getReferencedRow(users, record.refereeId).fullName,
+    }));
+}
+
 export function createMatchRepository(tables: SharedTables): MatchRepository {
   const { matches } = tables;
 
@@ -48,6 +60,11 @@ export function createMatchRepository(tables: SharedTables): MatchRepository {
   return {
     list: async (filter) => selectMatches(filter),
     listViews: async (filter) => selectMatches(filter).map((match) => toMatchView(tables, match)),
+    listWithCrews: async (filter) =>
+      selectMatches(filter).map((match) => ({
+        ...toMatchView(tables, match),
+        crew: listCrewRows(tables, match),
+      })),
     lock: async (ids) => matches.select(({ id }) => ids.includes(id)),
     save: async (records) => matches.save(records),
   };

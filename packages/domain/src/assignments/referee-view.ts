@@ -50,10 +50,9 @@ export function toRefereeAssignment(
 ): RefereeAssignment {
   const isOnCrew = isAssignmentActive(record, now);
   const canReadPhones = record.status === 'accepted' && getMatchStatus(match, now) === 'scheduled';
-  const crew = crewRows
-    .filter((row) => isAssignmentActive(row, now))
+  const crew = [...crewRows]
     .sort((first, second) => CREW_ROLES.indexOf(first.role) - CREW_ROLES.indexOf(second.role))
-    .map((row) => toCrewMember(row, canReadPhones && row.id !== record.id));
+    .map((row) => toCrewMember(row, canReadPhones && row.role !== record.role));
   return {
     ...toAssignment(record),
     // The snapshot holds the notes too.

@@ -68,14 +68,12 @@ export interface RefereeAssignment extends Assignment {
 /** An assignment joined with its referee, reduced to the fields that crew lists need. */
 export interface CrewRow
   extends
-    Pick<Assignment, 'id' | 'matchId' | 'refereeId' | 'role' | 'status' | 'respondBy'>,
+    Pick<Assignment, 'id' | 'refereeId' | 'role' | 'status' | 'respondBy'>,
     Pick<User, 'fullName'> {}
 
-/** An assignment joined with its referee, reduced to the fields that decide a `CrewMember`. */
+/** An active assignment and its referee, reduced to the fields that decide a `CrewMember`. */
 export interface CrewmateRow
-  extends
-    Pick<Assignment, 'id' | 'role' | 'status' | 'respondBy'>,
-    Pick<User, 'fullName' | 'phone' | 'sharesPhone'> {}
+  extends Pick<Assignment, 'role' | 'status'>, Pick<User, 'fullName' | 'phone' | 'sharesPhone'> {}
 
 export interface CrewSlotSummary {
   assignmentId: string;

@@ -8,6 +8,6 @@ export async function listRefereeAssignments(
   { store, now }: SystemContext,
   filter: Omit<AssignmentFilter, 'limit'>,
 ): Promise<RefereeAssignment[]> {
-  const rows = await store.assignments.listWithMatches(filter);
+  const rows = await store.assignments.listWithMatches(filter, now);
   return rows.map((row) => toRefereeAssignment(row, row.match, row.crewRows, now));
 }

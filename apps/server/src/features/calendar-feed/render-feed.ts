@@ -2,7 +2,12 @@ import { buildFeedEvent, type FeedEvent } from '@centrespot/domain/calendar-feed
 import { requireFirst } from '@centrespot/domain/common/errors';
 import { getRequired } from '@centrespot/domain/common/lookup';
 import { getTranslator } from '@centrespot/domain/messages/translator';
-import { ICalCalendar, ICalEventStatus, type ICalEventData } from 'ical-generator';
+import {
+  ICalCalendar,
+  ICalEventStatus,
+  type ICalCalendarData,
+  type ICalEventData,
+} from 'ical-generator';
 import { hashSha256 } from '../../secrets';
 import type { Services } from '../../services';
 
@@ -31,8 +36,11 @@ function toCalendarEvent(event: FeedEvent): ICalEventData {
   };
 }
 
-/** The text depends on stored data only, never on the time, so its hash can serve as an ETag. */
-export async function renderFeed({ store, settings }: Services, token: string): Promise<string> {
+/** The result depends on stored data only, never on the time, so its hash can serve as an ETag. */
+export async function loadFeed(
+  { store, settings }: Services,
+  token: string,
+): Promise<ICalCalendarData> {
   const { association, publicUrl } = settings;
   const user = requireFirst(
     await store.users.list({
@@ -52,12 +60,16 @@ export async function renderFeed({ store, settings }: Services, token: string): 
   const events = matches.map((match) =>
     buildFeedEvent(getRequired(assignmentByMatchId, match.id), match, publicUrl, t),
   );
-  const calendar = new ICalCalendar({
+  return {
     prodId: { company: 'Centrespot', product: 'Appointments' },
     // ical-generator does not escape the name, so it holds no configured text.
     name: t('feed.calendarName'),
     ttl: REFRESH_INTERVAL_SECONDS,
     events: events.map(toCalendarEvent),
-  });
-  return `${calendar.toString()}\r\n`;
+  };
+}
+
+/** Takes several times as long as `loadFeed`: ical-generator encodes each character to fold lines. */
+export function renderFeed(feed: ICalCalendarData): string {
+  return `${new ICalCalendar(feed).toString()}\r\n`;
 }

@@ -4,7 +4,7 @@ import { DomainError } from '@centrespot/domain/common/errors';
 import type { Router } from '../../http/router';
 import { generateToken, hashSha256 } from '../../secrets';
 import type { Services, UseCaseContext } from '../../services';
-import { renderFeed } from './render-feed';
+import { loadFeed, renderFeed } from './render-feed';
 
 const { getFeedStatus, createFeed, deleteFeed, downloadFeed } = calendarFeedEndpoints;
 
@@ -31,8 +31,8 @@ export function registerCalendarFeedRoutes(router: Router, services: Services): 
     return {};
   });
   router.addRoute(downloadFeed, async ({ request, reply }, { params }) => {
-    const feed = await renderFeed(services, params.token);
-    const entityTag = `"${hashSha256(feed)}"`;
+    const feed = await loadFeed(services, params.token);
+    const entityTag = `"${hashSha256(JSON.stringify(feed))}"`;
     reply.headers({
       'Content-Type': 'text/calendar; charset=utf-8',
       'Cache-Control': 'private, no-cache',
@@ -40,7 +40,7 @@ export function registerCalendarFeedRoutes(router: Router, services: Services): 
       ETag: `W/${entityTag}`,
     });
     const condition = request.headers['if-none-match'] ?? '';
-    if (condition !== '*' && !condition.includes(entityTag)) return feed;
+    if (condition !== '*' && !condition.includes(entityTag)) return renderFeed(feed);
     reply.status(304);
     return '';
   });

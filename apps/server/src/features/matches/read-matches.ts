@@ -52,16 +52,26 @@ export async function attachCrews(
   }));
 }
 
+export async function listMatchesWithCrews(
+  { store, now }: SystemContext,
+  filter: MatchFilter,
+): Promise<MatchListItem[]> {
+  const matches = await store.matches.listWithCrews(filter);
+  return matches.map((match) => ({
+    ...match,
+    status: getMatchStatus(match, now),
+    crew: summarizeCrew(match.crew, now),
+  }));
+}
+
 export async function listMatches(
   context: SystemContext,
   query: MatchQuery,
 ): Promise<Page<MatchListItem>> {
-  const { store } = context;
-  const filter = await toMatchFilter(store, query);
-  const page = await readPage(query, (pageFilter) =>
-    store.matches.listViews({ ...filter, ...pageFilter }),
+  const filter = await toMatchFilter(context.store, query);
+  return readPage(query, (pageFilter) =>
+    listMatchesWithCrews(context, { ...filter, ...pageFilter }),
   );
-  return { ...page, items: await attachCrews(context, page.items) };
 }
 
 export async function getMatch(

@@ -1,4 +1,4 @@
-import { chunk, groupBy, uniqBy } from 'es-toolkit/array';
+import { chunk, forEachAsync, groupBy, uniqBy } from 'es-toolkit/array';
 import { observeDeliveryLag, openStreamGauge } from '../../metrics/instruments';
 import type { Services } from '../../services';
 import type { StoreEvent } from '../../store/store';
@@ -9,6 +9,7 @@ import { resolveNotifications } from './resolve-notifications';
 const MAX_STREAMS_PER_USER = 20;
 /** In a broadcast, clients receive one batch while the next is being read. */
 const DELIVERY_BATCH_SIZE = 500;
+const DELIVERY_CONCURRENCY = 2;
 
 /**
  * Holds the event streams of this process and feeds them from the store. Whenever it may have
@@ -95,22 +96,26 @@ export class EventHub {
     if (!this.isDelivering) void this.drainPendingStreams();
   }
 
-  /** Runs one batch at a time, which keeps each stream in order and bounds the database load. */
+  /** Runs one round at a time, which keeps each stream in order and bounds the database load. */
   private async drainPendingStreams(): Promise<void> {
     this.isDelivering = true;
     while (this.pendingStreams.size > 0) {
-      const streams = [...this.pendingStreams];
+      const batches = chunk([...this.pendingStreams], DELIVERY_BATCH_SIZE);
       this.pendingStreams.clear();
-      try {
-        for (const batch of chunk(streams, DELIVERY_BATCH_SIZE)) {
-          await deliverNotifications(this.services, batch);
-        }
-      } catch (error) {
-        this.services.logger.error({ err: error }, 'notification delivery failed');
-        this.closeStreams(streams);
-      }
+      await forEachAsync(batches, (streams) => this.deliverBatch(streams), {
+        concurrency: DELIVERY_CONCURRENCY,
+      });
     }
     this.isDelivering = false;
+  }
+
+  private async deliverBatch(streams: EventStream[]): Promise<void> {
+    try {
+      await deliverNotifications(this.services, streams);
+    } catch (error) {
+      this.services.logger.error({ err: error }, 'notification delivery failed');
+      this.closeStreams(streams);
+    }
   }
 }
 

@@ -1,7 +1,9 @@
+import type { Timestamp } from '@centrespot/domain/common/time';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { AssignmentFilter, AssignmentRepository, AssignmentWithMatch } from '../assignments';
 import type { Database } from './database';
 import { CATALOG_COLUMNS } from './matches';
+import { matchActiveAssignments } from './roster';
 import { compareColumn, matchAll, matchAny, matchVersionsAfter, writeRows } from './sql-helpers';
 import { selectTimestamp } from './timestamps';
 
@@ -10,15 +12,15 @@ const MATCH_COLUMN = sql`(
     select id, "competitionId", "homeTeamId", "awayTeamId", "stadiumId",
       ${selectTimestamp('kickoffAt')}, status, "cancelReason", "postponeReason", round, "fixtureNo",
       notes, ${selectTimestamp('updatedAt')}, version, ${sql.join(CATALOG_COLUMNS)}
-    from matches where id = assignments."matchId") match) as match`;
+    from matches where id = own."matchId") match) as match`;
 
-const CREW_ROWS_COLUMN = sql`(
-  select coalesce(json_agg(crewmate), '[]') from (
-    select crew.id, crew.role, status, ${selectTimestamp('respondBy')},
-      "fullName", phone, "sharesPhone"
-    from assignments crew join users on users.id = crew."refereeId"
-    where crew."matchId" = assignments."matchId" and status in ('pending', 'accepted')
-  ) crewmate) as "crewRows"`;
+function selectCrewRows(now: Timestamp): Expression<unknown> {
+  return sql`(
+    select coalesce(json_agg(crewmate), '[]') from (
+      select assignments.role, status, "fullName", phone, "sharesPhone"
+      from assignments join users on users.id = "refereeId"
+      where "matchId" = own."matchId" and ${matchActiveAssignments(now)}) crewmate) as "crewRows"`;
+}
 
 function buildCondition(filter: AssignmentFilter): Expression<SqlBool> {
   return matchAll([
@@ -46,12 +48,12 @@ export function createAssignmentRepository(database: Database): AssignmentReposi
         .limit(filter.limit ?? null)
         .execute(),
 
-    async listWithMatches(filter) {
+    async listWithMatches(filter, now) {
       const { rows } = await sql<AssignmentWithMatch>`
         select id, "matchId", "refereeId", role, status, "respondBy", "respondedAt",
           "declineReason", "seenMatchVersion", "seenMatchSnapshot", "createdBy", "createdAt",
-          "openedAt", "withdrawalCause", "releaseRequest", ${MATCH_COLUMN}, ${CREW_ROWS_COLUMN}
-        from assignments where ${buildCondition(filter)}`.execute(database);
+          "openedAt", "withdrawalCause", "releaseRequest", ${MATCH_COLUMN}, ${selectCrewRows(now)}
+        from assignments own where ${buildCondition(filter)}`.execute(database);
       return rows;
     },
 

@@ -1,8 +1,10 @@
+import type { CrewRow } from '@centrespot/domain/assignments/types';
 import type { MatchView } from '@centrespot/domain/matches/types';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { MatchFilter, MatchRepository } from '../matches';
 import type { Database, Tables } from './database';
 import { compareColumn, matchAll, matchAny, matchRowsAfter, writeRows } from './sql-helpers';
+import { selectTimestamp } from './timestamps';
 
 /** The columns that make a row of `matches` a `MatchView`. */
 export const CATALOG_COLUMNS = [
@@ -23,6 +25,13 @@ export const CATALOG_COLUMNS = [
     'stadium',
   ),
 ];
+
+const CREW_COLUMN = sql<CrewRow[]>`(
+  select coalesce(json_agg(slot), '[]') from (
+    select assignments.id, "refereeId", assignments.role, status, ${selectTimestamp('respondBy')},
+      "fullName"
+    from assignments join users on users.id = "refereeId"
+    where "matchId" = matches.id order by "creationIndex") slot)`.as('crew');
 
 function buildListQuery(
   database: Database,
@@ -55,6 +64,9 @@ export function createMatchRepository(database: Database): MatchRepository {
     list: (filter) => buildListQuery(database, filter).execute(),
 
     listViews: (filter) => buildListQuery(database, filter).select(CATALOG_COLUMNS).execute(),
+
+    listWithCrews: (filter) =>
+      buildListQuery(database, filter).select(CATALOG_COLUMNS).select(CREW_COLUMN).execute(),
 
     lock: (ids, { skipLocked = false } = {}) =>
       database
