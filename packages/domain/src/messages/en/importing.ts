@@ -134,7 +134,7 @@ export const importing = {
   outcomes: {
     create: 'New',
     update: 'Changed',
-    unchanged: 'Unchanged',
+    unchanged: 'No change',
     skip: 'Skipped',
     error: 'Problem',
   },
