@@ -72,7 +72,7 @@ export const exporting: TranslatedCatalog['exporting'] = {
   },
   sheet: {
     title: 'Designaciones',
-    subtitle: '{{association}} · Hora de {{timeZone}} · Emitido el {{now}}',
+    subtitle: '{{association}} · Zona horaria: {{timeZone}} · Emitido el {{now}}',
     kickoff: 'Inicio',
     match: 'Partido',
     unconfirmed: '{{name}} *',

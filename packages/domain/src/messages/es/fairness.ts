@@ -7,7 +7,7 @@ export const fairness: TranslatedCatalog['fairness'] = {
   competition: 'Competición y temporada',
   competitionName: 'Competición y temporada: {{name}}',
   includeDrafts: 'Contar borradores',
-  roleGroups: { main: 'Principal', assistant: 'Asistente', fourth: 'Cuarto árbitro' },
+  roleGroups: { main: 'Principal', assistant: 'Asistente', fourth: 'Cuarto' },
   search: 'Buscar árbitros',
   viewLabel: 'Vista',
   views: { load: 'Carga', teams: 'Por equipos' },

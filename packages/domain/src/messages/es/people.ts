@@ -68,7 +68,7 @@ export const people: TranslatedCatalog['people'] = {
   saved: 'Datos de {{name}} guardados',
   contact: { title: 'Contacto', call: 'Llamar a {{name}}', write: 'Escribir a {{name}}' },
   upcoming: {
-    title: 'Próximos partidos',
+    title: 'Por arbitrar',
     availability: 'Disponibilidad',
     empty: 'No tiene designaciones pendientes ni aceptadas.',
     showAll: 'Ver todos ({{count}})',

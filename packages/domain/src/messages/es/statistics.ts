@@ -5,7 +5,7 @@ export const statistics: TranslatedCatalog['statistics'] = {
   acceptanceRate: 'Tasa de aceptación',
   percentage: '{{value}}\u00a0%',
   answerCounts:
-    'Aceptadas: {{acceptedCount}} · Rechazadas: {{declinedCount}} · Vencidas: {{expiredCount}}',
+    'Aceptadas:\u00a0{{acceptedCount}} · Rechazadas:\u00a0{{declinedCount}} · Vencidas:\u00a0{{expiredCount}}',
   monthsTitle: 'Partidos por mes',
   monthsRange: '{{first}} – {{last}}',
   stadiumsTitle: 'Estadios más frecuentes',
