@@ -89,7 +89,7 @@ test('the latest season opens first, and counts drafts only on request', async (
 test("a row's name gives its load and most frequent teams in words", async () => {
   await openFairness();
 
-  const name = 'Jo Quill: 3 matches, most often with Team 40 (3), Team 1 (1)';
+  const name = 'Jo Quill: 3 matches, most often with Team 40 (3) and Team 1 (1)';
   expect(await screen.findByRole('button', { name })).toBeVisible();
 });
 

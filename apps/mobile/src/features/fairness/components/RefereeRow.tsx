@@ -1,4 +1,5 @@
 import type { LoadSpread, RefereeFairness } from '@centrespot/domain/fairness/types';
+import { formatList } from '@centrespot/domain/messages/list-format';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -37,7 +38,7 @@ export function RefereeRow(props: RefereeRowProps): ReactNode {
       aria-label={t('fairness.rowName', {
         name: referee.fullName,
         count: matchCount,
-        teams: frequentTeams.join(', '),
+        teams: formatList(frequentTeams, t),
       })}
       onPress={() => onSelect(referee.id)}
       className="min-h-11 flex-row items-center gap-3 px-4 hover:bg-card active:opacity-70"
