@@ -1,15 +1,11 @@
 import { hasAccess } from '@centrespot/domain/users/abilities';
 import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import { useIsWideScreen } from '@/shared/components/layout/useIsWideScreen';
 import { useCurrentUser } from '@/state/useCurrentUser';
 import { DESTINATIONS } from '../destinations';
 import { TabBar } from './TabBar';
-
-// The default on phones. On the web it takes inactive tabs out of the keyboard's focus order.
-if (Platform.OS === 'web') enableScreens();
+import { TabScene } from './TabScene';
 
 export function TabsLayout(): ReactNode {
   const { role } = useCurrentUser();
@@ -17,6 +13,7 @@ export function TabsLayout(): ReactNode {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       backBehavior="history"
       tabBar={({ state }) =>
         !isWideScreen && <TabBar activeName={state.routes[state.index]?.name} />

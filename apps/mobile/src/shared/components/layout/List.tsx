@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { FreezeWhileHidden } from './FreezeWhileHidden';
 import { useRefreshControl } from './useRefreshControl';
 
 export interface ListProps<Item> {
@@ -26,20 +27,24 @@ export function List<Item extends { id: string }>({
   const refreshControl = useRefreshControl();
   const columnClasses = 'w-full max-w-2xl self-center px-4';
   return (
-    <FlashList
-      data={items}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <View className={`pb-2 ${columnClasses}`}>{renderItem(item)}</View>}
-      ListHeaderComponent={
-        <View className={`gap-3 ${header ? 'py-3' : 'pt-3'} ${columnClasses}`}>{header}</View>
-      }
-      ListFooterComponent={<View className={`pb-6 ${columnClasses}`}>{footer}</View>}
-      ListEmptyComponent={<View className={columnClasses}>{emptyState}</View>}
-      onEndReached={onEndReached}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      // The default keeps the first visible row in position, which hides a row added above it.
-      maintainVisibleContentPosition={{ disabled: true }}
-    />
+    <FreezeWhileHidden>
+      <FlashList
+        data={items}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <View className={`pb-2 ${columnClasses}`}>{renderItem(item)}</View>
+        )}
+        ListHeaderComponent={
+          <View className={`gap-3 ${header ? 'py-3' : 'pt-3'} ${columnClasses}`}>{header}</View>
+        }
+        ListFooterComponent={<View className={`pb-6 ${columnClasses}`}>{footer}</View>}
+        ListEmptyComponent={<View className={columnClasses}>{emptyState}</View>}
+        onEndReached={onEndReached}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        // The default keeps the first visible row in position, which hides a row added above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </FreezeWhileHidden>
   );
 }
