@@ -39,9 +39,6 @@ export interface ProductionSettings extends ServerSettings {
 
 export type Environment = Record<string, string | undefined>;
 
-/** Its message names each missing or invalid environment variable on a line of its own. */
-export class SettingsError extends Error {}
-
 function createSetting(
   expected: string,
   isValid: (value: string) => boolean,
@@ -129,7 +126,7 @@ function parseEnvironment<Value>(schema: Schema<Value>, environment: Environment
   try {
     return schema.validateSync(Object.fromEntries(nonEmptyEntries), { abortEarly: false });
   } catch (error) {
-    throw ValidationError.isError(error) ? new SettingsError(error.errors.join('\n')) : error;
+    throw ValidationError.isError(error) ? new Error(error.errors.join('\n')) : error;
   }
 }
 

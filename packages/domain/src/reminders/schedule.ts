@@ -20,7 +20,7 @@ export function buildReminders(
     .filter(({ sendAt }) => sendAt > now);
 }
 
-export function getReminderKickoff(reminder: Reminder): Timestamp {
+function getReminderKickoff(reminder: Reminder): Timestamp {
   return addDuration(reminder.sendAt, reminder.leadHours * HOUR_MS);
 }
 
