@@ -4,14 +4,13 @@ import { formatDistance } from 'date-fns/formatDistance';
 import { getLaterTimestamp, type Timestamp } from '../common/time';
 import type { Catalog } from './en';
 import { LOCALES, type Language } from './languages';
-import { getTranslator } from './translator';
 
 export type DateFormatName = keyof Catalog['common']['dateFormats'];
 export type FormatDate = (instant: Timestamp | Date, formatName: DateFormatName) => string;
 
 /** Returns a formatter for `timeZone`, or for the device's zone when it is omitted. */
 export function createDateFormatter(language: Language, timeZone?: string): FormatDate {
-  const patterns = getTranslator(language)('common.dateFormats', { returnObjects: true });
+  const patterns = LOCALES[language].catalog.common.dateFormats;
   const options = { locale: LOCALES[language].dateLocale };
   return (instant, formatName) =>
     timeZone === undefined
