@@ -52,7 +52,7 @@ export function buildLeagueFixture(
   const day = addDays(saturday, dayOffset);
   return {
     ...buildFixture(competition, roundNumber, day, time, pairIndex),
-    round: `Round ${roundNumber}`,
+    round: String(roundNumber),
   };
 }
 

@@ -53,11 +53,10 @@ export function toRefereeAssignment(
   const crew = [...crewRows]
     .sort((first, second) => CREW_ROLES.indexOf(first.role) - CREW_ROLES.indexOf(second.role))
     .map((row) => toCrewMember(row, canReadPhones && row.role !== record.role));
-  return {
-    ...toAssignment(record),
+  return Object.assign(toAssignment(record), {
     // The snapshot holds the notes too.
     seenMatchSnapshot: isOnCrew ? record.seenMatchSnapshot : null,
     match: toRefereeMatch(match, isOnCrew),
     crew,
-  };
+  });
 }

@@ -20,7 +20,6 @@ export function addAssignment(change: CrewChange, fields: NewAssignmentFields): 
     throw new DomainError('duplicate', { fields: { crew: { key: 'refereeTwice' } } });
   }
   const assignment: AssignmentRecord = {
-    ...fields,
     matchId: change.match.id,
     respondedAt: null,
     declineReason: null,
@@ -34,6 +33,7 @@ export function addAssignment(change: CrewChange, fields: NewAssignmentFields): 
     creationIndex: change.assignments.length,
     kickoffAt: change.match.kickoffAt,
     syncVersion: 0,
+    ...fields,
   };
   return { ...change, assignments: [...change.assignments, assignment] };
 }

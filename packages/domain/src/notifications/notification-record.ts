@@ -11,7 +11,8 @@ export function buildNotificationRecord(
   now: Timestamp,
 ): NotificationRecord {
   return {
-    ...identity,
+    id: identity.id,
+    sequence: identity.sequence,
     kind: draft.kind,
     userId: draft.userId,
     assignmentId: draft.assignmentId ?? null,
