@@ -6,9 +6,9 @@ import { compact } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import type { Schema } from 'yup';
-import manifest from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import type { ServerSettings } from '../settings';
-import endpointTypes from './endpoint-types.generated.json';
+import endpointTypes from './endpoint-types.generated.json' with { type: 'json' };
 
 interface JsonSchema {
   type?: string | string[];
