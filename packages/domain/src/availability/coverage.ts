@@ -1,12 +1,11 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { memoize } from 'es-toolkit/function';
-import type { Timestamp } from '../common/time';
+import { DAY_MINUTES, type Timestamp } from '../common/time';
+import { formatLocalDateTime } from '../common/time-zone';
 import { getShiftedDate } from './local-date';
 import type { UnavailablePeriod } from './types';
 
 /** How long after kick-off a match needs its officials. */
 const MATCH_MINUTES = 120;
-const DAY_MINUTES = 24 * 60;
 
 /**
  * A period can cover a match only if its dates are within this many days of the kick-off's UTC
@@ -31,7 +30,7 @@ function getWeekday(date: string): number {
 
 /** Lists the day of `kickoffAt` and both neighbours, as a match or a period can span midnight. */
 function listLocalDays(kickoffAt: Timestamp, timeZone: string): LocalDay[] {
-  const localKickoff = formatInTimeZone(kickoffAt, timeZone, "yyyy-MM-dd'T'HH:mm");
+  const localKickoff = formatLocalDateTime(kickoffAt, timeZone);
   return [-1, 0, 1].map((dayOffset) => {
     const date = getShiftedDate(`${localKickoff}Z`, dayOffset);
     return {

@@ -8,6 +8,7 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const DAY_MINUTES = DAY_MS / MINUTE_MS;
 
 export function toTimestamp(instant: Date | number | string): Timestamp {
   return new Date(instant).toISOString();
