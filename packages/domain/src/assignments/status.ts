@@ -20,6 +20,10 @@ export function isAssignmentActive(assignment: AssignmentState, now: Timestamp):
   return ACTIVE_STATUSES.includes(getAssignmentStatus(assignment, now));
 }
 
+export function isAssignmentUpcoming(assignment: RefereeAssignment, now: Timestamp): boolean {
+  return isAssignmentActive(assignment, now) && now < assignment.match.kickoffAt;
+}
+
 export function hasOpenReleaseRequest(
   assignment: Pick<Assignment, 'status' | 'releaseRequest'>,
 ): boolean {

@@ -1,4 +1,4 @@
-import { ACTIVE_STATUSES } from '@centrespot/domain/assignments/types';
+import { isAssignmentUpcoming } from '@centrespot/domain/assignments/status';
 import { useCalendars } from 'expo-localization';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,8 +12,8 @@ export function OwnAvailabilityScreen(): ReactNode {
   const { user, association } = useSnapshot();
   const [{ timeZone }] = useCalendars();
   const now = useServerNow();
-  const heldAssignments = useAssignments().filter(
-    ({ status, match }) => ACTIVE_STATUSES.includes(status) && match.kickoffAt > now,
+  const heldAssignments = useAssignments().filter((assignment) =>
+    isAssignmentUpcoming(assignment, now),
   );
   return (
     <AvailabilityScreen

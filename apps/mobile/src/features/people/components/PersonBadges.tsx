@@ -1,3 +1,4 @@
+import { getAccountStatus } from '@centrespot/domain/users/account-status';
 import type { User } from '@centrespot/domain/users/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,13 +11,6 @@ const STATUS_TONES = {
   deactivated: 'red',
   anonymised: 'grey',
 } as const;
-
-function getAccountStatus(user: User): keyof typeof STATUS_TONES {
-  if (user.anonymisedAt !== null) return 'anonymised';
-  if (!user.active) return 'deactivated';
-  // The first admin is created on the command line, and needs no invitation.
-  return user.role === 'referee' && user.invitedAt === null ? 'uninvited' : 'active';
-}
 
 export function PersonBadges({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
