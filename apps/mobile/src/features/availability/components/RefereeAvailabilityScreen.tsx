@@ -1,17 +1,14 @@
-import { userEndpoints } from '@centrespot/domain/users/endpoints';
 import type { ReactNode } from 'react';
-import { useApiQuery } from '@/shared/api/useApiQuery';
+import { useUpcomingAssignments } from '@/features/people/hooks/useUpcomingAssignments';
+import { useUser } from '@/features/people/hooks/useUser';
 import { useSnapshot } from '@/shared/sync/useSnapshot';
 import { AvailabilityScreen } from './AvailabilityScreen';
 
 /** A referee's availability, as staff manage it. */
 export function RefereeAvailabilityScreen({ refereeId }: { refereeId: string }): ReactNode {
   const { timeZone } = useSnapshot().association;
-  const input = { params: { id: refereeId } };
-  const referee = useApiQuery(userEndpoints.getUser, input, { topics: ['users'] });
-  const upcoming = useApiQuery(userEndpoints.listUpcomingAssignments, input, {
-    topics: ['matches'],
-  });
+  const referee = useUser(refereeId);
+  const upcoming = useUpcomingAssignments(refereeId);
   return (
     <AvailabilityScreen
       subtitle={referee.data?.fullName}

@@ -4,13 +4,8 @@ import type { MatchDetail } from '@centrespot/domain/matches/types';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasErrorCode } from '@/shared/api/errors';
 import { useApiQuery } from '@/shared/api/useApiQuery';
-import { EmptyState } from '@/shared/components/feedback/EmptyState';
-import { QueryFrame } from '@/shared/components/feedback/QueryFrame';
-import { PushedHeader } from '@/shared/components/layout/PushedHeader';
-import { Screen } from '@/shared/components/layout/Screen';
-import { ScrollArea } from '@/shared/components/layout/ScrollArea';
+import { QueryFallbackScreen } from '@/shared/components/feedback/QueryFallbackScreen';
 
 interface MatchLoaderProps {
   matchId: string;
@@ -29,22 +24,17 @@ export function MatchLoader({ matchId, title, children }: MatchLoaderProps): Rea
   );
   if (query.data) return children(query.data);
   return (
-    <Screen header={<PushedHeader title={title} />}>
-      <ScrollArea>
-        {hasErrorCode(query.error, 'not_found') ? (
-          <EmptyState
-            icon="search-outline"
-            title={t('matches.detail.notFoundTitle')}
-            message={t('matches.detail.notFoundMessage')}
-            action={{
-              label: t('matches.detail.notFoundAction'),
-              onPress: () => router.replace('/matches'),
-            }}
-          />
-        ) : (
-          <QueryFrame query={query}>{children}</QueryFrame>
-        )}
-      </ScrollArea>
-    </Screen>
+    <QueryFallbackScreen
+      title={title}
+      query={query}
+      notFound={{
+        title: t('matches.detail.notFoundTitle'),
+        message: t('matches.detail.notFoundMessage'),
+        action: {
+          label: t('matches.detail.notFoundAction'),
+          onPress: () => router.replace('/matches'),
+        },
+      }}
+    />
   );
 }
