@@ -1,10 +1,7 @@
 import { availabilityEndpoints } from '@centrespot/domain/availability/endpoints';
 import type { Department, TestUser } from '@centrespot/server/test/department';
+import { SATURDAY, SUNDAY, toKickoff } from '@centrespot/server/test/rounds';
 import type { Page } from '@playwright/test';
-
-/** The first weekend after the fake clock's start. */
-export const SATURDAY = '2030-03-09';
-export const SUNDAY = '2030-03-10';
 
 /** Creates matches between distinct teams, alternately on `SATURDAY` and `SUNDAY`. */
 export async function createWeekendMatches(department: Department, matchCount: number) {
@@ -12,7 +9,7 @@ export async function createWeekendMatches(department: Department, matchCount: n
   const { id: stadiumId } = await department.createStadium();
   return Promise.all(
     Array.from({ length: matchCount }, (_value, index) => {
-      const kickoffAt = `${index % 2 === 0 ? SATURDAY : SUNDAY}T15:00:00.000Z`;
+      const kickoffAt = toKickoff(index % 2 === 0 ? SATURDAY : SUNDAY);
       return department.createMatch({ competitionId, stadiumId, kickoffAt });
     }),
   );

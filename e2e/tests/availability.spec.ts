@@ -1,6 +1,6 @@
+import { SATURDAY } from '@centrespot/server/test/rounds';
 import { expect } from '@playwright/test';
 import { getButton, openTab } from '../support/actions';
-import { SATURDAY } from '../support/board';
 import { test } from '../support/fixtures';
 
 test('a referee who blocks the day of a held match is told so, and asks for release', async ({

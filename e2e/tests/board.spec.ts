@@ -1,13 +1,7 @@
+import { SATURDAY, SUNDAY } from '@centrespot/server/test/rounds';
 import { expect } from '@playwright/test';
 import { getButton, openTab } from '../support/actions';
-import {
-  blockDay,
-  createReferees,
-  createWeekendMatches,
-  getSlots,
-  SATURDAY,
-  SUNDAY,
-} from '../support/board';
+import { blockDay, createReferees, createWeekendMatches, getSlots } from '../support/board';
 import { DESK, test } from '../support/fixtures';
 
 test('75 matches go from empty to sent in four clicks, within availability and team conflicts', async ({

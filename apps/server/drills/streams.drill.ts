@@ -15,7 +15,7 @@ function requestStream({ baseUrl, token }: ApiClient) {
     get(`${baseUrl}/events`, { headers, agent: false }, (response) => {
       if (response.statusCode === 200) return resolve(response);
       response.resume();
-      reject(new Error(`GET /events answered ${response.statusCode}`));
+      reject(new Error(`GET /events returned status ${response.statusCode}`));
     }).on('error', reject);
   });
 }

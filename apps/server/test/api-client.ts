@@ -45,7 +45,7 @@ export class ApiClient {
     const { status, body } = await this.request(endpoint, input);
     if (status === 200) return body;
     throw new Error(
-      `${endpoint.method} ${endpoint.path} answered ${status}: ${JSON.stringify(body)}`,
+      `${endpoint.method} ${endpoint.path} returned status ${status}: ${JSON.stringify(body)}`,
     );
   }
 }

@@ -22,7 +22,7 @@ import { ApiClient } from './api-client';
 export type TestUser = User & { api: ApiClient };
 
 type Backend = Pick<Services, 'store' | 'clock'> & { url: string };
-type Reference = { id: string };
+export type Reference = { id: string };
 
 async function signIn({ store, clock, url }: Backend, user: User): Promise<TestUser> {
   const token = await createSession({ store, now: clock.getNow() }, user.id);

@@ -7,7 +7,7 @@ export async function openEventClient(api: ApiClient, lastEventId?: string) {
   const controller = new AbortController();
   const headers: Record<string, string> = lastEventId ? { 'Last-Event-ID': lastEventId } : {};
   const response = await api.fetchPath('/events', { headers, signal: controller.signal });
-  if (!response.ok) throw new Error(`GET /events answered ${response.status}`);
+  if (!response.ok) throw new Error(`GET /events returned status ${response.status}`);
 
   const client = {
     events: [] as StreamEvent[],

@@ -5,9 +5,7 @@ import { boardEndpoints } from '@centrespot/domain/board/endpoints';
 import { proposalEndpoints, type StartProposalInput } from '@centrespot/domain/proposals/endpoints';
 import { delay } from 'es-toolkit/promise';
 import type { ApiClient } from './api-client';
-import type { Department } from './department';
-
-type Reference = { id: string };
+import type { Department, Reference } from './department';
 
 /** The first weekend after `START_TIME`. London is on UTC then. */
 export const SATURDAY = '2030-03-09';

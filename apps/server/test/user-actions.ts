@@ -3,11 +3,9 @@ import { notificationEndpoints } from '@centrespot/domain/notifications/endpoint
 import { syncEndpoints } from '@centrespot/domain/sync/endpoints';
 import { profileEndpoints } from '@centrespot/domain/users/endpoints';
 import type { UpdateProfileInput } from '@centrespot/domain/users/schemas';
-import type { TestUser } from './department';
+import type { Reference, TestUser } from './department';
 import { extractCode } from './recording-mailer';
 import type { TestServer } from './test-server';
-
-type Reference = { id: string };
 
 export function getSync({ api }: TestUser, since?: string) {
   return api.call(syncEndpoints.getSync, { query: { since } });

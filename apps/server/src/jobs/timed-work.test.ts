@@ -68,7 +68,7 @@ test('timed work takes effect once with two servers', async ({
   expect(await countEffects(server)).toMatchObject(EACH_EFFECT_ONCE);
 });
 
-test('timed work is caught up after a restart, and not repeated after another', async ({
+test('overdue timed work runs exactly once across two restarts', async ({
   department,
   server,
   startPeerServer,

@@ -10,7 +10,7 @@ import { seedSampleDepartment } from './sample-department';
 
 async function readResponse({ id, api }: TestUser, path: string) {
   const response = await api.fetchPath(path);
-  if (!response.ok) throw new Error(`GET ${path} answered ${response.status}`);
+  if (!response.ok) throw new Error(`GET ${path} returned status ${response.status}`);
   // Loading a dump invalidates sync cursors on purpose.
   const { cursor, ...body } = (await response.json()) as { cursor?: string };
   return { userId: id, path, body };

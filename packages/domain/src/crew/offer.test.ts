@@ -15,13 +15,18 @@ function sendCrew(change: CrewChange, ...crew: SlotRequest[]) {
 }
 
 describe('an offer', () => {
-  test('starts pending at the current match version, and its referee is told', () => {
+  test('starts pending at the current match version', () => {
     const change = beginTestChange({ match: { version: 3 } });
 
     expect(sendCrew(change, { role: 'main', refereeId: 'ana' })).toMatchObject({
       assignments: [{ status: 'pending', seenMatchVersion: 3, createdBy: ASSIGNER_ID }],
-      notifications: [{ kind: 'offer', userId: 'ana' }],
     });
+  });
+
+  test('notifies its referee', () => {
+    const { notifications } = sendCrew(beginTestChange({}), { role: 'main', refereeId: 'ana' });
+
+    expect(notifications).toMatchObject([{ kind: 'offer', userId: 'ana' }]);
   });
 
   test('takes the deadline that staff set', () => {

@@ -62,17 +62,29 @@ test('stepping moves a range of days by its own length', async () => {
   expect(await screen.findByText('1 Apr – 3 Apr 2030')).toBeVisible();
 });
 
-test('a competition opens on its current round, and steps no further than its last', async () => {
+async function openCompetition() {
   const app = createBoardApp();
   app.server.setResult(listRounds, {
     rounds: ['1', '2', 'Final'].map(buildRound),
     currentRound: '2',
   });
   await app.launch(`/board?competitionId=${MATCH.competitionId}`);
+  return app;
+}
+
+test('the rounds of a competition are stepped through from its current one', async () => {
+  const app = await openCompetition();
 
   await pressControl('Next round');
 
   expect(app.server.listRequests(getBoard).map(({ query }) => query.round)).toEqual(['2', 'Final']);
+});
+
+test('Next round is disabled on the last round', async () => {
+  await openCompetition();
+
+  await pressControl('Next round');
+
   expect(screen.getByRole('button', { name: 'Next round' })).toBeDisabled();
 });
 

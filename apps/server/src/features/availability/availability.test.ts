@@ -8,7 +8,7 @@ import { MAX_BLOCKS_PER_REFEREE } from './blocks';
 const { listBlocks, replaceBlock, deleteBlock } = availabilityEndpoints;
 
 describe('marking a day', () => {
-  test('needs only its date, and staff see it', async ({ department }) => {
+  test('defaults to one whole day in the zone of the association', async ({ department }) => {
     const referee = await department.createReferee();
     const params = { id: referee.id };
 
@@ -23,7 +23,7 @@ describe('marking a day', () => {
     ]);
   });
 
-  test('names the held matches that it covers, and leaves them held', async ({ department }) => {
+  test('lists the assignments that it covers without withdrawing them', async ({ department }) => {
     const { referee, assignment } = await department.createAcceptedAssignment({
       kickoffAt: toKickoff(SATURDAY),
     });
