@@ -9,7 +9,7 @@ const MAX_SCHEDULED_REMINDERS = 60;
 
 const mutex = new Mutex();
 
-/** Calls take turns, so that a sync in progress cannot schedule anything after a sign-out. */
+/** Calls are serialised, so that a sync in progress cannot schedule anything after a sign-out. */
 async function runExclusively(operation: () => Promise<void>): Promise<void> {
   await mutex.acquire();
   await operation().finally(() => mutex.release());

@@ -10,7 +10,7 @@ import { buildUserRecord, toUser } from '../users/user-record';
  */
 export function buildAnonymousUser(user: UserRecord, t: Translate, now: Timestamp): User {
   const { id, role, createdAt } = user;
-  // A part of the id keeps leavers apart in crews and exports.
+  // A part of the id distinguishes anonymised users in crews and exports.
   const fullName = `${t(`common.userRoles.${role}`)} #${id.slice(0, 6)}`;
   const email = `${id}@anonymised.invalid`;
   return toUser(

@@ -2,7 +2,7 @@ import { declareType, defineEndpoint, type EmptyResponse } from '../common/endpo
 import { availabilityBlockSchema } from './schemas';
 import type { AvailabilityBlockView } from './types';
 
-/** A referee reaches only their own blocks; staff reach those of every referee. */
+/** A referee can access only their own blocks, and staff those of every referee. */
 export const availabilityEndpoints = {
   listBlocks: defineEndpoint({
     method: 'GET',

@@ -41,7 +41,7 @@ export function buildPeriod(
   return period;
 }
 
-/** Copies the period out of a block, leaving its personal note behind. */
+/** Copies the period fields of `block`, which excludes its personal note. */
 export function toPeriod(block: UnavailablePeriod): UnavailablePeriod {
   const { startDate, endDate, weekdays, startTime, endTime, timeZone } = block;
   return { startDate, endDate, weekdays, startTime, endTime, timeZone };

@@ -4,7 +4,7 @@ import type { Catalog } from '../messages/en';
 export type ErrorCode = keyof Catalog['errors'];
 export type ValidationKey = keyof Catalog['validation'];
 
-/** A validation failure as a catalog key, so that each side words it in the user's language. */
+/** A validation failure as a catalog key, so that each side can translate it. */
 export interface FieldError {
   key: ValidationKey;
   params?: Record<string, unknown>;

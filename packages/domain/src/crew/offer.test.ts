@@ -24,7 +24,7 @@ describe('an offer', () => {
   });
 
   test('notifies its referee', () => {
-    const { notifications } = sendCrew(beginTestChange({}), { role: 'main', refereeId: 'ana' });
+    const { notifications } = sendCrew(beginTestChange(), { role: 'main', refereeId: 'ana' });
 
     expect(notifications).toMatchObject([{ kind: 'offer', userId: 'ana' }]);
   });

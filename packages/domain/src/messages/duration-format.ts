@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../common/time';
 import type { Translate } from './translator';
 
-/** Words `durationMs` in its two largest units, rounded down. A negative one counts as zero. */
+/** Formats `durationMs` in its two largest units, rounded down. A negative one counts as zero. */
 export function formatDuration(durationMs: number, t: Translate): string {
   const totalMs = Math.max(durationMs, 0);
   const days = Math.floor(totalMs / DAY_MS);

@@ -78,7 +78,7 @@ export interface AlertMessage {
   alert: ReceivedAlert;
 }
 
-/** A notification as data. The device words it in its own language and time zone. */
+/** A notification as data. The device formats it in its own language and time zone. */
 export type PushMessage = AssignmentMessage | AlertMessage;
 
 /** The kinds of staff data whose changes are announced on the event stream. */

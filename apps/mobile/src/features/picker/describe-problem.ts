@@ -36,7 +36,7 @@ function describeCause(
   }
 }
 
-/** Words `problem` in one line, which for a `CrewWarning` starts with the referee's name. */
+/** Formats `problem` in one line, which for a `CrewWarning` starts with the referee's name. */
 export function describeProblem(
   problem: EligibilityProblem | CrewWarning,
   t: Translate,

@@ -14,7 +14,7 @@ import type { AssignmentSheetProps } from './ReasonSheet';
 export function AcceptSheet({ assignment, onClose }: AssignmentSheetProps): ReactNode {
   const { t } = useTranslation();
   const confirmAnswer = useAnswerConfirmation(onClose);
-  // An edit must not slip in under the referee's thumb. The sheet keeps the version that it opened
+  // A referee must not accept an edit that is unseen. The sheet keeps the version that it opened
   // with until the server refuses it, and then shows the change and asks again.
   const [initialMatch] = useState(assignment.match);
   const [isChangeShown, setIsChangeShown] = useState(false);

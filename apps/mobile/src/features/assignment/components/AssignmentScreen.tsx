@@ -11,7 +11,7 @@ import { SYNC_QUERY_KEY } from '@/shared/sync/sync-query';
 import { useAssignments } from '@/shared/sync/useAssignments';
 import { AssignmentDetail } from './AssignmentDetail';
 
-/** A notification or a mail can open an assignment before the sync has brought it. */
+/** A notification or a mail can open an assignment before a sync has fetched it. */
 function MissingAssignment(): ReactNode {
   const { t } = useTranslation();
   const isSyncing = useIsFetching({ queryKey: SYNC_QUERY_KEY }) > 0;

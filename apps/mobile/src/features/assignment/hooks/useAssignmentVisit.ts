@@ -20,7 +20,7 @@ function useIsScreenVisible(): boolean {
 
 /**
  * Tells the server that the referee has seen `assignment`. Returns the match as it was before its
- * unseen edits, which the server then forgets and this hook keeps for the rest of the visit.
+ * unseen edits, which the server then clears and this hook keeps for the rest of the visit.
  */
 export function useAssignmentVisit(assignment: RefereeAssignment): MatchSnapshot | null {
   const { id, openedAt, seenMatchVersion, seenMatchSnapshot, match } = assignment;

@@ -14,7 +14,7 @@ import { useCurrentUser } from '@/state/useCurrentUser';
 import { useIsOnline } from '@/state/useIsOnline';
 import { OverlappedMatch } from './OverlappedMatch';
 
-/** Lists the held matches that blocks overlap, each with the way to give it up. */
+/** Lists the assignments that blocks overlap, each with its decline or release action. */
 export function OverlapBanner({ assignments }: { assignments: RefereeAssignment[] }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

@@ -15,7 +15,7 @@ interface BoardActionsProps extends ProposalState {
   onSend: () => void;
 }
 
-/** Propose and Send all, which give way to the progress of a running proposal. */
+/** The Propose and Send all buttons, or the progress of a running proposal. */
 export function BoardActions(props: BoardActionsProps): ReactNode {
   const { matches, proposal, isRunning, allowSameDay, setAllowSameDay, startProposal } = props;
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { CandidateFactList } from '@/features/picker/components/CandidateFactLis
 import { ProblemList } from '@/features/picker/components/ProblemList';
 import { Banner } from '@/shared/components/feedback/Banner';
 
-/** Says what speaks against a draft or, if nothing does, why it was picked. */
+/** Displays a draft's blocker or problems or, if it has none, the reason for the pick. */
 export function DraftBanner({
   draft,
   match,

@@ -15,7 +15,7 @@ interface DraftLineListProps {
   renderAction?: (draft: DraftLine) => ReactNode;
 }
 
-/** Names each draft, with what speaks against it. */
+/** Lists each draft with its blocker or problems. */
 export function DraftLineList({ drafts, renderAction }: DraftLineListProps): ReactNode {
   const { t } = useTranslation();
   const formatDate = useFormatDate();

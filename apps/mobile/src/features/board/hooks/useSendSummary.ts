@@ -15,7 +15,7 @@ export interface SendSummaryState {
   toggleOverride: (draft: DraftLine) => void;
 }
 
-/** Includes the problems, so that a tick lapses when a draft gains another one. */
+/** Includes the problems, so that an override is reset when a draft gains another one. */
 function getOverrideKey(draft: DraftLine): string {
   return `${getDraftId(draft)}:${JSON.stringify(draft.problems)}`;
 }

@@ -13,7 +13,7 @@ interface DuplicateNoticeProps {
   saveStatus: MutationStatus;
 }
 
-/** Points out a namesake without preventing the save: two towns can each have a "Victoria Park". */
+/** Reports a duplicate name without blocking the save: two towns can have a "Victoria Park". */
 export function DuplicateNotice({
   name,
   records,

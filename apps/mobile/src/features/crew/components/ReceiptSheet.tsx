@@ -59,7 +59,7 @@ interface ReceiptSheetProps {
   onClose: () => void;
 }
 
-/** Whether an official has heard about a match, with the ways to reach them. */
+/** An official's delivery receipt, with the actions that contact them. */
 export function ReceiptSheet({
   match,
   assignment,

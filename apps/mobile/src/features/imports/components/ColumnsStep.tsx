@@ -22,7 +22,7 @@ export function ColumnsStep({ draft, report, onBack, onContinue }: StepProps): R
   const sampleRow = report.rows.find(({ outcome }) => outcome !== 'skip') ?? report.rows[0];
 
   function getBlockingMessage(): string | undefined {
-    // Dates can also come from subheadings, so a file without a date column may go on.
+    // Dates can also come from subheadings, so a file without a date column is valid.
     const field = listMissingFields(source.kind, columns).find((name) => name !== 'date');
     if (field) return t('importing.columns.missing', { field: t(`importing.fields.${field}`) });
     if (hasOpenQuestion(report, options)) return t('importing.columns.openQuestion');

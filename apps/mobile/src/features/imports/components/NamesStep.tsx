@@ -13,7 +13,7 @@ import { NameSheet } from './NameSheet';
 import { StepButton } from './StepButton';
 import { StepFrame, type StepProps } from './StepFrame';
 
-/** Doubtful names come first. A choice must not change the rank, or its row would jump away. */
+/** Doubtful names come first. A choice must not change the rank, or its row would move. */
 function getReviewRank({ kind, suggestions }: ImportName): number {
   return kind === 'categories' || suggestions.length > 0 ? 0 : 1;
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/shared/i18n/useLanguage';
 import { useSnapshot } from '@/shared/sync/useSnapshot';
 
-/** Returns a function that words a value of a row. Kick-offs are in the association's zone. */
+/** Returns a function that formats a value of a row. Kick-offs are in the association's zone. */
 export function useFormatValue(): (field: ValueField, value: string) => string {
   const { t } = useTranslation();
   const formatDate = createDateFormatter(useLanguage(), useSnapshot().association.timeZone);

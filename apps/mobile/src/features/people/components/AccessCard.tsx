@@ -11,7 +11,7 @@ import { DeactivationSheet } from './DeactivationSheet';
 import { InvitationRow } from './InvitationRow';
 import { SignOutEverywhereSheet } from './SignOutEverywhereSheet';
 
-/** How an active user gets in, and the ways to end that. */
+/** An active user's invitation and devices, with the actions that revoke their access. */
 export function AccessCard({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'devices' | 'signOut' | 'deactivation' | null>(null);
