@@ -12,5 +12,5 @@ export interface Mailer {
   close(): void;
 }
 
-/** The relay refused this recipient or message for good. Any other error is worth a retry. */
+/** The relay refused this recipient or message permanently. Any other error is retryable. */
 export class MailRefusedError extends Error {}

@@ -25,7 +25,7 @@ export function summarizeRounds(
     fixturesByRound.set(fixture.round, roundFixtures);
   }
 
-  // The median keeps a round in its place when one of its matches is rearranged.
+  // The median keeps a round's sort position when one of its matches is rescheduled.
   const orderedEntries = sortBy(
     [...fixturesByRound],
     [([, roundFixtures]) => median(roundFixtures.map(({ kickoffAt }) => Date.parse(kickoffAt)))],

@@ -1,5 +1,6 @@
-import { addDuration, DAY_MS, toTimestamp, type Timestamp } from '../common/time';
-import { formatLocalDateTime, parseLocalDateTime } from '../common/time-zone';
+import { getLocalDate, getShiftedDate } from '../availability/local-date';
+import { addDuration, type Timestamp } from '../common/time';
+import { parseLocalDateTime } from '../common/time-zone';
 
 /** The first and the last day of a period as `yyyy-MM-dd`. An empty one leaves that end open. */
 export interface DayRange {
@@ -16,10 +17,6 @@ function getDayStart(day: string, timeZone: string): Timestamp | undefined {
   );
 }
 
-function addDays(day: string, dayCount: number): string {
-  return addDuration(toTimestamp(day), dayCount * DAY_MS).slice(0, 10);
-}
-
 /** Returns the kick-off bounds of a match filter: `from` is inclusive and `to` exclusive. */
 export function toKickoffBounds(
   { firstDay, lastDay }: DayRange,
@@ -27,7 +24,7 @@ export function toKickoffBounds(
 ): { from?: Timestamp; to?: Timestamp } {
   return {
     from: firstDay ? getDayStart(firstDay, timeZone) : undefined,
-    to: lastDay ? getDayStart(addDays(lastDay, 1), timeZone) : undefined,
+    to: lastDay ? getDayStart(getShiftedDate(lastDay, 1), timeZone) : undefined,
   };
 }
 
@@ -36,8 +33,8 @@ export function toDayRange(
   timeZone: string,
 ): DayRange {
   return {
-    firstDay: from ? formatLocalDateTime(from, timeZone).slice(0, 10) : '',
-    lastDay: to ? formatLocalDateTime(addDuration(to, -1), timeZone).slice(0, 10) : '',
+    firstDay: from ? getLocalDate(from, timeZone) : '',
+    lastDay: to ? getLocalDate(addDuration(to, -1), timeZone) : '',
   };
 }
 
@@ -46,19 +43,22 @@ export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
 function getMonthRange(day: string): DayRange {
   const firstDay = `${day.slice(0, 7)}-01`;
-  return { firstDay, lastDay: addDays(`${addDays(firstDay, 31).slice(0, 7)}-01`, -1) };
+  return {
+    firstDay,
+    lastDay: getShiftedDate(`${getShiftedDate(firstDay, 31).slice(0, 7)}-01`, -1),
+  };
 }
 
 export function getPresetRange(preset: PeriodPreset, now: Timestamp, timeZone: string): DayRange {
-  const today = formatLocalDateTime(now, timeZone).slice(0, 10);
+  const today = getLocalDate(now, timeZone);
   switch (preset) {
     case 'allDates':
       return { firstDay: '', lastDay: '' };
     case 'nextSevenDays':
-      return { firstDay: today, lastDay: addDays(today, 6) };
+      return { firstDay: today, lastDay: getShiftedDate(today, 6) };
     case 'thisMonth':
       return getMonthRange(today);
     case 'lastMonth':
-      return getMonthRange(addDays(getMonthRange(today).firstDay, -1));
+      return getMonthRange(getShiftedDate(getMonthRange(today).firstDay, -1));
   }
 }

@@ -6,7 +6,7 @@ import type { NameEntry } from './names/name-resolver';
 import type { SourceRow } from './table/source-table';
 import type { ImportHistory, ImportRow, RowValues, ValueField } from './types';
 
-/** A sentence about a row as a catalog key, so that it is worded in the caller's language. */
+/** A sentence about a row as a catalog key, so that it is translated to the caller's language. */
 export interface RowMessage {
   key: keyof Catalog['importing']['messages'];
   /** A cell or a name that the sentence quotes. */

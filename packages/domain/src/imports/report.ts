@@ -37,7 +37,7 @@ export function listNewAliases(rows: readonly PlannedRow[]): NameAlias[] {
   );
 }
 
-/** Returns a function that words a planned row. Equal messages are translated once. */
+/** Returns a function that formats a planned row. Equal messages are translated once. */
 export function createRowFormatter(
   columns: ColumnMapping,
   t: Translate,

@@ -37,7 +37,7 @@ export function listNamesToReview(kind: ImportKind, { names }: ImportReport): Im
   );
 }
 
-/** Whether a row without an error still deserves a look: it has a conflict, a choice or a note. */
+/** Whether a row without an error still needs review: it has a conflict, a choice or a note. */
 export function needsCheck({ outcome, changes, decisions, notes }: ImportRow): boolean {
   const isConflict = outcome === 'skip' && changes !== undefined;
   return outcome !== 'error' && (isConflict || decisions !== undefined || notes !== undefined);

@@ -40,7 +40,7 @@ function buildSection(
   }
 }
 
-/** Words `notices`, of which there is at least one, as a single mail. */
+/** Formats `notices`, of which there is at least one, as a single mail. */
 export function buildNotificationMail(
   notices: readonly Notice[],
   recipient: Recipient,
@@ -57,7 +57,7 @@ export function buildNotificationMail(
     buildSection(notice, recipient, name, { t, formatTime, publicUrl }),
   );
   const [firstSection, ...otherSections] = sections;
-  if (!firstSection) throw new Error('notices is empty');
+  if (!firstSection) throw new Error('notices is empty; expected at least one notice');
   const { label, title } = firstSection;
   const awaitsAnswer = notices.some(({ kind }) => kind === 'offer' || kind === 'nudge');
   const count = otherSections.length;

@@ -92,7 +92,7 @@ function getSortTime(notice: Notice): string {
   return notice.kind === 'alert' ? notice.alert.sentAt : notice.assignment.match.kickoffAt;
 }
 
-/** Orders `notices` by priority, then by time, and keeps the first of those that say the same. */
+/** Orders `notices` by priority, then by time, and keeps the first of any duplicates. */
 export function mergeNotices(notices: readonly Notice[]): Notice[] {
   const sortedNotices = [...notices].sort(
     (first, second) =>

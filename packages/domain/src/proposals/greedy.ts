@@ -1,6 +1,6 @@
 import { PickTally, type CrewPick, type Demand } from './model';
 
-/** Fills the demands in order, each with its cheapest referees: an assigner with a good picker. */
+/** Fills the demands in order, each with its cheapest referees. It is the solver's baseline. */
 export function pickGreedily(demands: readonly Demand[]): CrewPick[] {
   const tally = new PickTally();
   return demands.flatMap((demand) => {

@@ -2,7 +2,7 @@ import { addDuration, SECOND_MS, type Timestamp } from '../common/time';
 import type { StartProposalInput } from './endpoints';
 import type { Proposal, ProposalRecord } from './types';
 
-/** How long a running proposal can go without a sign of life from its process. */
+/** The longest interval between two heartbeats of a running proposal. */
 export const PROPOSAL_LEASE_MS = 30 * SECOND_MS;
 
 export function buildProposalRecord(

@@ -31,7 +31,7 @@ function createPickValidator(constraints: ProposalConstraints): (pick: DraftKey)
 
 /**
  * Lists every open slot of `board` with its outcome. `board` and `constraints` are newer than
- * `solvedSlots`, because staff and referees carry on while the solver runs.
+ * `solvedSlots`, because staff and referees can change data while the solver runs.
  */
 export function reconcileSlots(
   solvedSlots: readonly ProposalSlot[],

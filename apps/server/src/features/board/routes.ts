@@ -6,7 +6,7 @@ import { findBoardStart } from './find-board-start';
 import { getBoard, listRounds } from './read-board';
 import { sendDrafts } from './send-drafts';
 
-/** Room for a draft in every slot of a full board. */
+/** Fits a draft in every slot of a full board. */
 const DRAFT_LIST_OPTIONS = { bodyLimit: 1024 * 1024 };
 
 export function registerBoardRoutes(router: Router): void {

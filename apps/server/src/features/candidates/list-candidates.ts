@@ -11,7 +11,7 @@ import { requireFirst } from '@centrespot/domain/common/errors';
 import { getRequired, indexById } from '@centrespot/domain/common/lookup';
 import { DEFAULT_PAGE_SIZE, type Page } from '@centrespot/domain/common/page';
 import { splitSearchTerms } from '@centrespot/domain/common/text';
-import { wasTurnedDown } from '@centrespot/domain/eligibility/declined';
+import { isDeclinedOrReleased } from '@centrespot/domain/eligibility/declined';
 import { buildSlot } from '@centrespot/domain/eligibility/judge';
 import {
   addDraftsToFixtures,
@@ -111,7 +111,9 @@ export async function listCandidates(
     store.drafts.listOpen(now),
     store.assignments.list({ matchIds: [matchId], statuses: ['declined', 'withdrawn'] }),
   ]);
-  const declinedIds = endedAssignments.filter(wasTurnedDown).map(({ refereeId }) => refereeId);
+  const declinedIds = endedAssignments
+    .filter(isDeclinedOrReleased)
+    .map(({ refereeId }) => refereeId);
 
   const searchTerms = splitSearchTerms(search);
   const includesInactive = canCorrectCrew(match, now);

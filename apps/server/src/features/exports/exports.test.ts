@@ -156,11 +156,11 @@ test('matches per referee counts the accepted roles of completed matches in the 
   await department.appointReferee(await createMatch(12), referee, 'assistant1');
   await department.appointReferee(await createMatch(13), referee, 'assistant2');
   await department.sendOffer(await createMatch(14), referee, 'fourth');
-  const rainedOffMatch = await createMatch(15);
-  await department.appointReferee(rainedOffMatch, referee, 'fourth');
+  const cancelledMatch = await createMatch(15);
+  await department.appointReferee(cancelledMatch, referee, 'fourth');
   await department.appointReferee(await createMatch(25), referee, 'fourth');
   server.clock.setNow('2030-03-20T09:00:00Z');
-  await cancelMatch(department, rainedOffMatch);
+  await cancelMatch(department, cancelledMatch);
 
   const period = 'from=2030-03-11T00:00:00Z&to=2030-03-30T00:00:00Z';
   const [title, , ...rows] = await downloadRows(

@@ -1,6 +1,6 @@
+import { getLocalDate } from '@centrespot/domain/availability/local-date';
 import { DomainError } from '@centrespot/domain/common/errors';
 import { splitSearchTerms } from '@centrespot/domain/common/text';
-import { formatLocalDateTime } from '@centrespot/domain/common/time-zone';
 import { exportEndpoints } from '@centrespot/domain/exports/endpoints';
 import { buildRefereeTable, buildTemplateTable } from '@centrespot/domain/exports/tables';
 import type { ExportTable, TableFormat } from '@centrespot/domain/exports/types';
@@ -28,7 +28,7 @@ export function registerExportRoutes(router: Router, { store, clock, settings }:
   }
 
   function appendToday(baseName: string): string {
-    return `${baseName}-${formatLocalDateTime(clock.getNow(), association.timeZone).slice(0, 10)}`;
+    return `${baseName}-${getLocalDate(clock.getNow(), association.timeZone)}`;
   }
 
   function attachTable(

@@ -19,7 +19,7 @@ import { runImport, type ImportRequest } from './run-import';
 
 /** Bounds the memory, threads and database connections that imports take from other requests. */
 const MAX_CONCURRENT_IMPORTS = 2;
-/** Base64 adds a third, and the remainder is room for the choices. */
+/** Base64 adds a third, and the remainder is for the import options. */
 const MAX_ENCODED_BODY_BYTES = 1.5 * MAX_FILE_BYTES;
 
 function createUploadOptions(bodyLimit: number): RouteShorthandOptions {

@@ -2,7 +2,7 @@ import { getSlotId } from '@centrespot/domain/board/keys';
 import type { BoardMatch } from '@centrespot/domain/board/types';
 import { getRequired, indexById } from '@centrespot/domain/common/lookup';
 import { HOUR_MS } from '@centrespot/domain/common/time';
-import { wasTurnedDown } from '@centrespot/domain/eligibility/declined';
+import { isDeclinedOrReleased } from '@centrespot/domain/eligibility/declined';
 import { addDraftsToFixtures, addToLoad, type OpenDraft } from '@centrespot/domain/fairness/season';
 import type {
   ProposalConstraints,
@@ -38,7 +38,7 @@ async function listProposalMatches(
     statuses: ['declined', 'withdrawn'],
   });
   const refusalsByMatchId = groupBy(
-    endedAssignments.filter(wasTurnedDown),
+    endedAssignments.filter(isDeclinedOrReleased),
     ({ matchId }) => matchId,
   );
   return board

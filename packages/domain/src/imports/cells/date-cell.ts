@@ -1,9 +1,9 @@
 import { deburr } from 'es-toolkit/string';
-import { DAY_MS, MINUTE_MS, SECOND_MS, toTimestamp } from '../../common/time';
+import { DAY_MINUTES, DAY_MS, MINUTE_MS, SECOND_MS, toTimestamp } from '../../common/time';
 import type { DateOrder } from '../types';
 import { findMonth, isDateFillerWord } from './calendar-words';
 import { isUndecided } from './text';
-import { DAY_MINUTES, parseTimeCell, type TimeOfDay } from './time-cell';
+import { parseTimeCell, type TimeOfDay } from './time-cell';
 
 export interface DateCell {
   /** The date as `yyyy-MM-dd` under each order, or null where the calendar lacks it. */

@@ -1,6 +1,5 @@
+import { DAY_MINUTES } from '../../common/time';
 import { parseZone, type Zone } from './zone-text';
-
-export const DAY_MINUTES = 24 * 60;
 
 export interface TimeOfDay {
   /** Minutes since midnight. */

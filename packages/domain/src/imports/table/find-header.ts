@@ -54,7 +54,7 @@ function listFileColumns(headerCells: readonly string[], bodyRows: SheetRow[]): 
   const wideRows = bodyRows.filter(
     ({ cells }) => cells.findIndex(Boolean) < cells.findLastIndex(Boolean),
   );
-  // Subheadings would blur the content of their column.
+  // Subheadings would skew the content sample of their column.
   const dataRows = wideRows.length > 0 ? wideRows : bodyRows;
   const sampleInterval = Math.ceil(dataRows.length / SAMPLE_ROW_COUNT);
   const sampleRows = dataRows.filter((_row, index) => index < 3 || index % sampleInterval === 0);

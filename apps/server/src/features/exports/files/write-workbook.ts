@@ -4,7 +4,7 @@ import writeXlsxFile, { type Cell } from 'write-excel-file/node';
 
 const MIN_COLUMN_WIDTH = 12;
 const MAX_COLUMN_WIDTH = 45;
-/** Room for the filter button in the header, in characters. */
+/** Padding for the filter button in the header, in characters. */
 const COLUMN_PADDING = 4;
 
 function toWorkbookCell(cell: ExportCell): Cell {

@@ -20,8 +20,8 @@ const SAMPLE_ROW_COUNT = 100;
 const OTHER_FORMAT_PATTERN = /^\s*(%PDF|<[!?a-z]|\[?\s*\{)|\0\0/i;
 
 /**
- * Returns the delimiter that gives the most rows of one width. Papa Parse's own guess is misled by
- * a title above the header and by decimal commas.
+ * Returns the delimiter that gives the most rows of one width. Papa Parse's own detection fails on
+ * a title above the header and on decimal commas.
  */
 function findDelimiter(sample: string): string {
   const scoreDelimiter = (delimiter: string): number => {
@@ -52,7 +52,7 @@ export function readCsv(bytes: Uint8Array): Sheet {
     newline: '\n',
     step({ data: rawCells, errors }) {
       const lineBreakCount = countLineBreaks(rawCells);
-      // A stray quote swallows the rows up to the next one, which would lose them unnoticed.
+      // An unmatched quote merges the rows up to the next quote into one cell, losing them.
       if (errors.some(({ code }) => code === 'MissingQuotes' || lineBreakCount > 0)) {
         throw createFieldError('file', 'fileUnclosedQuote', { line });
       }

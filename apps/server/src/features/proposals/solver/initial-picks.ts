@@ -6,7 +6,7 @@ import { PickQuota } from './pick-quota';
 const EXCHANGE_COUNT = 4;
 const RESERVE_COUNT = 1;
 
-/** Pairs each demand with those of `refereeIndices` whom it suits best, whatever their load. */
+/** Pairs each demand with the `refereeIndices` whose cost is least above their own minimum. */
 function listExchanges(demands: readonly Demand[], refereeIndices: readonly number[]): CrewPick[] {
   const refereeCount = demands[0]?.costs.length ?? 0;
   const lowestCosts = new Float64Array(refereeCount).fill(Infinity);

@@ -106,7 +106,7 @@ export class LinearProgram {
     return this.readSolution();
   }
 
-  /** Makes `columnIndices` integers for good. Returns null if the timeout precedes any solution. */
+  /** Makes `columnIndices` integers permanently. Returns null on a timeout without a solution. */
   solveIntegers(columnIndices: readonly number[], limits: IntegerLimits): Solution | null {
     const { variableType, solutionStatus } = this.highs.constants;
     this.model.changeColsIntegrality(

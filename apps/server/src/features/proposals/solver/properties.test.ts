@@ -16,7 +16,7 @@ import { createRoundArbitrary } from './test/arbitrary-round';
 const highs = await loadHighs();
 const SEED = 20300309;
 const mediumRound = createRoundArbitrary({ matchCount: 12, roleCount: 4, refereeCount: 30 });
-const tinyRound = createRoundArbitrary({ matchCount: 4, roleCount: 2, refereeCount: 5 });
+const smallRound = createRoundArbitrary({ matchCount: 4, roleCount: 2, refereeCount: 5 });
 
 interface Appointment {
   match: ProposalMatch;
@@ -142,7 +142,7 @@ test('a proposal fills at least as many slots as the greedy baseline', () => {
 });
 
 test('a tiny round gets as many slots as by brute force, within 0.2% of its cost', () => {
-  const property = fc.property(tinyRound, (input) => {
+  const property = fc.property(smallRound, (input) => {
     const demands = buildDemands(input);
     const optimum = findOptimum(input, demands);
 
@@ -155,7 +155,7 @@ test('a tiny round gets as many slots as by brute force, within 0.2% of its cost
 });
 
 test('the LP bound of a tiny round is at most its cost by brute force', () => {
-  const property = fc.property(tinyRound, (input) => {
+  const property = fc.property(smallRound, (input) => {
     const demands = buildDemands(input);
 
     expect(solveDemands(highs, demands).lowerBound).toBeLessThanOrEqual(

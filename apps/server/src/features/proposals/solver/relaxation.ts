@@ -25,7 +25,7 @@ interface Relaxation {
   allowedGap: number;
 }
 
-/** Column generation: adds the picks that the duals favour until they save next to nothing. */
+/** Column generation: adds the picks that the duals favour until their saving is negligible. */
 export function optimizeRelaxation(
   crews: CrewProgram,
   initialObjective: number,

@@ -11,7 +11,7 @@ import { findCheaperPicks } from './pricing';
 import { optimizeRelaxation, type RelaxationOptions } from './relaxation';
 import { roundSolution } from './rounding';
 
-/** Up to this size, an exact search is quick, and one poor pick would weigh heavily. */
+/** Up to this size, an exact search is fast, and one suboptimal pick is a large relative error. */
 const MAX_SMALL_ROUND_DEMANDS = 150;
 const SHORTAGE_FILLED_SHARE = 0.95;
 const SEARCH_PICKS_PER_DEMAND = 10;
