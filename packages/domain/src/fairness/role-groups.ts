@@ -1,6 +1,6 @@
 import type { CrewRole } from '../assignments/types';
 
-/** The roles between which load is counted separately. The two assistants count as one. */
+/** Load, history and statistics count the two assistant roles as one. */
 export const ROLE_GROUPS = ['main', 'assistant', 'fourth'] as const;
 export type RoleGroup = (typeof ROLE_GROUPS)[number];
 

@@ -1,9 +1,6 @@
 import { getYear } from 'date-fns/getYear';
-import type { CrewRole, RefereeAssignment } from '../assignments/types';
-
-/** History and statistics count the two assistant roles as one. */
-export const ROLE_GROUPS = ['main', 'assistant', 'fourth'] as const;
-export type RoleGroup = (typeof ROLE_GROUPS)[number];
+import type { RefereeAssignment } from '../assignments/types';
+import { getRoleGroup, type RoleGroup } from '../fairness/role-groups';
 
 export type HistoryStatus = 'completed' | 'cancelled' | 'declined' | 'expired' | 'withdrawn';
 
@@ -12,10 +9,6 @@ export interface HistoryFilter {
   /** By name, because each season of a competition is a record of its own. */
   competitionName?: string;
   year?: string;
-}
-
-export function getRoleGroup(role: CrewRole): RoleGroup {
-  return role === 'assistant1' || role === 'assistant2' ? 'assistant' : role;
 }
 
 /** Returns how the assignment ended, or its own status while it is still active. */

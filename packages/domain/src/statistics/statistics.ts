@@ -4,7 +4,8 @@ import { countBy, orderBy, uniqBy } from 'es-toolkit/array';
 import { rangeRight } from 'es-toolkit/math';
 import type { RefereeAssignment } from '../assignments/types';
 import type { Timestamp } from '../common/time';
-import { getOutcome, getRoleGroup, type RoleGroup } from '../history/history';
+import { getRoleGroup, type RoleGroup } from '../fairness/role-groups';
+import { getOutcome } from '../history/history';
 import type { MatchView } from '../matches/types';
 
 const MONTH_COUNT = 12;

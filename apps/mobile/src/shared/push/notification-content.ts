@@ -28,7 +28,7 @@ function describeMessage(message: PushMessage): NotificationContent {
   return { id: message.id, title: message.alert.title, body: message.alert.body, path: '/alerts' };
 }
 
-/** Words messages that arrived together as one notification. Returns null when there are none. */
+/** Formats messages that arrived together as one notification. Returns null if there are none. */
 export function describeMessages(messages: readonly PushMessage[]): NotificationContent | null {
   const contents = messages.slice(0, MAX_SUMMARY_LINES).map(describeMessage);
   const [firstContent] = contents;

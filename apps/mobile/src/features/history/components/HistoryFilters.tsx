@@ -1,9 +1,6 @@
 import type { RefereeAssignment } from '@centrespot/domain/assignments/types';
-import {
-  getKickoffYear,
-  ROLE_GROUPS,
-  type HistoryFilter,
-} from '@centrespot/domain/history/history';
+import { ROLE_GROUPS } from '@centrespot/domain/fairness/role-groups';
+import { getKickoffYear, type HistoryFilter } from '@centrespot/domain/history/history';
 import { uniq } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

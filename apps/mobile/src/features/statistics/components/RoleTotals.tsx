@@ -1,4 +1,4 @@
-import { getRoleGroup } from '@centrespot/domain/history/history';
+import { getRoleGroup } from '@centrespot/domain/fairness/role-groups';
 import type { Statistics } from '@centrespot/domain/statistics/statistics';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
