@@ -8,6 +8,7 @@ import { matchEndpoints } from '@centrespot/domain/matches/endpoints';
 import type { Match } from '@centrespot/domain/matches/types';
 import { notificationEndpoints } from '@centrespot/domain/notifications/endpoints';
 import { syncEndpoints } from '@centrespot/domain/sync/endpoints';
+import { getCyclicItem } from '@centrespot/domain/test/cyclic-item';
 import { range } from 'es-toolkit/math';
 import { systemClock } from '../src/services';
 import type { Store } from '../src/store/store';
@@ -20,10 +21,6 @@ const MATCH_COUNT = 5;
 const { acceptAssignment, declineAssignment, withdrawAssignment } = assignmentEndpoints;
 
 type Write = { assignmentId: string; kind: 'offer' | 'accepted' | 'declined' | 'withdrawn' };
-
-function pickCyclically<Item>(items: readonly Item[], index: number) {
-  return items[index % items.length]!;
-}
 
 /** Offers, answers, reschedules and withdraws concurrently, spread over `serverUrls`. */
 export class MixedLoad {
@@ -93,7 +90,7 @@ export class MixedLoad {
     user: TestUser,
     sendRequest: (api: ApiClient) => Promise<{ status: number; body: Body }>,
   ) {
-    const serverUrl = pickCyclically(this.serverUrls, this.requestCount++);
+    const serverUrl = getCyclicItem(this.serverUrls, this.requestCount++);
     const { status, body } = await sendRequest(new ApiClient(serverUrl, user.api.token));
     this.statuses.add(status);
     return status === 200 ? body : undefined;
@@ -107,9 +104,9 @@ export class MixedLoad {
     const { admin } = this.department;
     // Consecutive cycles, which run at the same time, ask for the same slot.
     const slotIndex = Math.floor(index / 2);
-    const match = pickCyclically(this.matches, slotIndex);
-    const role = pickCyclically(CREW_ROLES, slotIndex);
-    const referee = pickCyclically(this.referees, index);
+    const match = getCyclicItem(this.matches, slotIndex);
+    const role = getCyclicItem(CREW_ROLES, slotIndex);
+    const referee = getCyclicItem(this.referees, index);
     const params = { id: match.id };
 
     const detail = await this.send(admin, (api) =>

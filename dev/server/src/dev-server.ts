@@ -33,7 +33,7 @@ function createSettings(options: DevOptions): ServerSettings {
     MAIL_FROM: 'referees@centrespot.example',
     PUBLIC_URL: options.apiUrl,
     ASSOCIATION_NAME,
-    // The demo kick-offs are then at familiar hours on this machine.
+    // The demo kick-offs are then at usual hours in the local time zone.
     ASSOCIATION_TIME_ZONE: Intl.DateTimeFormat().resolvedOptions().timeZone,
     ASSOCIATION_COUNTRY: 'GB',
     HOST: options.isLan ? '0.0.0.0' : 'localhost',

@@ -34,7 +34,7 @@ export interface NotificationRepository {
   /**
    * Takes the users of the first `limit` due records, by `kindOrder` and then `mailDueAt`. Each of
    * their queued records that is due or was never attempted gets `mailDueAt = leaseUntil` and one
-   * more attempt. Returns those records. It must run in a transaction, in which claims take turns.
+   * more attempt. Returns those records. It must run in a transaction, which serialises claims.
    */
   claimDueMail(claim: MailClaim): Promise<NotificationRecord[]>;
   /** The failed records after which their user has no sent one, ordered by `sequence`. */

@@ -47,7 +47,7 @@ export async function createDemoApi(baseServices: Services): Promise<DemoApi> {
       });
       await store.sessions.delete({ userId: user.id });
       if (response.statusCode === 200) return response.json();
-      throw new Error(`${method} ${path} answered ${response.statusCode}: ${response.body}`);
+      throw new Error(`${method} ${path} returned status ${response.statusCode}: ${response.body}`);
     },
     async runJobsAt(time) {
       now = toTimestamp(time);

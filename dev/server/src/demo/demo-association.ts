@@ -19,7 +19,7 @@ import { DemoDepartment } from './demo-department';
 import { seedPastYear, WEEK_COUNT } from './past-year';
 import { createPeople } from './people';
 
-/** Plays a year of an invented department's work through the real routes, ending now. */
+/** Simulates a year of an invented department's work through the real routes, ending now. */
 export async function seedDemoAssociation(services: Services, admin: User): Promise<void> {
   const now = services.clock.getNow();
   // Two to eight days ahead, so that the next round has not started.

@@ -1,8 +1,8 @@
 import type { CrewRole } from '@centrespot/domain/assignments/types';
 import { matchEndpoints } from '@centrespot/domain/matches/endpoints';
+import { getCyclicItem } from '@centrespot/domain/test/cyclic-item';
 import { addDays } from 'date-fns/addDays';
 import { subWeeks } from 'date-fns/subWeeks';
-import { getCyclicItem } from './cyclic-item';
 import { getOffer, type DemoDepartment } from './demo-department';
 import { buildLeagueFixture, buildLeagueRound, type Fixture } from './schedule';
 
@@ -61,7 +61,7 @@ async function playOutcome(
   }
 }
 
-/** Plays each weekend of the year before `nextSaturday`. */
+/** Simulates each weekend of the year before `nextSaturday`. */
 export async function seedPastYear(department: DemoDepartment, nextSaturday: Date): Promise<void> {
   const { premier, championship, women, cup } = department.catalog;
   for (let weeksAgo = WEEK_COUNT; weeksAgo >= 1; weeksAgo -= 1) {

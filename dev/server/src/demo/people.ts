@@ -1,9 +1,9 @@
+import { getCyclicItem } from '@centrespot/domain/test/cyclic-item';
 import { userEndpoints, profileEndpoints } from '@centrespot/domain/users/endpoints';
 import type { Category, Duty, User } from '@centrespot/domain/users/types';
 import { deburr } from 'es-toolkit/string';
 import { LOGINS } from '../logins';
 import { CLUBS } from './clubs';
-import { getCyclicItem } from './cyclic-item';
 import type { DemoApi } from './demo-api';
 
 export interface DemoPeople {

@@ -1,9 +1,9 @@
 import { toTimestamp } from '@centrespot/domain/common/time';
 import type { CreateMatchInput } from '@centrespot/domain/matches/schemas';
+import { getCyclicItem } from '@centrespot/domain/test/cyclic-item';
 import { addDays } from 'date-fns/addDays';
 import { parse } from 'date-fns/parse';
 import type { DemoCompetition } from './catalog';
-import { getCyclicItem } from './cyclic-item';
 
 export interface Fixture extends Omit<CreateMatchInput, 'competitionId'> {
   competition: DemoCompetition;

@@ -68,17 +68,17 @@ test.for(['declineAssignment', 'markAssignmentSeen', 'requestRelease'] as const)
 );
 
 describe.for([
-  { name: 'a decline', giveReason: declineOffer },
+  { name: 'a decline', submitReason: declineOffer },
   {
     name: 'a release request',
-    giveReason: async (referee: TestUser, offer: { id: string }, text: string) =>
+    submitReason: async (referee: TestUser, offer: { id: string }, text: string) =>
       requestRelease(referee, await acceptOffer(referee, offer), text),
   },
-])('the reason for $name', ({ giveReason }) => {
+])('the reason for $name', ({ submitReason }) => {
   test('is read by its author and by staff', async ({ department }) => {
     const { referee, match, assignment } = await department.createPendingAssignment();
 
-    await giveReason(referee, assignment, reason);
+    await submitReason(referee, assignment, reason);
 
     expect(await readAllAsText(referee, match)).toContain(reason);
     expect(JSON.stringify(await department.getMatch(match))).toContain(reason);
@@ -89,7 +89,7 @@ describe.for([
     const crewmate = await department.createReferee();
     await department.appointReferee(match, crewmate, 'fourth');
 
-    await giveReason(referee, assignment, reason);
+    await submitReason(referee, assignment, reason);
 
     expect(await readAllAsText(crewmate, match)).not.toContain(reason);
   });
@@ -97,7 +97,7 @@ describe.for([
   test('stays out of messages and the timeline', async ({ department, server }) => {
     const { referee, assignment } = await department.createPendingAssignment();
 
-    await giveReason(referee, assignment, reason);
+    await submitReason(referee, assignment, reason);
 
     const messages = await receiveMessages(department.admin);
     expect(messages).toHaveLength(1);

@@ -4,12 +4,10 @@ import { matchEndpoints } from '@centrespot/domain/matches/endpoints';
 import type { UpdateMatchInput } from '@centrespot/domain/matches/schemas';
 import { userEndpoints } from '@centrespot/domain/users/endpoints';
 import { describe, expect } from 'vitest';
-import type { TestUser } from '../../../test/department';
+import type { Reference, TestUser } from '../../../test/department';
 import { test } from '../../../test/fixtures';
 import { lockTable, raceRequests } from '../../../test/races';
 import { acceptOffer, getSync, updateProfile } from '../../../test/user-actions';
-
-type Reference = { id: string };
 
 function requestOffer({ api }: TestUser, match: Reference, referee: Reference) {
   return api.request(crewEndpoints.sendCrew, {

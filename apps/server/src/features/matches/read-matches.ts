@@ -52,7 +52,7 @@ export async function attachCrews(
   }));
 }
 
-export async function listMatchesWithCrews(
+async function listMatchesWithCrews(
   { store, now }: SystemContext,
   filter: MatchFilter,
 ): Promise<MatchListItem[]> {

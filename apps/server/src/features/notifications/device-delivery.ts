@@ -45,7 +45,7 @@ export async function acknowledgeMessages(
   const records = await store.notifications.list(filter);
   if (records.length === 0) return;
   await store.notifications.update(filter, { deliveredAt: now });
-  // Only assignments have receipts. Announcing an alert's would flood staff with invalidations.
+  // Only assignments have receipts. An alert would send staff one invalidation per recipient.
   if (records.some(({ assignmentId }) => assignmentId !== null)) {
     await store.publish([{ type: 'staff_data_changed', topic: 'matches' }]);
   }
