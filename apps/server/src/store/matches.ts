@@ -30,5 +30,7 @@ export interface MatchRepository {
   listWithCrews(filter: MatchFilter): Promise<MatchWithCrew[]>;
   /** Locks the matches in id order until the transaction ends, and returns them. */
   lock(ids: readonly string[], options?: LockOptions): Promise<Match[]>;
+  /** Locks the match of an assignment until the transaction ends, and returns it. */
+  lockByAssignment(assignmentId: string): Promise<Match | undefined>;
   save(matches: readonly Match[]): Promise<void>;
 }

@@ -40,7 +40,7 @@ function listCrewRows({ assignments, users }: SharedTables, match: Match): CrewR
 }
 
 export function createMatchRepository(tables: SharedTables): MatchRepository {
-  const { matches } = tables;
+  const { assignments, matches } = tables;
 
   function selectMatches(filter: MatchFilter): Match[] {
     return matches.select(
@@ -66,6 +66,10 @@ export function createMatchRepository(tables: SharedTables): MatchRepository {
         crew: listCrewRows(tables, match),
       })),
     lock: async (ids) => matches.select(({ id }) => ids.includes(id)),
+    async lockByAssignment(assignmentId) {
+      const assignment = assignments.get(assignmentId);
+      return assignment && matches.get(assignment.matchId);
+    },
     save: async (records) => matches.save(records),
   };
 }

@@ -1,9 +1,10 @@
 import { toAssignment } from '@centrespot/domain/assignments/referee-view';
 import type { Assignment } from '@centrespot/domain/assignments/types';
-import { requireFirst } from '@centrespot/domain/common/errors';
+import { DomainError } from '@centrespot/domain/common/errors';
+import { beginCrewChange } from '@centrespot/domain/crew/begin-change';
 import { getAssignment, type CrewChange } from '@centrespot/domain/crew/crew-change';
 import type { UseCaseContext } from '../../services';
-import { applyCrewRule } from '../crew/apply-crew-rule';
+import { commitCrewChanges } from '../crew/commit-crew-changes';
 
 /** Applies `rule` to the match of an assignment. For a referee, another's one is `not_found`. */
 export async function applyAssignmentRule(
@@ -11,11 +12,18 @@ export async function applyAssignmentRule(
   assignmentId: string,
   rule: (crew: CrewChange) => CrewChange,
 ): Promise<Assignment> {
-  const { store, actor } = context;
-  const refereeIds = actor.role === 'referee' ? [actor.id] : undefined;
-  const { matchId } = requireFirst(
-    await store.assignments.list({ ids: [assignmentId], refereeIds }),
-  );
-  const change = await applyCrewRule(context, matchId, rule);
+  const { store, actor, now } = context;
+  // The store runs these in order, so the assignments are read under the lock.
+  const [match, assignments] = await Promise.all([
+    store.matches.lockByAssignment(assignmentId),
+    store.assignments.list({ crewOfAssignmentId: assignmentId }),
+  ]);
+  const refereeId = assignments.find(({ id }) => id === assignmentId)?.refereeId;
+  if (!match || (actor.role === 'referee' && refereeId !== actor.id)) {
+    throw new DomainError('not_found');
+  }
+
+  const change = rule(beginCrewChange({ match, assignments }, actor.id, now));
+  await commitCrewChanges(context, [change]);
   return toAssignment(getAssignment(change, assignmentId));
 }

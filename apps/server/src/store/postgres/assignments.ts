@@ -26,6 +26,9 @@ function buildCondition(filter: AssignmentFilter): Expression<SqlBool> {
   return matchAll([
     matchAny('id', filter.ids),
     matchAny('matchId', filter.matchIds),
+    filter.crewOfAssignmentId === undefined
+      ? undefined
+      : sql<SqlBool>`"matchId" = (select "matchId" from assignments where id = ${filter.crewOfAssignmentId})`,
     matchAny('refereeId', filter.refereeIds),
     matchAny('status', filter.statuses),
     compareColumn('kickoffAt', '>=', filter.kickoffFrom),

@@ -78,6 +78,14 @@ export function createMatchRepository(database: Database): MatchRepository {
         .$if(skipLocked, (query) => query.skipLocked())
         .execute(),
 
+    async lockByAssignment(assignmentId) {
+      const { rows } = await sql<Tables['matches']>`
+        select * from matches
+        where id = (select "matchId" from assignments where id = ${assignmentId})
+        for no key update`.execute(database);
+      return rows[0];
+    },
+
     save: (matches) => writeRows(database, 'matches', matches, ['id']),
   };
 }
