@@ -18,14 +18,24 @@ body {
   display: flex;
 }
 
+/* The dark inner ring keeps the white one visible on lime and yellow. */
 body :focus-visible {
   outline: 2px solid theme('colors.white');
   outline-offset: -2px;
+  box-shadow: inset 0 0 0 4px theme('colors.page');
 }
 
-/* The frame around a field shows its focus. */
-body :is(input:not([type='checkbox']), textarea, [tabindex='-1']):focus-visible {
+/* The frame around a field shows its focus, and a title is not a control. */
+body :is(input:not([type='checkbox']), textarea, [tabindex='-1']:not([role]), h1):focus-visible {
   outline: none;
+  box-shadow: none;
+}
+
+/* The input of a switch lies over its track and thumb, so the ring goes around them. */
+body input[role='switch']:focus-visible {
+  border-radius: 9999px;
+  outline-offset: 2px;
+  box-shadow: none;
 }
 
 @media (prefers-reduced-motion: reduce) {

@@ -35,6 +35,7 @@ export function AlertsScreen(): ReactNode {
     <Screen
       header={
         <PushedHeader
+          canRefresh
           title={t('alerts.title')}
           subtitle={t('alerts.unreadCount', { count: unreadIds.length })}
           actions={markAllButton}

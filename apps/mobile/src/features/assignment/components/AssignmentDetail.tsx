@@ -36,6 +36,7 @@ export function AssignmentDetail({ assignment }: { assignment: RefereeAssignment
     <Screen
       header={
         <PushedHeader
+          canRefresh
           title={t('assignment.title')}
           subtitle={formatDate(match.kickoffAt, 'longDate')}
         />

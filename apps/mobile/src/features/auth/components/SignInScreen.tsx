@@ -1,8 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ContentScrollView } from '@/shared/components/layout/ContentScrollView';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
+
+/** Keeps the button above the keyboard, because a number pad has no return key on iOS. */
+const HINT_AND_BUTTON_HEIGHT = 140;
 
 export function SignInScreen(): ReactNode {
   const insets = useSafeAreaInsets();
@@ -15,24 +19,26 @@ export function SignInScreen(): ReactNode {
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1">
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      className="flex-1"
+    >
       <View
         role="main"
         className="flex-1"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
       >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="grow justify-center p-6"
+        <ContentScrollView
+          fieldMargin={HINT_AND_BUTTON_HEIGHT}
+          contentClassName="w-full max-w-[432px] grow justify-center gap-6 self-center p-6"
         >
-          <View className="w-full max-w-sm gap-6 self-center">
-            {isCodeSent ? (
-              <CodeStep email={email} onChangeEmail={() => setIsCodeSent(false)} />
-            ) : (
-              <EmailStep initialEmail={email} onCodeSent={showCodeStep} />
-            )}
-          </View>
-        </ScrollView>
+          {isCodeSent ? (
+            <CodeStep email={email} onChangeEmail={() => setIsCodeSent(false)} />
+          ) : (
+            <EmailStep initialEmail={email} onCodeSent={showCodeStep} />
+          )}
+        </ContentScrollView>
       </View>
     </KeyboardAvoidingView>
   );

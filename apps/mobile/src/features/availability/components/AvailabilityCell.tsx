@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useIsWideScreen } from '@/shared/components/layout/useIsWideScreen';
+import { Choice } from '@/shared/components/ui/Choice';
 import { Dot } from '@/shared/components/ui/Dot';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Text } from '@/shared/components/ui/Text';
@@ -39,13 +40,14 @@ export function AvailabilityCell({ day, isSelected, onPress }: AvailabilityCellP
     matchCount > 0 && t('calendar.matchCount', { count: matchCount }),
   ];
   return (
-    <Pressable
+    <Choice
       role="radio"
-      aria-checked={isSelected}
-      aria-label={nameParts.filter(Boolean).join(', ')}
-      disabled={state === 'past'}
+      isSelected={isSelected}
+      isTabStop={isSelected}
+      accessibleName={nameParts.filter(Boolean).join(', ')}
+      isDisabled={state === 'past'}
       onPress={onPress}
-      className="flex-1 rounded-xl p-px active:opacity-70"
+      className="flex-1 rounded-xl p-px"
     >
       <View
         className={`items-center justify-center gap-0.5 rounded-xl border ${isWideScreen ? 'min-h-16' : 'min-h-12'} ${isSelected ? 'border-lime' : 'border-transparent'} ${STATE_CLASSES[state]}`}
@@ -63,6 +65,6 @@ export function AvailabilityCell({ day, isSelected, onPress }: AvailabilityCellP
           {matchCount > 0 && <Dot tone="lime" size={7} />}
         </View>
       </View>
-    </Pressable>
+    </Choice>
   );
 }

@@ -47,7 +47,7 @@ export function AvailabilityScreen({ owner, subtitle }: AvailabilityScreenProps)
   const dayAction = <DayAction day={month.selectedDay} owner={owner} onEdit={editBlock} />;
   return (
     <Screen
-      header={<PushedHeader title={t('availability.title')} subtitle={subtitle} />}
+      header={<PushedHeader canRefresh title={t('availability.title')} subtitle={subtitle} />}
       footer={!isWideScreen && query.data && dayAction}
     >
       <ScrollArea width="wide">

@@ -46,6 +46,7 @@ export function RoundBoard({ scope, rounds }: { scope: BoardScope; rounds: Round
   });
   const header = (
     <PushedHeader
+      canRefresh
       title={t('board.title')}
       subtitle={hasMatches ? progress : undefined}
       actions={

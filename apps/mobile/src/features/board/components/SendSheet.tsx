@@ -86,7 +86,7 @@ export function SendSheet({
       subtitle={t('board.send.message')}
       icon="paper-plane-outline"
       isBusy={sending.isPending}
-      error={sending.error}
+      error={form.getBannerError(sending.error)}
       action={{
         label: t('board.send.confirm', { count: selection.approvals.length }),
         isDisabled: selection.approvals.length === 0,

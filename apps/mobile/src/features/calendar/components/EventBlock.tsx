@@ -2,12 +2,15 @@ import type { RefereeAssignment } from '@centrespot/domain/assignments/types';
 import { formatFixture } from '@centrespot/domain/messages/match-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, useWindowDimensions } from 'react-native';
 import { describeAssignment } from '@/features/assignment/describe-assignment';
 import { useAssignmentSelection } from '@/features/assignment/hooks/useAssignmentSelection';
 import { Text } from '@/shared/components/ui/Text';
 import { useFormatDate } from '@/shared/i18n/useFormatDate';
 import { getColor, ROLE_TONES } from '@/shared/styles/theme';
+
+/** In a narrower window, a column of the week view is too narrow for a time such as 15:00. */
+const MIN_WIDTH_FOR_TIME = 360;
 
 interface EventBlockProps {
   assignment: RefereeAssignment;
@@ -21,8 +24,10 @@ export function EventBlock({ assignment, isCompact }: EventBlockProps): ReactNod
   const formatDate = useFormatDate();
   const { selectItem } = useAssignmentSelection();
   const time = formatDate(match.kickoffAt, 'time');
+  const { width } = useWindowDimensions();
+  const timeLines = width >= MIN_WIDTH_FOR_TIME ? [time] : time.split(/(?=:)/);
   const lines = isCompact
-    ? [time, t(`common.roleAbbreviations.${role}`)]
+    ? [...timeLines, t(`common.roleAbbreviations.${role}`)]
     : [`${time} · ${t(`common.roles.${role}`)}`, formatFixture(match, t), match.stadium.name];
 
   return (

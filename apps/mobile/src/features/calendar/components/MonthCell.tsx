@@ -1,7 +1,8 @@
 import type { RefereeAssignment } from '@centrespot/domain/assignments/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Choice } from '@/shared/components/ui/Choice';
 import { Dot } from '@/shared/components/ui/Dot';
 import { Text } from '@/shared/components/ui/Text';
 import { useFormatDate } from '@/shared/i18n/useFormatDate';
@@ -35,12 +36,13 @@ export function MonthCell({ day, showsTitles, onPress }: MonthCellProps): ReactN
   const { date, events, isToday, isSelected, isInPeriod } = day;
   const restingTone = isInPeriod ? 'white' : 'faint';
   return (
-    <Pressable
+    <Choice
       role="radio"
-      aria-checked={isSelected}
-      aria-label={`${formatDate(date, 'longDate')}, ${t('calendar.matchCount', { count: events.length })}`}
+      isSelected={isSelected}
+      isTabStop={isSelected}
+      accessibleName={`${formatDate(date, 'longDate')}, ${t('calendar.matchCount', { count: events.length })}`}
       onPress={onPress}
-      className={`flex-1 gap-1 rounded-xl border p-1 active:opacity-70 ${showsTitles ? 'min-h-[68px]' : 'min-h-12'} ${isSelected ? 'border-lime' : 'border-transparent'}`}
+      className={`flex-1 gap-1 rounded-xl border p-1 ${showsTitles ? 'min-h-[68px]' : 'min-h-12'} ${isSelected ? 'border-lime' : 'border-transparent'}`}
     >
       <Text
         size="secondary"
@@ -60,6 +62,6 @@ export function MonthCell({ day, showsTitles, onPress }: MonthCellProps): ReactN
           ),
         )}
       </View>
-    </Pressable>
+    </Choice>
   );
 }

@@ -72,7 +72,13 @@ export function CrewBuilder({ match, picks, onPicksChange }: CrewBuilderProps): 
 
   return (
     <Screen
-      header={<PushedHeader title={t('matches.detail.title')} subtitle={formatFixture(match, t)} />}
+      header={
+        <PushedHeader
+          canRefresh
+          title={t('matches.detail.title')}
+          subtitle={formatFixture(match, t)}
+        />
+      }
       footer={renderFooter()}
     >
       <ScrollArea>

@@ -85,7 +85,7 @@ export function FairnessScreen(): ReactNode {
   const subtitle =
     fairness && t('fairness.subtitle', { season: competition?.season, count: fairness.matchCount });
   return (
-    <Screen header={<PushedHeader title={t('fairness.title')} subtitle={subtitle} />}>
+    <Screen header={<PushedHeader canRefresh title={t('fairness.title')} subtitle={subtitle} />}>
       {competition && <FairnessFilters competition={competition} includeDrafts={includeDrafts} />}
       {renderContent()}
     </Screen>

@@ -30,7 +30,7 @@ export function SpreadSummary({ spreads, spread }: SpreadSummaryProps): ReactNod
       />
       <TwoColumns
         first={
-          <View className="grow flex-row gap-3">
+          <View className="grow flex-row flex-wrap content-stretch gap-3">
             <FigureTile
               icon="resize-outline"
               tone={tone}
@@ -46,7 +46,7 @@ export function SpreadSummary({ spreads, spread }: SpreadSummaryProps): ReactNod
           </View>
         }
         second={
-          <View className="grow flex-row gap-3">
+          <View className="grow flex-row flex-wrap content-stretch gap-3">
             <FigureTile
               icon="shirt-outline"
               tone={tone}

@@ -68,6 +68,7 @@ export function StepFrame({ step, source, onBack, footer, children }: StepFrameP
               weight="semibold"
               tone={name === step ? 'lime' : 'faint'}
               numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
             >
               {t(`importing.steps.${name}`)}
             </Text>

@@ -2,7 +2,6 @@ import type { CatalogKind, CatalogRecordByKind } from '@centrespot/domain/catalo
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { CatalogFormSheet } from '@/features/catalog/components/CatalogFormSheet';
 import { useCatalog } from '@/features/catalog/hooks/useCatalog';
 import { useCatalogOptions } from '@/features/catalog/hooks/useCatalogOptions';
@@ -44,26 +43,24 @@ export function CatalogSelectField<Kind extends CatalogKind>({
   }
 
   return (
-    <View className="flex-row gap-1">
-      <View className="flex-1">
-        <SelectField
-          control={form.control}
-          name={name}
-          label={t(`matches.form.fields.${name}`)}
-          hint={options.length === 0 ? t('matches.form.emptyCatalogHint') : undefined}
-          icon={icon}
-          options={options}
-          onSelect={reportSelection}
-        />
-      </View>
-      <View className="-mr-1 pt-7">
-        <IconButton
-          icon="add-circle-outline"
-          tone={options.length === 0 ? 'lime' : 'grey'}
-          label={t(`matches.form.add.${name}`)}
-          onPress={() => setIsAdding(true)}
-        />
-      </View>
+    <>
+      <SelectField
+        control={form.control}
+        name={name}
+        label={t(`matches.form.fields.${name}`)}
+        hint={options.length === 0 ? t('matches.form.emptyCatalogHint') : undefined}
+        icon={icon}
+        options={options}
+        onSelect={reportSelection}
+        trailing={
+          <IconButton
+            icon="add-circle-outline"
+            tone={options.length === 0 ? 'lime' : 'grey'}
+            label={t(`matches.form.add.${name}`)}
+            onPress={() => setIsAdding(true)}
+          />
+        }
+      />
       {isAdding && (
         <CatalogFormSheet
           kind={kind}
@@ -71,6 +68,6 @@ export function CatalogSelectField<Kind extends CatalogKind>({
           onClose={() => setIsAdding(false)}
         />
       )}
-    </View>
+    </>
   );
 }

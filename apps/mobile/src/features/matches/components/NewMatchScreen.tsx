@@ -33,7 +33,7 @@ export function NewMatchScreen(): ReactNode {
       }
       footer={
         <>
-          <ErrorBanner error={creation.error} />
+          <ErrorBanner error={form.getBannerError(creation.error)} />
           <Button
             label={t('matches.form.create')}
             isBusy={creation.isPending}

@@ -102,7 +102,7 @@ export function useMatchEdit(match: MatchView): MatchEdit {
     baseMatch,
     isStale: match.version !== baseMatch.version && !update.isPending && !update.isSuccess,
     review,
-    error: update.error ?? preview.error,
+    error: form.getBannerError(update.error ?? preview.error),
     isBusy: preview.isPending || update.isPending,
     saveStatus: update.status,
     submitForm: form.handleSubmit(previewEdit),

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { InfoCard } from '@/shared/components/cards/InfoCard';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { Text } from '@/shared/components/ui/Text';
+import { ValueText } from '@/shared/components/ui/ValueText';
 import { composeEmail, dialPhoneNumber } from '@/shared/external-links';
 
 interface ContactRowProps {
@@ -22,9 +23,7 @@ function ContactRow({ label, value, children }: ContactRowProps): ReactNode {
         <Text size="caption" tone="grey">
           {label}
         </Text>
-        <Text weight="medium" selectable>
-          {value}
-        </Text>
+        <ValueText value={value} />
       </View>
       <View className="-mr-1.5 rounded-full bg-lime/10">{children}</View>
     </View>

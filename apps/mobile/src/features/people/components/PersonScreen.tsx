@@ -74,7 +74,11 @@ export function PersonScreen({ group, userId }: { group: PeopleGroup; userId: st
   return (
     <Screen
       header={
-        <PushedHeader title={t(`people.${userGroup}.title`)} actions={canManage && editButton} />
+        <PushedHeader
+          canRefresh
+          title={t(`people.${userGroup}.title`)}
+          actions={canManage && editButton}
+        />
       }
     >
       <ScrollArea>

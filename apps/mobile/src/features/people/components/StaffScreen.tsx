@@ -19,7 +19,9 @@ export function StaffScreen(): ReactNode {
   );
   return (
     <PeopleSplitView group="staff">
-      <Screen header={<PushedHeader title={t('people.staff.listTitle')} actions={addButton} />}>
+      <Screen
+        header={<PushedHeader canRefresh title={t('people.staff.listTitle')} actions={addButton} />}
+      >
         <PeopleList group="staff" />
       </Screen>
     </PeopleSplitView>

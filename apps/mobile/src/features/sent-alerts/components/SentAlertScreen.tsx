@@ -46,6 +46,7 @@ export function SentAlertScreen({ alertId }: { alertId: string }): ReactNode {
     <Screen
       header={
         <PushedHeader
+          canRefresh
           title={t('sentAlerts.title')}
           subtitle={alert && formatDate(alert.sentAt, 'dateTime')}
         />

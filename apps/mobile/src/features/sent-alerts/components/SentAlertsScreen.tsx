@@ -6,7 +6,6 @@ import { useApiPages } from '@/shared/api/useApiPages';
 import { EmptyState } from '@/shared/components/feedback/EmptyState';
 import { PagedList } from '@/shared/components/layout/PagedList';
 import { PushedHeader } from '@/shared/components/layout/PushedHeader';
-import { RefreshButton } from '@/shared/components/layout/RefreshButton';
 import { Screen } from '@/shared/components/layout/Screen';
 import { SplitView } from '@/shared/components/layout/SplitView';
 import { useSelection } from '@/shared/components/layout/useSelection';
@@ -33,7 +32,7 @@ export function SentAlertsScreen(): ReactNode {
       placeholder={query.data?.length === 0 ? undefined : placeholder}
     >
       <Screen
-        header={<PushedHeader title={t('sentAlerts.listTitle')} actions={<RefreshButton />} />}
+        header={<PushedHeader canRefresh title={t('sentAlerts.listTitle')} />}
         footer={
           <Button
             icon="megaphone-outline"

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { getColor, type Tone } from '../../styles/theme';
+import { useHasLargeText } from '../layout/useHasLargeText';
 import { Motion } from '../ui/Motion';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
@@ -17,8 +18,13 @@ interface FigureTileProps {
 
 /** Two tiles share a line of a `flex-row flex-wrap gap-3` container. */
 export function FigureTile({ icon, label, value, tone, onPress }: FigureTileProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
-    <View role="group" aria-label={label} className="grow basis-2/5">
+    <View
+      role="group"
+      aria-label={label}
+      className={hasLargeText ? 'grow basis-72' : 'grow basis-2/5'}
+    >
       <Motion animation="scaleIn" style={{ flexGrow: 1 }}>
         <PressableCard
           onPress={onPress}

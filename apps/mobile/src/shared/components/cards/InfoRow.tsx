@@ -4,6 +4,7 @@ import type { Tone } from '../../styles/theme';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
+import { ValueText } from '../ui/ValueText';
 
 interface InfoRowProps {
   icon: IconName;
@@ -21,9 +22,7 @@ export function InfoRow({ icon, label, value, tone = 'grey', trailing }: InfoRow
         <Text size="caption" tone="grey">
           {label}
         </Text>
-        <Text weight="medium" selectable>
-          {value}
-        </Text>
+        <ValueText value={value} />
       </View>
       {trailing}
     </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useHasLargeText } from '../layout/useHasLargeText';
 import { Dot } from '../ui/Dot';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
@@ -22,6 +23,7 @@ export function MessageCard({
   onPress,
 }: MessageCardProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
     <PressableCard
       onPress={onPress}
@@ -29,7 +31,7 @@ export function MessageCard({
     >
       <IconTile icon="megaphone-outline" size={40} tone={isUnread ? 'lime' : 'grey'} />
       <View className="flex-1 gap-1">
-        <Text weight={isUnread ? 'bold' : 'medium'} numberOfLines={1}>
+        <Text weight={isUnread ? 'bold' : 'medium'} numberOfLines={hasLargeText ? 3 : 1}>
           {title}
         </Text>
         <Text size="secondary" tone="grey" numberOfLines={2}>

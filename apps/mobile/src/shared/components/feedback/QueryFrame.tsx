@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
+import { useAnnouncement } from './useAnnouncement';
 
 interface QueryFrameProps<Data> {
   query: { data: Data | undefined; error: Error | null; refetch: () => unknown };
@@ -18,6 +19,8 @@ export function QueryFrame<Data>({
   children,
 }: QueryFrameProps<Data>): ReactNode {
   const { t } = useTranslation();
+  const hasFailed = query.data === undefined && query.error !== null;
+  useAnnouncement(hasFailed ? t('common.states.loadFailed') : undefined);
   if (query.data !== undefined) return children(query.data);
   if (query.error === null) return <Skeleton cardCount={skeletonCardCount} />;
   return (

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@centrespot/domain/common/time';
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useObservable } from '../../observable';
 import { getColor, getTint } from '../../styles/theme';
@@ -9,10 +9,10 @@ import { PressableCard } from '../cards/PressableCard';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { currentToast, type Toast } from './toast';
-import { useAnnouncement } from './useAnnouncement';
 
 const DISPLAY_DURATION_MS = 5 * SECOND_MS;
-const HEADER_HEIGHT = 64;
+/** A toast lies over the header, which is the one part of a screen that never holds news. */
+const TOP_MARGIN = 6;
 
 const APPEARANCES = {
   success: { tone: 'green', icon: 'checkmark-circle-outline' },
@@ -38,7 +38,7 @@ function ToastCard({ title, message, kind = 'success', onPress }: Toast): ReactN
       <Motion animation="scaleIn">
         <PressableCard onPress={onPress && handlePress} className="rounded-2xl bg-page">
           <View
-            className="flex-row gap-3 rounded-2xl border p-3.5"
+            className="min-h-[52px] flex-row items-center gap-3 rounded-2xl border px-3.5 py-2"
             style={{ backgroundColor: getTint(tone), borderColor: getColor(tone, 0.35) }}
           >
             <Icon name={icon} tone={tone} />
@@ -62,10 +62,11 @@ function ToastCard({ title, message, kind = 'success', onPress }: Toast): ReactN
 export function ToastHost(): ReactNode {
   const toast = useObservable(currentToast);
   const insets = useSafeAreaInsets();
-  useAnnouncement(toast?.title);
 
   useEffect(() => {
     if (toast === null) return;
+    // Not `useAnnouncement`, which is silent when a toast repeats the text of the last one.
+    AccessibilityInfo.announceForAccessibility([toast.title, toast.message].join('\n').trim());
     const timer = setTimeout(dismissToast, DISPLAY_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
@@ -76,8 +77,8 @@ export function ToastHost(): ReactNode {
     <View
       role="status"
       pointerEvents="box-none"
-      className="absolute left-4 right-4 items-center"
-      style={{ top: insets.top + HEADER_HEIGHT }}
+      className="absolute left-2 right-2 items-center"
+      style={{ top: insets.top + TOP_MARGIN }}
     >
       {toast && <ToastCard {...toast} />}
     </View>

@@ -1,9 +1,15 @@
-import { useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /** Has a phone's screen reader speak `message`. On the web, the element's ARIA role does that. */
 export function useAnnouncement(message: string | undefined): void {
+  const navigation = use(NavigationContext);
   useEffect(() => {
-    if (message !== undefined) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    // Covered screens and inactive tabs stay mounted, and would each repeat the message.
+    const isScreenActive = navigation?.isFocused() ?? true;
+    if (message !== undefined && isScreenActive) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message, navigation]);
 }

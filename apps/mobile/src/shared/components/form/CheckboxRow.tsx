@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Choice } from '../ui/Choice';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -11,11 +11,11 @@ interface CheckboxRowProps {
 
 export function CheckboxRow({ label, isChecked, onChange }: CheckboxRowProps): ReactNode {
   return (
-    <Pressable
+    <Choice
       role="checkbox"
-      aria-checked={isChecked}
+      isSelected={isChecked}
       onPress={() => onChange(!isChecked)}
-      className="min-h-11 flex-row items-center gap-2.5 rounded-xl active:opacity-70"
+      className="min-h-11 flex-row items-center gap-2.5 rounded-xl"
     >
       <Icon
         name={isChecked ? 'checkbox' : 'square-outline'}
@@ -25,6 +25,6 @@ export function CheckboxRow({ label, isChecked, onChange }: CheckboxRowProps): R
       <Text size="secondary" weight="semibold" className="flex-1">
         {label}
       </Text>
-    </Pressable>
+    </Choice>
   );
 }

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { useHasLargeText } from '../layout/useHasLargeText';
+import { Choice } from '../ui/Choice';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
@@ -18,23 +20,24 @@ export function ChoiceTiles<Value extends string>({
   value,
   onChange,
 }: ChoiceTilesProps<Value>): ReactNode {
+  const basisClass = useHasLargeText() ? 'basis-full' : 'basis-2/5';
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-3">
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Pressable
+          <Choice
             key={option.value}
             role="radio"
-            aria-checked={isSelected}
+            isSelected={isSelected}
             onPress={() => onChange(option.value)}
-            className={`min-w-[156px] grow basis-2/5 flex-row items-center gap-2 rounded-2xl border bg-card px-2 py-3 active:opacity-70 ${isSelected ? 'border-lime' : 'border-raised'}`}
+            className={`min-w-[156px] grow ${basisClass} flex-row items-center gap-2 rounded-2xl border bg-card px-2 py-3 ${isSelected ? 'border-lime' : 'border-raised'}`}
           >
             <IconTile icon={option.icon} tone={isSelected ? 'lime' : 'grey'} size={32} />
             <Text size="secondary" weight="semibold" className="shrink">
               {option.label}
             </Text>
-          </Pressable>
+          </Choice>
         );
       })}
     </View>

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useHasLargeText } from '../layout/useHasLargeText';
 import { FieldFrame } from './FieldFrame';
 import { PickerInput } from './PickerInput';
 import { PICKER_FORMATS } from './picker-input';
@@ -32,6 +33,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
 }: FormFieldProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
+  const isStacked = useHasLargeText();
   const value: string = field.value;
   const isTimestamp = value.endsWith('Z');
   const [date = '', time = ''] = (isTimestamp ? format(value, LOCAL_FORMAT) : value).split('T');
@@ -45,8 +47,8 @@ export function DateTimeField<Values extends FieldValues, Output>({
 
   return (
     <FieldFrame label={label} hint={hint} error={getErrorMessage()}>
-      <View className="flex-row gap-3">
-        <View className="flex-[3]">
+      <View className={isStacked ? 'gap-3' : 'flex-row gap-3'}>
+        <View className={isStacked ? '' : 'flex-[3]'}>
           <PickerInput
             mode="date"
             label={t('common.form.date', { label })}
@@ -55,7 +57,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
             onChange={(newDate) => field.onChange(joinParts(newDate, time))}
           />
         </View>
-        <View className="flex-[2]">
+        <View className={isStacked ? '' : 'flex-[2]'}>
           <PickerInput
             mode="time"
             label={t('common.form.time', { label })}

@@ -1,8 +1,9 @@
 import { matchesSearchQuery } from '@centrespot/domain/common/text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Sheet } from '../layout/Sheet';
+import { Choice } from '../ui/Choice';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { SearchField } from './SearchField';
@@ -34,11 +35,11 @@ interface OptionRowProps extends Omit<Option, 'value'> {
 
 function OptionRow({ label, description, isSelected, onPress }: OptionRowProps): ReactNode {
   return (
-    <Pressable
+    <Choice
       role="radio"
-      aria-checked={isSelected}
+      isSelected={isSelected}
       onPress={onPress}
-      className="min-h-[54px] flex-row items-center gap-3 border-b border-raised px-1 py-2 active:opacity-70"
+      className="min-h-[54px] flex-row items-center gap-3 border-b border-raised px-1 py-2"
     >
       <View className="flex-1">
         <Text weight={isSelected ? 'bold' : 'regular'} tone={isSelected ? 'lime' : 'white'}>
@@ -51,7 +52,7 @@ function OptionRow({ label, description, isSelected, onPress }: OptionRowProps):
         )}
       </View>
       {isSelected && <Icon name="checkmark" tone="lime" />}
-    </Pressable>
+    </Choice>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { FieldFrame, getFieldBoxClasses } from './FieldFrame';
@@ -16,6 +16,8 @@ interface SelectFieldProps<Values extends FieldValues, Output> extends FormField
   icon?: IconName;
   /** Makes the field optional: the label of the row that clears it. */
   noneLabel?: string;
+  /** An `IconButton` beside the field. */
+  trailing?: ReactNode;
   onSelect?: (value: string | null) => void;
 }
 
@@ -23,7 +25,7 @@ interface SelectFieldProps<Values extends FieldValues, Output> extends FormField
 export function SelectField<Values extends FieldValues, Output>(
   props: SelectFieldProps<Values, Output>,
 ): ReactNode {
-  const { control, name, label, hint, options, icon, noneLabel, onSelect } = props;
+  const { control, name, label, hint, options, icon, noneLabel, trailing, onSelect } = props;
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange } = field;
@@ -43,19 +45,22 @@ export function SelectField<Values extends FieldValues, Output>(
 
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
-      <Pressable
-        ref={ref}
-        role="button"
-        aria-label={`${label}: ${displayedText}`}
-        onPress={openOptions}
-        className={`active:opacity-70 ${getFieldBoxClasses({ hasError: fieldState.invalid })}`}
-      >
-        {icon && <Icon name={icon} size={18} />}
-        <Text tone={selectedOption ? 'white' : 'faint'} numberOfLines={1} className="flex-1">
-          {displayedText}
-        </Text>
-        <Icon name="chevron-down" size={18} />
-      </Pressable>
+      <View className="flex-row items-center gap-1">
+        <Pressable
+          ref={ref}
+          role="button"
+          aria-label={`${label}: ${displayedText}`}
+          onPress={openOptions}
+          className={`flex-1 active:opacity-70 ${getFieldBoxClasses({ hasError: fieldState.invalid })}`}
+        >
+          {icon && <Icon name={icon} size={18} />}
+          <Text tone={selectedOption ? 'white' : 'faint'} numberOfLines={1} className="flex-1">
+            {displayedText}
+          </Text>
+          <Icon name="chevron-down" size={18} />
+        </Pressable>
+        {trailing}
+      </View>
       {isOpen && (
         <OptionSheet
           title={label}

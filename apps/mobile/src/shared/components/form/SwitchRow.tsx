@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Switch, View } from 'react-native';
+import { Pressable, Switch, View } from 'react-native';
 import { getColor } from '../../styles/theme';
+import { SWITCH_KEYBOARD_PROPS } from '../ui/choice-keyboard';
 import { Text } from '../ui/Text';
 
 /** react-native-web reads `activeThumbColor` for the thumb of a switch that is on. */
@@ -22,16 +23,24 @@ export function SwitchRow({
   isDisabled,
 }: SwitchRowProps): ReactNode {
   return (
-    <View className="flex-row items-center gap-3 rounded-xl bg-raised p-3.5">
-      <View className="flex-1">
+    <View className="flex-row items-center rounded-xl bg-raised pr-3.5">
+      {/* A switch alone is less than 44 points high, so its label is a target too. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={isDisabled}
+        onPress={() => onChange(!value)}
+        className="flex-1 p-3.5 active:opacity-70"
+      >
         <Text size="secondary" weight="semibold">
           {label}
         </Text>
         <Text size="caption" tone="grey">
           {description}
         </Text>
-      </View>
+      </Pressable>
       <Switch
+        {...SWITCH_KEYBOARD_PROPS}
         {...THUMB_COLORS}
         aria-label={label}
         value={value}

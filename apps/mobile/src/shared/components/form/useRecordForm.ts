@@ -6,7 +6,6 @@ import { pick } from 'es-toolkit/object';
 import { invariant } from 'es-toolkit/util';
 import { useState } from 'react';
 import type { Control, FieldValues } from 'react-hook-form';
-import { ApiError } from '../../api/errors';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useSchemaForm } from './useSchemaForm';
 
@@ -52,13 +51,12 @@ export function useRecordForm<Values extends FieldValues, Saved>(
   const creation = useApiMutation(create, callbacks);
   const edit = useApiMutation(update, callbacks);
   const { status, error } = recordId === undefined ? creation : edit;
-  const refusedFields = error instanceof ApiError ? Object.keys(error.body.fields ?? {}) : [];
 
   return {
     control: form.control,
     isDirty: form.isDirty,
     saveStatus: status,
-    error: refusedFields.some((name) => name in initialValues) ? null : error,
+    error: form.getBannerError(error),
     submit: form.handleSubmit((body) => {
       // The keyboard's return key can submit again while the button is busy.
       if (status === 'pending') return;

@@ -31,6 +31,12 @@ export interface SchemaForm<Values extends FieldValues, Output> extends Pick<
   isDirty: boolean;
   /** Pass as a mutation's `onError`, to show the server's messages beside their fields. */
   showServerErrors: (error: Error) => void;
+  /** Returns `error` for an `ErrorBanner`, or null if `showServerErrors` put it beside a field. */
+  getBannerError: (error: Error | null) => Error | null;
+}
+
+function getFieldMessages(error: Error | null): Record<string, string> {
+  return error instanceof ApiError ? (error.body.fields ?? {}) : {};
 }
 
 /**
@@ -61,10 +67,14 @@ export function useSchemaForm<Values extends FieldValues, Output>(
   });
 
   function showServerErrors(error: Error): void {
-    const fields = error instanceof ApiError ? (error.body.fields ?? {}) : {};
-    for (const [name, message] of Object.entries(fields)) {
+    for (const [name, message] of Object.entries(getFieldMessages(error))) {
       setError(name as FieldPath<Values>, { type: 'server', message }, { shouldFocus: true });
     }
+  }
+
+  function getBannerError(error: Error | null): Error | null {
+    const isFieldError = Object.keys(getFieldMessages(error)).some((name) => name in defaultValues);
+    return isFieldError ? null : error;
   }
 
   return {
@@ -76,5 +86,6 @@ export function useSchemaForm<Values extends FieldValues, Output>(
     reset,
     isDirty: formState.isDirty,
     showServerErrors,
+    getBannerError,
   };
 }

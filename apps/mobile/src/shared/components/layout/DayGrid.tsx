@@ -8,7 +8,7 @@ import { Text } from '../ui/Text';
 interface DayGridProps<Day> {
   /** Whole weeks. */
   days: Day[];
-  /** Returns a `flex-1` cell. */
+  /** Returns a `flex-1` radio button. */
   renderDay: (day: Day) => ReactNode;
 }
 
@@ -19,7 +19,7 @@ export function DayGrid<Day extends { date: Date }>({
 }: DayGridProps<Day>): ReactNode {
   const formatDate = useFormatDate();
   return (
-    <View>
+    <View role="radiogroup">
       <View aria-hidden className="flex-row py-1.5">
         {days.slice(0, DAYS_PER_WEEK).map(({ date }, columnIndex) => (
           <Text

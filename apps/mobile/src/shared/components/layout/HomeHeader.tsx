@@ -4,7 +4,7 @@ import { useSnapshot } from '../../sync/useSnapshot';
 import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
 import { RefreshButton } from './RefreshButton';
-import { useDocumentTitle } from './useDocumentTitle';
+import { MAX_HEADER_FONT_SCALE, ScreenTitle } from './ScreenTitle';
 import { useIsWideScreen } from './useIsWideScreen';
 
 interface HomeHeaderProps {
@@ -17,23 +17,20 @@ interface HomeHeaderProps {
 export function HomeHeader({ title, actions }: HomeHeaderProps): ReactNode {
   const { association } = useSnapshot();
   const isWideScreen = useIsWideScreen();
-  useDocumentTitle(title);
   return (
     <View
       className={`min-h-16 flex-row items-center pl-4 pr-2 ${isWideScreen ? 'border-b border-raised' : ''}`}
     >
       {!isWideScreen && <Logo size={36} />}
       <View className={`flex-1 ${isWideScreen ? '' : 'ml-2.5'}`}>
+        <ScreenTitle title={title} size={isWideScreen ? 'header' : 'body'} />
         <Text
-          role="heading"
-          aria-level={1}
-          size={isWideScreen ? 'header' : 'body'}
-          weight="bold"
+          size="caption"
+          weight="semibold"
+          tone="lime"
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         >
-          {title}
-        </Text>
-        <Text size="caption" weight="semibold" tone="lime" numberOfLines={1}>
           {association.name}
         </Text>
       </View>

@@ -29,7 +29,12 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
     paddingLeft: isWideScreen ? 0 : insets.left,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
+    // The keyboard covers the bottom inset, so the offset takes it out of the padding.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-padding.paddingBottom}
+      className="flex-1 bg-page"
+    >
       <View className="flex-1" style={padding}>
         {header}
         {!isOnline && !isInDetailPane && <OfflineBar />}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ContentScrollView } from './ContentScrollView';
 import { useRefreshControl } from './useRefreshControl';
 
 const WIDTH_CLASSES = { readable: 'max-w-2xl', wide: 'max-w-6xl' };
@@ -13,11 +13,11 @@ interface ScrollAreaProps {
 export function ScrollArea({ width = 'readable', children }: ScrollAreaProps): ReactNode {
   const refreshControl = useRefreshControl();
   return (
-    // `tabIndex` lets a keyboard scroll content that holds no control.
-    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" refreshControl={refreshControl}>
-      <View className={`w-full gap-3 self-center p-4 pb-8 ${WIDTH_CLASSES[width]}`}>
-        {children}
-      </View>
-    </ScrollView>
+    <ContentScrollView
+      refreshControl={refreshControl}
+      contentClassName={`w-full gap-3 self-center p-4 pb-8 ${WIDTH_CLASSES[width]}`}
+    >
+      {children}
+    </ContentScrollView>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import type { Tone } from '../../styles/theme';
 import { Banner } from '../feedback/Banner';
 import { ErrorBanner } from '../feedback/ErrorBanner';
@@ -8,7 +8,9 @@ import { Button, type ButtonProps } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
+import { ContentScrollView } from './ContentScrollView';
 import { SheetFrame } from './SheetFrame';
+import { useHasLargeText } from './useHasLargeText';
 
 interface SheetProps {
   title: string;
@@ -30,6 +32,29 @@ interface SheetProps {
   children?: ReactNode;
 }
 
+function SheetHeader({
+  title,
+  subtitle,
+  icon,
+  tone,
+}: Pick<SheetProps, 'title' | 'subtitle' | 'icon' | 'tone'>): ReactNode {
+  return (
+    <View className="flex-row items-center gap-3">
+      {icon && <IconTile icon={icon} tone={tone} isRound />}
+      <View className="flex-1">
+        <Text role="heading" aria-level={2} size="header" weight="extrabold" numberOfLines={3}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text size="secondary" tone="grey" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
 function FooterButtons({
   cancel,
   action,
@@ -37,10 +62,12 @@ function FooterButtons({
   cancel: ButtonProps;
   action?: ButtonProps;
 }): ReactNode {
+  const isStacked = useHasLargeText();
+  const buttonClasses = isStacked ? '' : 'flex-1';
   return (
-    <View className="flex-row gap-3">
-      <Button size="large" variant="secondary" className="flex-1" {...cancel} />
-      {action && <Button size="large" className="flex-1" {...action} />}
+    <View className={isStacked ? 'flex-col-reverse gap-2' : 'flex-row gap-3'}>
+      <Button size="large" variant="secondary" className={buttonClasses} {...cancel} />
+      {action && <Button size="large" className={buttonClasses} {...action} />}
     </View>
   );
 }
@@ -62,6 +89,8 @@ export function Sheet(props: SheetProps): ReactNode {
     children,
   } = props;
   const { t } = useTranslation();
+  // With large text, a pinned header would leave no room between the keyboard and the footer.
+  const isHeaderPinned = !useHasLargeText() || Boolean(searchField);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function requestClose(): void {
@@ -70,28 +99,19 @@ export function Sheet(props: SheetProps): ReactNode {
     else onClose();
   }
 
+  const header = <SheetHeader title={title} subtitle={subtitle} icon={icon} tone={tone} />;
   return (
-    <SheetFrame title={title} isTall={Boolean(searchField)} onDismiss={requestClose}>
-      <View className="flex-row items-center gap-3 px-5 py-3">
-        {icon && <IconTile icon={icon} tone={tone} isRound />}
-        <View className="flex-1">
-          <Text role="heading" aria-level={2} size="header" weight="extrabold" numberOfLines={3}>
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text size="secondary" tone="grey" numberOfLines={3}>
-              {subtitle}
-            </Text>
-          )}
-        </View>
-      </View>
+    <SheetFrame
+      title={title}
+      isTall={Boolean(searchField)}
+      onDismiss={requestClose}
+      header={isHeaderPinned && <View className="px-5 py-3">{header}</View>}
+    >
       {searchField && <View className="gap-2 px-5 pb-2">{searchField}</View>}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-4 px-5 pb-5 pt-2"
-      >
+      <ContentScrollView contentClassName="gap-4 px-5 pb-5 pt-2">
+        {!isHeaderPinned && header}
         {children}
-      </ScrollView>
+      </ContentScrollView>
       <View className="gap-3 border-t border-raised px-5 py-4">
         {isConfirmingDiscard ? (
           <>

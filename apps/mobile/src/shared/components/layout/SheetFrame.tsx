@@ -1,20 +1,33 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Motion } from '../ui/Motion';
+import { useFocusReturn } from './focus';
+import { useDragToDismiss } from './useDragToDismiss';
 import { useIsWideScreen } from './useIsWideScreen';
 
 interface SheetFrameProps {
   title: string;
   isTall: boolean;
   onDismiss: () => void;
+  /** Beneath the handle. Dragging either of them down dismisses the sheet. */
+  header: ReactNode;
   children: ReactNode;
 }
 
 /** The modal surface of `Sheet`: at the bottom of a phone, and centred on a wide screen. */
-export function SheetFrame({ title, isTall, onDismiss, children }: SheetFrameProps): ReactNode {
+export function SheetFrame({
+  title,
+  isTall,
+  onDismiss,
+  header,
+  children,
+}: SheetFrameProps): ReactNode {
   const isWideScreen = useIsWideScreen();
   const insets = useSafeAreaInsets();
+  const { translateY, dragHandlers } = useDragToDismiss(onDismiss);
+  const bottomInset = isWideScreen ? 0 : insets.bottom;
+  useFocusReturn();
   return (
     <Modal
       transparent
@@ -24,7 +37,11 @@ export function SheetFrame({ title, isTall, onDismiss, children }: SheetFramePro
       aria-label={title}
       onRequestClose={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/65">
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        className="flex-1 bg-black/65"
+      >
         <View
           className={`flex-1 items-center ${isWideScreen ? 'justify-center' : 'justify-end'}`}
           style={{ paddingTop: insets.top }}
@@ -44,16 +61,23 @@ export function SheetFrame({ title, isTall, onDismiss, children }: SheetFramePro
               height: isTall ? 760 : undefined,
             }}
           >
-            <View
-              onAccessibilityEscape={onDismiss}
-              className={`shrink grow overflow-hidden border border-raised bg-card ${isWideScreen ? 'rounded-sheet pt-3' : 'rounded-t-sheet border-b-0'}`}
-              style={{ paddingBottom: isWideScreen ? 0 : insets.bottom }}
-            >
-              {!isWideScreen && (
-                <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-edge" />
-              )}
-              {children}
-            </View>
+            <Animated.View style={{ flexGrow: 1, flexShrink: 1, transform: [{ translateY }] }}>
+              <View
+                onAccessibilityEscape={onDismiss}
+                className={`shrink grow overflow-hidden border border-raised bg-card ${isWideScreen ? 'rounded-sheet pt-3' : 'rounded-t-sheet border-b-0'}`}
+                style={{ paddingBottom: bottomInset }}
+              >
+                {isWideScreen ? (
+                  header
+                ) : (
+                  <View {...dragHandlers} className="min-h-6 web:touch-none web:select-none">
+                    <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-edge" />
+                    {header}
+                  </View>
+                )}
+                {children}
+              </View>
+            </Animated.View>
           </Motion>
         </View>
       </KeyboardAvoidingView>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFocusReturn } from './focus';
 import { DetailPaneContext } from './useCloseScreen';
 import { useIsWideScreen } from './useIsWideScreen';
 
@@ -16,6 +17,11 @@ interface SplitViewProps {
 
 function clearSelection(): void {
   router.setParams({ selected: undefined });
+}
+
+function SelectedItem({ children }: { children: ReactNode }): ReactNode {
+  useFocusReturn();
+  return children;
 }
 
 /** Shows a list beside its selected item on a wide screen, and the list alone on a phone. */
@@ -36,7 +42,11 @@ export function SplitView({
           className={`flex-1 justify-center border-l border-raised ${hasPermanentPane ? '' : 'max-w-[460px]'}`}
         >
           <DetailPaneContext value={clearSelection}>
-            {selectedId === undefined ? placeholder : renderDetail(selectedId)}
+            {selectedId === undefined ? (
+              placeholder
+            ) : (
+              <SelectedItem>{renderDetail(selectedId)}</SelectedItem>
+            )}
           </DetailPaneContext>
         </View>
       )}

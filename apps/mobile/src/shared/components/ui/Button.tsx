@@ -60,6 +60,8 @@ export function Button({
         size={size === 'pill' ? 'secondary' : 'body'}
         weight="bold"
         tone={tone}
+        // Buttons are often pinned in pairs above the keyboard, where larger text leaves no room.
+        maxFontSizeMultiplier={1.5}
         className="shrink text-center"
       >
         {label}

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { PressableCard } from '../cards/PressableCard';
+import { Choice } from './Choice';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -25,27 +27,36 @@ export function Chip({
   trailingIcon,
 }: ChipProps): ReactNode {
   const tone = isSelected ? 'page' : 'grey';
-  return (
-    <Pressable
-      role={role}
-      aria-label={accessibleName}
-      aria-checked={role === 'button' ? undefined : isSelected}
-      onPress={() => onPress()}
-      className="min-h-11 justify-center rounded-full active:opacity-70"
+  const targetProps = {
+    onPress,
+    accessibleName,
+    className: 'min-h-11 min-w-11 max-w-72 justify-center rounded-full py-[5px]',
+  };
+  const content = (
+    <View
+      className={`min-h-[34px] flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${isSelected ? 'border-lime bg-lime' : 'border-raised bg-card'}`}
     >
-      <View
-        className={`min-h-[34px] flex-row items-center gap-1.5 rounded-full border px-3.5 ${isSelected ? 'border-lime bg-lime' : 'border-raised bg-card'}`}
-      >
-        <Text size="secondary" weight="semibold" tone={tone} numberOfLines={1} className="max-w-56">
-          {label}
+      <Text size="secondary" weight="semibold" tone={tone} numberOfLines={1} className="shrink">
+        {label}
+      </Text>
+      {count !== undefined && (
+        <Text
+          size="caption"
+          weight="extrabold"
+          tone={isSelected ? 'page' : 'white'}
+          className="shrink-0"
+        >
+          {count}
         </Text>
-        {count !== undefined && (
-          <Text size="caption" weight="extrabold" tone={isSelected ? 'page' : 'white'}>
-            {count}
-          </Text>
-        )}
-        {trailingIcon && <Icon name={trailingIcon} size={14} tone={tone} />}
-      </View>
-    </Pressable>
+      )}
+      {trailingIcon && <Icon name={trailingIcon} size={14} tone={tone} />}
+    </View>
+  );
+
+  if (role === 'button') return <PressableCard {...targetProps}>{content}</PressableCard>;
+  return (
+    <Choice {...targetProps} role={role} isSelected={isSelected}>
+      {content}
+    </Choice>
   );
 }

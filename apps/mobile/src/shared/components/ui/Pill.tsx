@@ -18,7 +18,7 @@ export function Pill({ label, tone = 'lime', icon, hasDot, isSolid }: PillProps)
   const contentTone = isSolid ? 'page' : tone;
   return (
     <View
-      className="shrink flex-row items-center gap-1.5 rounded-full px-2.5 py-1"
+      className="max-w-full shrink flex-row items-center gap-1.5 rounded-full px-2.5 py-1"
       style={{ backgroundColor: isSolid ? getColor(tone) : getTint(tone) }}
     >
       {hasDot && <Dot tone={contentTone} size={6} />}

@@ -10,7 +10,7 @@ interface SectionHeadingProps {
 
 export function SectionHeading({ title, link }: SectionHeadingProps): ReactNode {
   return (
-    <View className="mt-2 flex-row items-center justify-between gap-3">
+    <View className="mt-2 flex-row flex-wrap items-center justify-between gap-x-1 gap-y-2">
       <Text role="heading" aria-level={2} size="section" weight="semibold" className="shrink">
         {title}
       </Text>
@@ -18,7 +18,7 @@ export function SectionHeading({ title, link }: SectionHeadingProps): ReactNode 
         <Pressable
           role="button"
           onPress={() => link.onPress()}
-          className="-my-2 min-h-11 shrink flex-row items-center gap-1 pl-2 active:opacity-70"
+          className="-my-2 min-h-11 shrink flex-row items-center gap-1 active:opacity-70"
         >
           <Text size="secondary" weight="semibold" tone="lime" className="shrink">
             {link.label}

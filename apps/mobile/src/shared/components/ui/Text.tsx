@@ -12,6 +12,17 @@ const SIZE_CLASSES = {
   figure: 'text-figure',
 };
 
+/** Headings start large, so they grow less with the system's text size, as the system's own do. */
+const MAX_FONT_SCALES: Record<keyof typeof SIZE_CLASSES, number> = {
+  caption: 2,
+  secondary: 2,
+  body: 2,
+  section: 1.8,
+  header: 1.65,
+  title: 1.5,
+  figure: 1.3,
+};
+
 const WEIGHT_CLASSES = {
   regular: 'font-regular',
   medium: 'font-medium',
@@ -36,6 +47,7 @@ export function Text({
 }: TextProps): ReactNode {
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[size]}
       {...props}
       className={`min-w-0 ${SIZE_CLASSES[size]} ${WEIGHT_CLASSES[weight]} text-${tone} ${className}`}
     />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Choice } from './Choice';
 import { Text } from './Text';
 
 interface UnderlineTabsProps<Value extends string> {
@@ -18,22 +19,25 @@ export function UnderlineTabs<Value extends string>({
       {tabs.map((tab) => {
         const isSelected = tab.value === value;
         return (
-          <Pressable
+          <Choice
             key={tab.value}
             role="tab"
-            aria-selected={isSelected}
+            isSelected={isSelected}
+            isTabStop={isSelected}
             onPress={() => onChange(tab.value)}
-            className={`-mb-px min-h-12 flex-1 items-center justify-center border-b-2 active:opacity-70 ${isSelected ? 'border-lime' : 'border-transparent'}`}
+            className={`-mb-px min-h-12 flex-1 items-center justify-center border-b-2 ${isSelected ? 'border-lime' : 'border-transparent'}`}
           >
             <Text
               size="secondary"
               weight={isSelected ? 'bold' : 'medium'}
               tone={isSelected ? 'lime' : 'grey'}
-              numberOfLines={1}
+              numberOfLines={2}
+              className="text-center"
+              maxFontSizeMultiplier={1.2}
             >
               {tab.label}
             </Text>
-          </Pressable>
+          </Choice>
         );
       })}
     </View>
