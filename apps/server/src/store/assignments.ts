@@ -3,7 +3,6 @@ import type {
   AssignmentRecord,
   AssignmentStatus,
   CrewmateRow,
-  CrewRow,
 } from '@centrespot/domain/assignments/types';
 import type { Timestamp } from '@centrespot/domain/common/time';
 import type { MatchView } from '@centrespot/domain/matches/types';
@@ -40,8 +39,6 @@ export interface AssignmentRepository {
     filter: Omit<AssignmentFilter, 'limit'>,
     now: Timestamp,
   ): Promise<AssignmentWithMatch[]>;
-  /** Every assignment of the matches, ended ones included, ordered by `creationIndex`. */
-  listCrewRows(matchIds: readonly string[]): Promise<(CrewRow & Pick<Assignment, 'matchId'>)[]>;
   /** Writes in array order, so a withdrawal must precede the assignment that replaces it. */
   save(assignments: readonly AssignmentRecord[]): Promise<void>;
 }

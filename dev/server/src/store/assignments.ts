@@ -52,12 +52,6 @@ export function createAssignmentRepository(tables: SharedTables): AssignmentRepo
           })),
       })),
 
-    listCrewRows: async (matchIds) =>
-      selectAssignments({ matchIds }).map((record) => ({
-        ...pick(record, ['id', 'matchId', 'refereeId', 'role', 'status', 'respondBy']),
-        fullName: getReferencedRow(users, record.refereeId).fullName,
-      })),
-
     save: async (records) => assignments.save(records),
   };
 }

@@ -9,7 +9,7 @@ import { createFieldError, DomainError } from '@centrespot/domain/common/errors'
 import { uniq } from 'es-toolkit/array';
 import type { SystemContext, UseCaseContext } from '../../services';
 import type { DraftFilter } from '../../store/rounds';
-import { attachCrews } from '../matches/read-matches';
+import { listMatchesWithCrews } from '../matches/read-matches';
 import { reviewDrafts } from './review-drafts';
 
 export async function setDrafts(
@@ -34,7 +34,7 @@ export async function setDrafts(
 
   await store.drafts.lock();
   const matchIds = uniq(changes.map(({ matchId }) => matchId));
-  const matches = await attachCrews(context, await store.matches.listViews({ ids: matchIds }));
+  const matches = await listMatchesWithCrews(context, { ids: matchIds });
   if (matches.length < matchIds.length) throw new DomainError('not_found');
   const refereeIds = uniq(drafts.map(({ refereeId }) => refereeId));
   const referees = await store.users.list({ ids: refereeIds, roles: ['referee'] });

@@ -2,7 +2,7 @@ import { listActiveCrew } from '@centrespot/domain/board/review';
 import type { Timestamp } from '@centrespot/domain/common/time';
 import type { MatchListItem } from '@centrespot/domain/matches/types';
 import type { SystemContext } from '../../services';
-import { attachCrews } from '../matches/read-matches';
+import { listMatchesWithCrews } from '../matches/read-matches';
 
 const BATCH_SIZE = 200;
 
@@ -15,20 +15,19 @@ export async function findBoardStart(
   context: SystemContext,
   competitionId: string | undefined,
 ): Promise<Timestamp | null> {
-  const { store, now } = context;
+  const { now } = context;
   const filter = {
     competitionId,
     statuses: ['scheduled'] as const,
     kickoffFrom: now,
     limit: BATCH_SIZE,
   };
-  let batch = await store.matches.listViews(filter);
+  let batch = await listMatchesWithCrews(context, filter);
   const nextKickoffAt = batch[0]?.kickoffAt ?? null;
   while (batch.length > 0) {
-    const matches = await attachCrews(context, batch);
-    const openMatch = matches.find(hasOpenSlot);
+    const openMatch = batch.find(hasOpenSlot);
     if (openMatch) return openMatch.kickoffAt;
-    batch = await store.matches.listViews({ ...filter, afterId: batch.at(-1)?.id });
+    batch = await listMatchesWithCrews(context, { ...filter, afterId: batch.at(-1)?.id });
   }
   return nextKickoffAt;
 }

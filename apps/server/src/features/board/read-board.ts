@@ -3,17 +3,16 @@ import { summarizeRounds } from '@centrespot/domain/board/rounds';
 import { MAX_BOARD_MATCHES, type BoardQuery } from '@centrespot/domain/board/schemas';
 import type { Board, BoardMatch, CompetitionRounds } from '@centrespot/domain/board/types';
 import { requireFirst } from '@centrespot/domain/common/errors';
-import type { MatchView } from '@centrespot/domain/matches/types';
+import type { MatchListItem } from '@centrespot/domain/matches/types';
 import type { SystemContext } from '../../services';
-import { attachCrews } from '../matches/read-matches';
+import { listMatchesWithCrews } from '../matches/read-matches';
 import { reviewDrafts } from './review-drafts';
 
 export async function attachBoardSlots(
   context: SystemContext,
-  matchViews: readonly MatchView[],
+  matches: readonly MatchListItem[],
 ): Promise<BoardMatch[]> {
   const { store, now } = context;
-  const matches = await attachCrews(context, matchViews);
   const drafts = await store.drafts.list({ matchIds: matches.map(({ id }) => id) });
   const reviewedDrafts = await reviewDrafts(
     context,
@@ -29,18 +28,18 @@ export async function getBoard(
   { from, to, competitionId, round }: BoardQuery,
 ): Promise<Board> {
   const { store, now } = context;
-  const matchViews = await store.matches.listViews({
+  const listedMatches = await listMatchesWithCrews(context, {
     kickoffFrom: from ?? (round === undefined ? now : undefined),
     kickoffBefore: to,
     competitionId,
     round,
     limit: MAX_BOARD_MATCHES + 1,
   });
-  const matches = await attachBoardSlots(context, matchViews.slice(0, MAX_BOARD_MATCHES));
+  const matches = await attachBoardSlots(context, listedMatches.slice(0, MAX_BOARD_MATCHES));
   const proposalId = await store.proposals.findLatestId(matches.map(({ id }) => id));
   return {
     matches,
-    isTruncated: matchViews.length > MAX_BOARD_MATCHES,
+    isTruncated: listedMatches.length > MAX_BOARD_MATCHES,
     proposalId: proposalId ?? null,
   };
 }

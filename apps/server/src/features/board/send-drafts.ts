@@ -10,7 +10,7 @@ import { groupBy, partition, uniq } from 'es-toolkit/array';
 import type { UseCaseContext } from '../../services';
 import { commitCrewChanges } from '../crew/commit-crew-changes';
 import { lockCrews } from '../crew/lock-crews';
-import { attachCrews } from '../matches/read-matches';
+import { listMatchesWithCrews } from '../matches/read-matches';
 import { reviewDrafts } from './review-drafts';
 
 /** Offers the approved drafts that are still possible. One commit tells each referee once. */
@@ -22,7 +22,7 @@ export async function sendDrafts(
   await store.drafts.lock();
   const matchIds = uniq(approvals.map(({ matchId }) => matchId));
   const crews = await lockCrews(context, matchIds);
-  const matches = await attachCrews(context, await store.matches.listViews({ ids: matchIds }));
+  const matches = await listMatchesWithCrews(context, { ids: matchIds });
 
   const approvalById = new Map(approvals.map((approval) => [getDraftId(approval), approval]));
   const openDrafts = await store.drafts.listOpen(now);

@@ -16,7 +16,7 @@ import type { MatchListItem } from '@centrespot/domain/matches/types';
 import type { FormatDate } from '@centrespot/domain/messages/date-format';
 import type { Translate } from '@centrespot/domain/messages/translator';
 import type { SystemContext } from '../../services';
-import { attachCrews, toMatchFilter } from '../matches/read-matches';
+import { listMatchesWithCrews, toMatchFilter } from '../matches/read-matches';
 
 export interface ExportContext extends SystemContext {
   association: Association;
@@ -36,10 +36,10 @@ async function* readMatchPages(
   const filter = await toMatchFilter(context.store, query);
   let afterId: string | undefined;
   for (let matchCount = 0; ;) {
-    const page = await context.store.matches.listViews({ ...filter, afterId, limit: PAGE_SIZE });
+    const page = await listMatchesWithCrews(context, { ...filter, afterId, limit: PAGE_SIZE });
     matchCount += page.length;
     if (matchCount > maxCount) throw createFieldError('to', 'exportTooLarge', { max: maxCount });
-    yield await attachCrews(context, page);
+    yield page;
     if (page.length < PAGE_SIZE) return;
     afterId = page.at(-1)?.id;
   }

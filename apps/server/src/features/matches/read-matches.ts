@@ -7,8 +7,7 @@ import type { Page } from '@centrespot/domain/common/page';
 import { matchesSearchQuery } from '@centrespot/domain/common/text';
 import { getMatchStatus } from '@centrespot/domain/matches/lifecycle';
 import type { MatchQuery } from '@centrespot/domain/matches/schemas';
-import type { MatchDetail, MatchListItem, MatchView } from '@centrespot/domain/matches/types';
-import { groupBy } from 'es-toolkit/array';
+import type { MatchDetail, MatchListItem } from '@centrespot/domain/matches/types';
 import type { SystemContext, UseCaseContext } from '../../services';
 import type { MatchFilter } from '../../store/matches';
 import { readPage } from '../../store/read-page';
@@ -39,20 +38,7 @@ export async function toMatchFilter(store: Repositories, query: MatchQuery): Pro
   };
 }
 
-export async function attachCrews(
-  { store, now }: SystemContext,
-  matches: readonly MatchView[],
-): Promise<MatchListItem[]> {
-  const crewRows = await store.assignments.listCrewRows(matches.map(({ id }) => id));
-  const rowsByMatchId = groupBy(crewRows, ({ matchId }) => matchId);
-  return matches.map((match) => ({
-    ...match,
-    status: getMatchStatus(match, now),
-    crew: summarizeCrew(rowsByMatchId[match.id] ?? [], now),
-  }));
-}
-
-async function listMatchesWithCrews(
+export async function listMatchesWithCrews(
   { store, now }: SystemContext,
   filter: MatchFilter,
 ): Promise<MatchListItem[]> {

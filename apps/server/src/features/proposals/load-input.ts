@@ -15,6 +15,7 @@ import { groupBy, uniq } from 'es-toolkit/array';
 import type { SystemContext } from '../../services';
 import { loadSchedules } from '../availability/load-schedules';
 import { attachBoardSlots } from '../board/read-board';
+import { listMatchesWithCrews } from '../matches/read-matches';
 
 /** The day on which the clocks go back. */
 const LONGEST_DAY_MS = 25 * HOUR_MS;
@@ -61,7 +62,10 @@ export async function loadRoundState(
   timeZone: string,
 ): Promise<RoundState> {
   const { store, now } = context;
-  const board = await attachBoardSlots(context, await store.matches.listViews({ ids: matchIds }));
+  const board = await attachBoardSlots(
+    context,
+    await listMatchesWithCrews(context, { ids: matchIds }),
+  );
   const replacedSlotIds = new Set(listReplacedDrafts(board).map(getSlotId));
   const openDrafts = await store.drafts.listOpen(now);
   const keptDrafts = openDrafts.filter((draft) => !replacedSlotIds.has(getSlotId(draft)));

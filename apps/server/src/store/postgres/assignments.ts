@@ -60,16 +60,6 @@ export function createAssignmentRepository(database: Database): AssignmentReposi
       return rows;
     },
 
-    listCrewRows: (matchIds) =>
-      database
-        .selectFrom('assignments')
-        .innerJoin('users', 'users.id', 'refereeId')
-        .select(['assignments.id', 'matchId', 'refereeId', 'assignments.role'])
-        .select(['status', 'respondBy', 'fullName'])
-        .where(matchAll([matchAny('matchId', matchIds)]))
-        .orderBy('creationIndex')
-        .execute(),
-
     save: (assignments) => writeRows(database, 'assignments', assignments, ['id']),
   };
 }
