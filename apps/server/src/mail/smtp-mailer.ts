@@ -6,6 +6,8 @@ import { MailRefusedError, type Mailer } from './mailer';
 const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d+){3}|::1)$/i;
 /** Microsoft 365 allows no more than three connections per mailbox. */
 const MAX_CONNECTIONS = 3;
+/** A batch uses each connection twice, and must time out four times in a minute on a silent relay. */
+const HANDSHAKE_TIMEOUT_MS = 7 * SECOND_MS;
 const AUTHENTICATION_REQUIRED_CODE = 530;
 
 interface ConnectionOptions {
@@ -49,8 +51,8 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
     // The mail queue retries, after checking that the message is still true.
     maxRequeues: 0,
     dnsTimeout: 5 * SECOND_MS,
-    connectionTimeout: 10 * SECOND_MS,
-    greetingTimeout: 10 * SECOND_MS,
+    connectionTimeout: HANDSHAKE_TIMEOUT_MS,
+    greetingTimeout: HANDSHAKE_TIMEOUT_MS,
     socketTimeout: 20 * SECOND_MS,
   });
   return {

@@ -8,9 +8,12 @@ const MAX_RETRY_DELAY_MS = MINUTE_MS;
 /** About three days at `MAX_RETRY_DELAY_MS`, which outlasts an outage over a weekend. */
 const MAX_ATTEMPTS = 3 * 24 * 60;
 
-/** Returns when to try again after `attemptCount` failures, or null to give up. */
-export function getRetryTime(attemptCount: number, now: Timestamp): Timestamp | null {
+/**
+ * Returns when to try again after `attemptCount` failures, or null to give up. The delay runs from
+ * `startedAt`, the start of the last attempt, so that the time spent on a timeout is part of it.
+ */
+export function getRetryTime(attemptCount: number, startedAt: Timestamp): Timestamp | null {
   if (attemptCount >= MAX_ATTEMPTS) return null;
   const delayMs = FIRST_RETRY_DELAY_MS * 2 ** (attemptCount - 1);
-  return addDuration(now, Math.min(delayMs, MAX_RETRY_DELAY_MS));
+  return addDuration(startedAt, Math.min(delayMs, MAX_RETRY_DELAY_MS));
 }

@@ -59,6 +59,7 @@ async function mailCode(
   if (!(await updateRecord({ codeHash: await hashCode(code) }))) return;
   const { association } = settings;
   const content = buildCodeMail(code, claim.purpose, user.language ?? association.language);
+  const startedAt = clock.getNow();
   const { outcome } = await attemptDelivery(
     services,
     renderMail(claim.email, content, association),
@@ -67,7 +68,7 @@ async function mailCode(
 
   const now = clock.getNow();
   await updateRecord({
-    mailDueAt: outcome === 'deferred' ? getRetryTime(claim.mailAttemptCount, now) : null,
+    mailDueAt: outcome === 'deferred' ? getRetryTime(claim.mailAttemptCount, startedAt) : null,
     expiresAt: outcome === 'sent' ? addDuration(now, CODE_LIFETIME_MS) : claim.expiresAt,
   });
 }

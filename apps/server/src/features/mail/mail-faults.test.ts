@@ -31,6 +31,19 @@ describe('the mail queue', () => {
     expect(sendMail).toHaveBeenCalledTimes(4);
   });
 
+  test('counts the wait for a silent relay towards the retry delay', async ({
+    department,
+    server,
+  }) => {
+    const { referee } = await department.createPendingAssignment();
+    vi.spyOn(server.mailer, 'sendMail').mockImplementationOnce(() => {
+      server.clock.advanceBy(7 * SECOND_MS);
+      return Promise.reject(new Error('Greeting never received'));
+    });
+
+    expect(await deliverMail(server)).toMatchObject([{ to: referee.email }]);
+  });
+
   test('shows a delay in the receipt', async ({ department, server }) => {
     const { match } = await department.createPendingAssignment();
     server.mailer.failure = new Error('connect ECONNREFUSED');

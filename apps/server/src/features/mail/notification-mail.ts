@@ -22,12 +22,12 @@ const RECIPIENTS_PER_BATCH = 6;
 function getResultPatch(
   result: DeliveryResult,
   records: readonly NotificationRecord[],
-  now: Timestamp,
+  { startedAt, now }: { startedAt: Timestamp; now: Timestamp },
 ): Partial<NotificationRecord> {
   if (result.outcome === 'sent') return { mailStatus: 'sent', mailedAt: now, mailError: null };
   const { outcome, mailError } = result;
   const attemptCount = Math.min(...records.map(({ mailAttemptCount }) => mailAttemptCount));
-  const mailDueAt = outcome === 'deferred' ? getRetryTime(attemptCount, now) : null;
+  const mailDueAt = outcome === 'deferred' ? getRetryTime(attemptCount, startedAt) : null;
   return mailDueAt === null ? { mailStatus: 'failed', mailError } : { mailDueAt, mailError };
 }
 
@@ -85,13 +85,14 @@ async function mailRecipient(
   if (notices.length === 0) return;
 
   const content = buildNotificationMail(notices, user, settings);
+  const startedAt = clock.getNow();
   const result = await attemptDelivery(
     services,
     renderMail(user.email, content, settings.association),
     (mailDueAt) => store.notifications.update({ ids: records.map(({ id }) => id) }, { mailDueAt }),
   );
   const now = clock.getNow();
-  await saveMailState(services, records, getResultPatch(result, records, now));
+  await saveMailState(services, records, getResultPatch(result, records, { startedAt, now }));
   if (result.outcome === 'sent') observeDeliveryLag('mail', records, now);
 }
 
