@@ -23,7 +23,9 @@ export const IMPORT_FIELDS = {
   referees: [
     'fullName',
     'firstName',
+    'middleName',
     'lastName',
+    'secondLastName',
     'email',
     'phone',
     'licenceNo',

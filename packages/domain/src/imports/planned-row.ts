@@ -44,8 +44,13 @@ export function rejectRow(
   return { line, outcome, values, names, problem };
 }
 
-export function findShapeProblem({ annotation, hasExtraCells }: SourceRow): RowMessage | undefined {
+export function findShapeProblem({
+  annotation,
+  hasExtraCells,
+  lacksSide,
+}: SourceRow): RowMessage | undefined {
   if (annotation !== undefined) return { key: 'annotation', text: annotation };
+  if (lacksSide) return { key: 'missingSide' };
   return hasExtraCells ? { key: 'extraCells' } : undefined;
 }
 

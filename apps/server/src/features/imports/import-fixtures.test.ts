@@ -256,3 +256,46 @@ describe('a missing venue', () => {
     });
   });
 });
+
+describe('two rows with the same teams a few days apart', () => {
+  const MOVED_ROW = GOOD_ROW.replace('06-15', '06-19');
+
+  test.for([
+    ['Round', '3', '3'],
+    ['Status', 'Postponed', ''],
+  ])(
+    'are errors when the column "%s" points to a move',
+    async ([header, first, second], { department }) => {
+      const file = [`${HEADER},${header}`, `${GOOD_ROW},${first}`, `${MOVED_ROW},${second}`];
+
+      const { rows } = await importFile(department, 'fixtures', file);
+
+      expect(rows).toMatchObject([
+        { outcome: 'error', problem: expect.stringContaining('Line 3 has the same teams') },
+        { outcome: 'error', problem: expect.stringContaining('Line 2 has the same teams') },
+      ]);
+    },
+  );
+
+  test('give one match when staff choose one of them', async ({ department, server }) => {
+    const file = [`${HEADER},Round`, `${GOOD_ROW},3`, `${MOVED_ROW},3`];
+
+    await importFile(department, 'fixtures', file, {
+      decisions: [{ line: 3, decision: 'create' }],
+      skipErrors: true,
+    });
+
+    expect(await server.store.matches.list({})).toMatchObject([
+      { kickoffAt: '2030-06-19T14:00:00.000Z' },
+    ]);
+  });
+
+  test('get a note when nothing else points to a move', async ({ department }) => {
+    const { rows } = await importFile(department, 'fixtures', [HEADER, GOOD_ROW, MOVED_ROW]);
+
+    expect(rows[1]).toMatchObject({
+      outcome: 'create',
+      notes: [expect.stringContaining('Line 2 has the same teams')],
+    });
+  });
+});

@@ -37,6 +37,8 @@ describe('reading', () => {
     ['Name,Vorname', 'Ruiz,Ana'],
     ['Nombre,Apellidos', 'Ana,Ruiz'],
     ['Name,Surname', 'Ana Ruiz,Ruiz'],
+    ['First name,Last name,Club name', 'Ana,Ruiz,Harwick'],
+    ['Name,First aid,Last match', 'Ana Ruiz,Yes,Harwick'],
   ])('the columns "%s" give one full name', async ([headers, cells], { department }) => {
     const { rows } = await importFile(department, 'referees', [
       `${headers},E-mail`,
@@ -44,6 +46,31 @@ describe('reading', () => {
     ]);
 
     expect(rows[0]?.values.fullName).toBe('Ana Ruiz');
+  });
+
+  test.for([
+    ['Achternaam,Tussenvoegsel,Roepnaam', 'Berg,van den,Jan', 'Jan van den Berg'],
+    ['Nombre,Primer apellido,Segundo apellido', 'Ana,Ruiz,Gil', 'Ana Ruiz Gil'],
+    ['First name,Middle name,Last name', 'Ana,May,Ruiz', 'Ana May Ruiz'],
+  ])('the three columns "%s" are joined', async ([headers, cells, expected], { department }) => {
+    const { rows } = await importFile(department, 'referees', [
+      `${headers},E-mail`,
+      `${cells},ana@example.org`,
+    ]);
+
+    expect(rows[0]?.values.fullName).toBe(expected);
+  });
+
+  test.for([
+    ['Lizenz gültig bis', '30.06.2031'],
+    ['Licence status', 'Active'],
+  ])('the column "%s" is not the licence number', async ([header, cell], { department }) => {
+    const { layout } = await importFile(department, 'referees', [
+      `Name,E-mail,${header}`,
+      `Ana Ruiz,ana@example.org,${cell}`,
+    ]);
+
+    expect(layout.columns).toEqual({ fullName: 'Name', email: 'E-mail' });
   });
 
   test.for([
@@ -82,6 +109,19 @@ describe('importing again', () => {
     expect(await server.store.users.list({ roles: ['referee'] })).toMatchObject([
       { fullName: 'Ana Ruiz', email: 'ruiz@example.org', licenceNo: 'R-1', category: 'first' },
     ]);
+  });
+
+  test.for([
+    ['First name,Last name,Licence', ',Ruiz,R-1'],
+    ['Vorname,Name,Licence', ',Ruiz,R-1'],
+    ['Surname,Licence', 'Ruiz,R-1'],
+  ])('a last name alone under "%s" keeps the full name', async (file, { department, server }) => {
+    await importFile(department, 'referees', [HEADER, ROW]);
+
+    const report = await importFile(department, 'referees', file);
+
+    expect(listOutcomes(report)).toEqual(['unchanged']);
+    expect((await getReferee(server)).fullName).toBe('Ana Ruiz');
   });
 
   test('the address of a referee with another licence is refused', async ({ department }) => {

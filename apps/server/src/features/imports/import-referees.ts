@@ -8,7 +8,9 @@ export const planRefereeImport: PlanImport = async (context, table) => {
   const users = await context.store.users.list({});
   const histories = await loadHistories(context.store, users);
   const planner = new RefereePlanner(users, histories, context, context.association.country);
-  const rows = await mapInTimeSlices(table.rows, (row) => planner.planRow(row));
+  const rows = await mapInTimeSlices(table.rows, (row) =>
+    planner.planRow(row, table.layout.columns),
+  );
   return {
     rows,
     resolvers: [planner.categories],

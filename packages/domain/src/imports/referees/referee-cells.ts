@@ -1,6 +1,7 @@
 import type { CatalogRecord } from '../../catalog/types';
 import { normalizeSearchText } from '../../common/text';
 import { CATEGORIES, DUTIES, type Category, type Duty } from '../../users/types';
+import type { ColumnMapping } from '../fields';
 import { NameResolver, type NameSettings } from '../names/name-resolver';
 import type { RowCells } from '../table/source-table';
 
@@ -42,13 +43,22 @@ export function parseDuties(text: string): Duty[] {
 }
 
 /**
- * Joins a name from one column or two. Beside "Vorname" or "Apellidos", the column "Name" or
+ * Joins a name from one column or several. Beside "Vorname" or "Apellidos", the column "Name" or
  * "Nombre" holds the other part of the name and not the whole.
  */
-export function readFullName({ fullName, firstName, lastName }: RowCells): string | undefined {
+export function readFullName(cells: RowCells): string | undefined {
+  const { fullName, firstName, middleName, lastName, secondLastName } = cells;
   const namePart = firstName ?? lastName;
   const isWholeName =
     fullName !== namePart && namePart !== undefined && ` ${fullName} `.includes(` ${namePart} `);
   if (!namePart || (fullName && (isWholeName || (firstName && lastName)))) return fullName;
-  return [firstName ?? fullName, lastName ?? fullName].filter(Boolean).join(' ');
+  return [firstName ?? fullName, middleName, lastName ?? fullName, secondLastName]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Whether the file splits names into parts, and the row lacks the first name or the last. */
+export function hasPartialName(cells: RowCells, columns: ColumnMapping): boolean {
+  const partCount = [cells.fullName, cells.firstName, cells.lastName].filter(Boolean).length;
+  return Boolean(columns.firstName ?? columns.lastName) && partCount < 2;
 }

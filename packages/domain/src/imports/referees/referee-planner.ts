@@ -5,6 +5,7 @@ import { updateUserSchema } from '../../users/schemas';
 import { CATEGORIES, DUTIES, type User, type UserRecord } from '../../users/types';
 import { buildUserRecord } from '../../users/user-record';
 import { cleanCell, isShortenedNumber, normalizeWholeNumber } from '../cells/text';
+import type { ColumnMapping } from '../fields';
 import { mergeFields, planMergedRow, startHistory, type FieldValues } from '../merge-fields';
 import type { NameResolver } from '../names/name-resolver';
 import type { HistoryIndex, PlanContext } from '../plan-context';
@@ -18,7 +19,7 @@ import {
   type RowMessage,
 } from '../planned-row';
 import type { SourceRow } from '../table/source-table';
-import { createCategoryResolver, parseDuties, readFullName } from './referee-cells';
+import { createCategoryResolver, hasPartialName, parseDuties, readFullName } from './referee-cells';
 
 export type RefereeWrite = { record: UserRecord } | { user: UserRecord; patch: Partial<User> };
 
@@ -69,7 +70,7 @@ export class RefereePlanner {
     }
   }
 
-  planRow(sourceRow: SourceRow): PlannedRow<RefereeWrite> {
+  planRow(sourceRow: SourceRow, columns: ColumnMapping): PlannedRow<RefereeWrite> {
     const { row, input, problem } = this.readRow(sourceRow);
     if (problem) return rejectRow(row, problem);
 
@@ -88,7 +89,9 @@ export class RefereePlanner {
       const duplicate = key && this.duplicates.findProblem(row.line, `${keyName}:${key}`, content);
       if (duplicate) return rejectRow(row, duplicate);
     }
-    return user ? this.planUpdate(row, user, input) : this.planCreation(row, input);
+    if (!user) return this.planCreation(row, input);
+    const fullName = hasPartialName(sourceRow.cells, columns) ? undefined : input.fullName;
+    return this.planUpdate(row, user, { ...input, fullName });
   }
 
   private readRow(source: SourceRow): { row: RowBase; input: RefereeInput; problem?: RowMessage } {

@@ -11,6 +11,7 @@ import {
   type ImportKind,
 } from '../fields';
 import type { FileColumn } from '../types';
+import { parseSide } from './club-list';
 import { HEADER_VOCABULARY, UNRELATED_WORDS, type HeaderTerms } from './header-vocabulary';
 
 export const SCORES = { specific: 500, general: 400, partial: 300, content: 200, headerOnly: 100 };
@@ -31,7 +32,7 @@ interface FieldScore {
 
 const hasLetter = (text: string): boolean => /\p{L}/u.test(text);
 const isName = (text: string): boolean =>
-  hasLetter(text) && !/^(https?:|(h|a|home|away|neutral)$)/i.test(text);
+  hasLetter(text) && !/^https?:/i.test(text) && parseSide(text) === undefined;
 
 const CONTENT_TESTS: Partial<Record<ImportField, (text: string) => boolean>> = {
   date: (text) => parseDateCell(text) !== null,
@@ -46,6 +47,8 @@ const CONTENT_TESTS: Partial<Record<ImportField, (text: string) => boolean>> = {
   fixtureNo: (text) => /\d/.test(text) && !/ \D+ /.test(text),
   email: (text) => /^\S+@\S+$/.test(text),
   phone: (text) => /\d{2}/.test(text) && !text.includes('@'),
+  // "Licence expiry" holds dates, and "Licence status" words.
+  licenceNo: (text) => /\d/.test(text) && !/^\d{1,4}([./-])\d\d?\1\d{2,4}$/.test(text),
   location: (text) =>
     splitCoordinatePair(text)?.every((part) => parseCoordinate(part, 180) !== null) ?? false,
 };

@@ -13,8 +13,9 @@ const STADIUM_HEADERS = `stadium, stadium name, venue, venue name, ground, groun
   anläggning, spillested, bane`;
 const GENERAL_STADIUM_HEADERS = `arena, location, facility, site, sede, campo, cancha, recinto,
   lugar, local, terrain, lieu, locatie, platz, spelplats, obiekt, boisko, hřiště, kenttä, field,
-  pitch, place`;
-const NAME_HEADERS = 'name, nombre, nom, nome, naam, navn, namn, nimi, nazwa, název, naziv, nume';
+  pitch, place, installation, instalación, helyszín`;
+const NAME_HEADERS =
+  'name, nombre, nom, nome, naam, navn, namn, nimi, nazwa, název, naziv, nume, név';
 
 const city: HeaderTerms = {
   specific: `city, town, ciudad, localidad, municipio, población, cidade, ville, commune, città,
@@ -56,7 +57,7 @@ export const HEADER_VOCABULARY: {
         visitado, casa, équipe domicile, équipe recevante, domicile, recevant, squadra casa,
         squadra di casa, heimmannschaft, heimteam, heim, thuisteam, thuisploeg, thuis, hjemmelag,
         hjemmehold, hjemme, hemmalag, hemma, kotijoukkue, koti, gospodarz, gospodarze, domácí,
-        domaćin, gazde, ev sahibi, local`,
+        domaćin, gazde, ev sahibi, hazai, local`,
       general: `home club, team 1, team a, equipo 1, équipe 1, squadra 1, mannschaft 1, time 1,
         host, hosts`,
     },
@@ -66,7 +67,7 @@ export const HEADER_VOCABULARY: {
         visiteur, visiteurs, squadra ospite, ospite, ospiti, trasferta, gastmannschaft, gastteam,
         auswärtsmannschaft, auswärtsteam, auswärts, gast, uitteam, uitploeg, uit, bezoekers,
         bortelag, borte, udehold, ude, bortalag, borta, vierasjoukkue, vieras, gość, goście, hosté,
-        gost, oaspeți, deplasman`,
+        gost, oaspeți, deplasman, vendég`,
       general: `away club, team 2, team b, equipo 2, équipe 2, squadra 2, mannschaft 2, time 2,
         guest, guests`,
     },
@@ -86,7 +87,7 @@ export const HEADER_VOCABULARY: {
     round: {
       specific: `matchday, matchweek, gameweek, wk, round number, round, jornada, rodada, journée,
         giornata, spieltag, speelronde, speeldag, runde, ronde, omgång, kierros, kolejka, kolo,
-        etapa, hafta`,
+        etapa, hafta, forduló`,
       general: 'week, gw, rd, ronda, turno, tour, stage, phase, fase',
     },
     fixtureNo: {
@@ -108,18 +109,35 @@ export const HEADER_VOCABULARY: {
     fullName: {
       specific: `full name, referee name, nombre completo, nombre y apellidos, apellidos y nombre,
         nome completo, nom complet, nom et prénom, nom prénom, nome e cognome, cognome e nome,
-        nominativo, imię i nazwisko, ime i prezime, ad soyad, ${NAME_HEADERS}`,
-      general: `referee, official, árbitro, arbitre, schiedsrichter, scheidsrechter, dommer, domare,
-        sędzia`,
+        nominativo, imię i nazwisko, nazwisko i imię, ime i prezime, prezime i ime, ad soyad,
+        name of referee, official name, member name, name and surname, first and last name,
+        nombre del árbitro, nombre y apellido, apellidos nombre, nome do árbitro, nom de l'arbitre,
+        prénom nom, prénom et nom, cognome nome, name vorname, vorname name, vorname nachname,
+        nachname vorname, vor und nachname, volledige naam, fullt navn, jméno a příjmení,
+        příjmení a jméno, nume și prenume, ονοματεπώνυμο`,
+      // General terms match only a whole header, so "Club name" is not taken for the referee's.
+      general: `${NAME_HEADERS}, referee, official, árbitro, arbitre, schiedsrichter,
+        scheidsrechter, dommer, domare, sędzia`,
     },
     firstName: {
-      specific: `first name, first names, given name, forename, first, nombres, primeiro nome,
-        prénom, vorname, voornaam, fornavn, förnamn, etunimi, imię, jméno, ime, prenume`,
+      specific: `first name, first names, given name, forename, nombres, primeiro nome,
+        prénom, vorname, voornaam, fornavn, förnamn, etunimi, imię, jméno, ime, prenume,
+        roepnaam, keresztnév, όνομα`,
+      general: 'first, voorletters, initials',
+    },
+    middleName: {
+      specific: `middle name, middle names, tussenvoegsel, tussenvoegsels, voorvoegsel, mellomnavn,
+        mellemnavn, segundo nombre, drugie imię`,
     },
     lastName: {
-      specific: `last name, surname, family name, last, apellidos, apellido, apelido, sobrenome,
+      specific: `last name, surname, family name, apellidos, apellido, apelido, sobrenome,
         nom de famille, cognome, nachname, familienname, achternaam, etternavn, efternavn,
-        efternamn, sukunimi, nazwisko, příjmení, prezime, soyad`,
+        efternamn, sukunimi, nazwisko, příjmení, prezime, soyad, primer apellido, apellido 1,
+        vezetéknév, επώνυμο`,
+      general: 'last',
+    },
+    secondLastName: {
+      specific: 'second last name, second surname, segundo apellido, apellido 2, 2º apellido',
     },
     email: {
       specific: `email, email address, mail, correo, correo electrónico, courriel, adresse email,
@@ -128,7 +146,9 @@ export const HEADER_VOCABULARY: {
     phone: {
       specific: `mobile, mobile phone, mobile number, cell, cell phone, móvil, celular, telemóvel,
         portable, cellulare, handy, mobil, mobiel, mobilnummer, gsm, phone, phone number, telephone,
-        tel, teléfono, telefone, telefon, telefonnummer, telefoon, telefoonnummer, tlf, puhelin`,
+        tel, teléfono, telefone, telefon, telefonnummer, telefoon, telefoonnummer, tlf, puhelin,
+        mobiltelefon, handynummer, mobilnr, komórka, mobitel, matkapuhelin, puhelinnumero,
+        telefonszám, κινητό, τηλέφωνο`,
       general: 'contact number, contact',
     },
     licenceNo: {
@@ -136,7 +156,9 @@ export const HEADER_VOCABULARY: {
         licença, licenza, tessera, matricola, lizenz, lizenznummer, lizenz nr, ausweisnummer,
         ausweis nr, licentie, licentienummer, relatienummer, lisens, lisensnummer, licens,
         licensnummer, licencja, nr licencji, licenca`,
-      general: 'registration number, registration no, referee id, member id, membership no, fan',
+      general: `registration number, registration no, referee id, member id, membership no, fan,
+        nº colegiado, número de colegiado, codice meccanografico, cod mecc, relatiecode,
+        bondsnummer, domar id, dommer id, igazolványszám, αριθμός μητρώου`,
     },
     category: {
       specific: 'category, categoría, catégorie, kategorie, kategori, kategoria, kategorija',
@@ -180,5 +202,7 @@ export const HEADER_VOCABULARY: {
 export const UNRELATED_WORDS = new Set(
   `id score scores goals goal result xg odds points pts end ends finish birth created updated
   modified state country capacity code type url link logo image slot half manager coach colour color
-  kit goles gols tore buts ende fin emergency parent old previous original`.split(/\s+/),
+  kit goles gols tore buts ende fin emergency parent old previous original expiry expires valid`.split(
+    /\s+/,
+  ),
 );

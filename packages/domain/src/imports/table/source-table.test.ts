@@ -84,6 +84,61 @@ test('a fixture takes the date of the subheading above it', () => {
   ]);
 });
 
+test.each([
+  ['Round 2 - Sunday 24 March 2030', 'Sunday 24 March 2030'],
+  ['Jornada 2 (24/03/2030)', '24/03/2030'],
+  ['Sunday 24 March', 'Sunday 24 March'],
+  ['Date to be confirmed', undefined],
+  ['Easter Monday', undefined],
+])('the subheading "%s" ends the date above it', (subheading, expected) => {
+  const { rows } = readLines('fixtures', [
+    'Time;Home;Away',
+    'Saturday 23 March 2030',
+    '15:00;Harwick;Oswinby',
+    subheading,
+    '14:00;Eastleigh;Marés',
+  ]);
+
+  expect(rows.at(-1)?.cells.date).toBe(expected);
+});
+
+test.each([
+  ['Division 2', '23 March 2030'],
+  ['Date TBC', undefined],
+  ['Cup weekend, 30/31 March', undefined],
+])('among nested subheadings, "%s" gives the date %s', (subheading, expected) => {
+  const { rows } = readLines('fixtures', [
+    'Time;Home;Away',
+    '23 March 2030',
+    'Division 1',
+    '15:00;Harwick;Oswinby',
+    subheading,
+    '14:00;Eastleigh;Marés',
+  ]);
+
+  expect(rows.at(-1)?.cells.date).toBe(expected);
+});
+
+test.each([
+  ['H', { cells: { homeTeam: 'Harwick', awayTeam: 'Marés' } }],
+  ['Away', { cells: { homeTeam: 'Marés', awayTeam: 'Harwick' } }],
+  ['', { lacksSide: true }],
+])(`in a club's list, the side "%s" decides which team is at home`, (side, expected) => {
+  const { rows } = readLines(
+    'fixtures',
+    ['Date;Team;Opponent;H/A', '2030-03-19;Harwick;Oswinby;H', `2030-03-26;Harwick;Marés;${side}`],
+    { columns: { homeTeam: 'Team', awayTeam: 'Opponent' } },
+  );
+
+  expect(rows[1]).toMatchObject(expected);
+});
+
+test('a side column does not swap columns that are headed home and away', () => {
+  const { rows } = readLines('fixtures', ['Date;Home;Away;H/A', '2030-03-19;Oswinby;Harwick;A']);
+
+  expect(rows[0]?.cells).toMatchObject({ homeTeam: 'Oswinby', awayTeam: 'Harwick' });
+});
+
 test('a repeated header is numbered, so that staff can choose the second', () => {
   const columns = { homeTeam: 'Team', awayTeam: 'Team (2)' };
 

@@ -2,13 +2,14 @@ import { maxBy } from 'es-toolkit/array';
 import { pickBy } from 'es-toolkit/object';
 import { createFieldError } from '../../common/errors';
 import { foldCase } from '../../common/text';
-import { parseDateCell } from '../cells/date-cell';
 import { cleanCell, getNameKey } from '../cells/text';
 import { IMPORT_FIELDS, type ColumnMapping, type ImportField, type ImportKind } from '../fields';
 import { createSizeError, MAX_ROW_COUNT } from '../limits';
 import type { FileColumn, FileLayout, ImportOptions } from '../types';
+import { applySide, findSideColumnIndex } from './club-list';
 import { findSheetTable, type Sheet, type SheetRow, type SheetTable } from './find-header';
 import { guessColumns } from './guess-columns';
+import { applyHeadingDates } from './heading-dates';
 
 export type RowCells = Partial<Record<ImportField, string>>;
 
@@ -18,8 +19,11 @@ export interface SourceRow {
   cells: RowCells;
   /** The text of a row that is no record: a subheading, a repeated header, a total or a comment. */
   annotation?: string;
+  isSubheading?: boolean;
   /** An unquoted separator has split a cell, so the cells after it are in the wrong columns. */
   hasExtraCells?: boolean;
+  /** The row of a club's list does not say whether the club plays at home or away. */
+  lacksSide?: boolean;
 }
 
 export interface SourceTable {
@@ -31,7 +35,9 @@ export type TableOptions = Pick<ImportOptions, 'sheet' | 'hasHeader' | 'columns'
 
 const DISPLAYED_SAMPLE_COUNT = 3;
 const TOTAL_PATTERN = /^((grand |sub)?totals?|totale|totaal|totalt|summe|gesamt|razem)\b[ :\d]*$/i;
-const COMMENT_PATTERN = /^(# |\/\/)|^[-=_*~`]{3,}$/;
+const COMMENT_PATTERN = /^(# |\/\/)/;
+const RULE_PATTERN = /^[-=_*~`]{3,}$/;
+const ANNOTATION_PATTERNS = [TOTAL_PATTERN, COMMENT_PATTERN, RULE_PATTERN];
 
 /** Identifies a layout whatever the order, case and spacing of its headers. */
 export function getLayoutKey(kind: ImportKind, fileColumns: readonly FileColumn[]): string {
@@ -76,15 +82,20 @@ function resolveHeaders(
   return resolvedColumns;
 }
 
-function isAnnotation(kind: ImportKind, { cells }: SheetRow, table: SheetTable): boolean {
+function isSubheading(kind: ImportKind, { cells }: SheetRow, table: SheetTable): boolean {
+  if (kind !== 'fixtures' || table.fileColumns.length === 1) return false;
+  const index = cells.findIndex(Boolean);
+  if (index !== cells.findLastIndex(Boolean)) return false;
+  const text = cells[index] ?? '';
+  // A whole record in one cell was saved with another separator than the rest of the file.
+  return !RULE_PATTERN.test(text) && !/([,;|].*){3}| vs?\.? /.test(text);
+}
+
+/** Whether the row is a total, a comment, a horizontal rule or a repeat of the header. */
+function isAnnotation({ cells }: SheetRow, table: SheetTable): boolean {
   const headerCells = table.headerRow?.cells ?? [];
-  const filledCells = cells.filter(Boolean);
-  const [firstCell = ''] = filledCells;
-  if (TOTAL_PATTERN.test(firstCell) || COMMENT_PATTERN.test(firstCell)) return true;
-  if (kind === 'fixtures' && filledCells.length === 1 && table.fileColumns.length > 1) {
-    // A whole record in one cell was saved with another separator than the rest of the file.
-    return !/([,;|].*){3}| vs?\.? /.test(firstCell);
-  }
+  const firstCell = cells.find(Boolean) ?? '';
+  if (ANNOTATION_PATTERNS.some((pattern) => pattern.test(firstCell))) return true;
   return cells.every(
     (cell, index) =>
       cell.length === (headerCells[index] ?? '').length &&
@@ -100,25 +111,22 @@ function projectRows(kind: ImportKind, table: SheetTable, columns: ColumnMapping
       index: table.fileColumns.findIndex(({ header }) => header === columns[field]),
     }))
     .filter(({ index }) => index !== -1);
+  const sideIndex = findSideColumnIndex(table.fileColumns, columns);
 
-  // Printed lists put each day's date in a subheading above its fixtures.
-  let headingDate: string | undefined;
-  return table.bodyRows.map((row) => {
+  const rows = table.bodyRows.map((row): SourceRow => {
     const { line } = row;
     const cells: RowCells = {};
-    if (isAnnotation(kind, row, table)) {
-      const annotation = row.cells.find(Boolean) ?? '';
-      if (kind === 'fixtures' && /\d\D+\d/.test(annotation) && parseDateCell(annotation))
-        headingDate = annotation;
-      return { line, cells, annotation };
-    }
-    if (headingDate) cells.date = headingDate;
+    const annotation = row.cells.find(Boolean) ?? '';
+    if (isSubheading(kind, row, table)) return { line, cells, annotation, isSubheading: true };
+    if (isAnnotation(row, table)) return { line, cells, annotation };
     for (const { field, index } of fieldIndexes) {
       if (row.cells[index]) cells[field] = row.cells[index];
     }
     const hasExtraCells = table.headerRow && row.cells.slice(headerCells.length).some(Boolean);
-    return hasExtraCells ? { line, cells, hasExtraCells } : { line, cells };
+    if (hasExtraCells) return { line, cells, hasExtraCells };
+    return sideIndex === -1 ? { line, cells } : applySide({ line, cells }, row.cells[sideIndex]);
   });
+  return applyHeadingDates(rows);
 }
 
 /** Picks the sheet, the header and the columns, and returns the cells of each row by field. */
