@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition, sortBy } from 'es-toolkit/array';
 import ts from 'typescript';
 
 export type JsonSchema = Record<string, unknown>;
@@ -22,7 +22,10 @@ function isTimestampProperty(property: ts.Symbol): boolean {
   return /: Timestamp( \| null)?;?$/.test(property.declarations?.[0]?.getText() ?? '');
 }
 
-/** Converts resolved types, which include those that only inference names, to JSON Schema. */
+/**
+ * Converts resolved types, which include those that only inference names, to JSON Schema. Members
+ * are sorted, because the checker's order depends on which types it happened to resolve first.
+ */
 export class SchemaBuilder {
   /** The schemas that `$ref`s point to, by type name. */
   readonly components: Record<string, JsonSchema> = {};
@@ -70,7 +73,8 @@ export class SchemaBuilder {
     if (literals.length > 0) {
       schemas.push({ type: 'string', enum: literals.map(({ value }) => value).sort() });
     }
-    return schemas.length === 1 ? { ...schemas[0] } : { anyOf: schemas };
+    if (schemas.length === 1) return { ...schemas[0] };
+    return { anyOf: sortBy(schemas, [(schema) => JSON.stringify(schema)]) };
   }
 
   private buildObjectSchema(type: ts.Type): JsonSchema {
@@ -84,7 +88,7 @@ export class SchemaBuilder {
     }
     const properties: Record<string, JsonSchema> = {};
     const required: string[] = [];
-    for (const property of type.getProperties()) {
+    for (const property of sortBy(type.getProperties(), ['name'])) {
       properties[property.name] = {
         description: this.getDescription(property),
         ...this.buildSchema(this.checker.getTypeOfSymbol(property)),

@@ -81,6 +81,7 @@ const CALLERS_BY_ROUTE: Record<string, string[]> = {
   'POST /matches/:id/edit-preview': STAFF,
   'POST /matches/:id/cancel': STAFF,
   'POST /matches/:id/postpone': STAFF,
+  'POST /matches/:id/reinstate': STAFF,
   'POST /matches/:id/crew': STAFF,
   'POST /matches/:id/crew-corrections': STAFF,
   'GET /matches/:id/candidates': STAFF,

@@ -7,6 +7,7 @@ export type AuditAction =
   | 'match_edited'
   | 'match_cancelled'
   | 'match_postponed'
+  | 'match_reinstated'
   | 'match_completed'
   | 'offer_sent'
   | 'offer_accepted'

@@ -3,7 +3,7 @@ import { KICKOFF } from '../../test/builders';
 import { beginTestChange } from '../../test/crew-change';
 import { catchRefusal } from '../../test/refusal';
 import { addDuration, DAY_MS } from '../common/time';
-import { cancelMatch, postponeMatch } from './match-status';
+import { cancelMatch, postponeMatch, reinstateMatch } from './match-status';
 
 const REASON = 'Waterlogged pitch';
 
@@ -57,4 +57,28 @@ test('a cancelled match cannot be postponed', () => {
   const change = beginTestChange({ match: { status: 'cancelled' } });
 
   expect(catchRefusal(() => postponeMatch(change, REASON)).code).toBe('match_closed');
+});
+
+describe('reinstating', () => {
+  test('schedules a postponed match at its original kick-off', () => {
+    const change = beginTestChange({ match: { status: 'postponed', postponeReason: REASON } });
+
+    expect(reinstateMatch(change).match).toMatchObject({
+      status: 'scheduled',
+      kickoffAt: KICKOFF,
+      postponeReason: null,
+    });
+  });
+
+  test('a scheduled match changes nothing', () => {
+    const change = beginTestChange();
+
+    expect(reinstateMatch(change)).toBe(change);
+  });
+
+  test('a cancelled match is refused', () => {
+    const change = beginTestChange({ match: { status: 'cancelled' } });
+
+    expect(catchRefusal(() => reinstateMatch(change))).toMatchObject({ code: 'match_closed' });
+  });
 });

@@ -23,7 +23,7 @@ export function cancelMatch(change: CrewChange, reason: string): CrewChange {
   );
 }
 
-/** Postpones a match, after its kick-off too. It stays so until an edit sets a new kick-off. */
+/** Postpones a match, after its kick-off too. A new kick-off or `reinstateMatch` ends that. */
 export function postponeMatch(change: CrewChange, reason: string): CrewChange {
   if (change.match.status === 'postponed') return change;
   if (!canPostponeMatch(change.match)) throw new DomainError('match_closed');
@@ -32,4 +32,12 @@ export function postponeMatch(change: CrewChange, reason: string): CrewChange {
     addAuditEntry(next, 'match_postponed', { details: { reason } }),
     'postponement',
   );
+}
+
+/** Schedules a postponed match at its stored kick-off, even a past one. Its crew stays withdrawn. */
+export function reinstateMatch(change: CrewChange): CrewChange {
+  if (change.match.status === 'cancelled') throw new DomainError('match_closed');
+  if (change.match.status !== 'postponed') return change;
+  const next = updateMatch(change, { status: 'scheduled', postponeReason: null });
+  return addAuditEntry(next, 'match_reinstated', {});
 }

@@ -65,4 +65,11 @@ export const matchEndpoints = {
     body: statusReasonSchema,
     response: declareType<Match>(),
   }),
+  reinstateMatch: defineEndpoint({
+    method: 'POST',
+    path: '/matches/:id/reinstate',
+    access: 'staff',
+    summary: 'Schedule a postponed match again at its original kick-off',
+    response: declareType<Match>(),
+  }),
 };

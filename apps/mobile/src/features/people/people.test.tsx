@@ -194,3 +194,13 @@ test('a link to an unknown account says that it does not exist', async () => {
 
   expect(await screen.findByText('This account does not exist')).toBeVisible();
 });
+
+test('a category can be cleared', async () => {
+  const app = createApp({ person: { ...referee, category: 'first' } });
+  await app.launch(`${refereePath}/edit`);
+
+  await pressControl('None', 'radio');
+  await pressControl('Save');
+
+  expect(listUpdateBodies(app)).toEqual([{ category: null }]);
+});

@@ -104,3 +104,14 @@ test('a search without results says what can be searched for', async () => {
   expect(await screen.findByText('No referee matches')).toBeVisible();
   expect(app.server.listRequests(listCandidates).at(-1)?.query.search).toBe('zed');
 });
+
+test('an empty picker leads to the form that registers a referee', async () => {
+  const app = createBoardApp();
+  app.server.setResult(listCandidates, { items: [], nextCursor: null });
+  await app.launch('/board');
+  await pressControl(/^Main referee/);
+
+  await pressControl('Register referee');
+
+  expect(await screen.findByLabelText('Licence number')).toBeVisible();
+});

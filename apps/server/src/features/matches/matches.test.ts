@@ -152,4 +152,15 @@ describe('a postponed match', () => {
       { match: { kickoffAt, status: 'scheduled', postponeReason: null } },
     ]);
   });
+
+  test('can be reinstated at its original kick-off', async ({ department }) => {
+    const { match } = await department.createAcceptedAssignment();
+    await department.postponeMatch(match);
+
+    const reinstatedMatch = await department.admin.api.call(matchEndpoints.reinstateMatch, {
+      params: { id: match.id },
+    });
+
+    expect(reinstatedMatch).toMatchObject({ status: 'scheduled', kickoffAt: match.kickoffAt });
+  });
 });

@@ -1,4 +1,4 @@
-import { cancelMatch, postponeMatch } from '@centrespot/domain/crew/match-status';
+import { cancelMatch, postponeMatch, reinstateMatch } from '@centrespot/domain/crew/match-status';
 import { matchEndpoints } from '@centrespot/domain/matches/endpoints';
 import type { Router } from '../../http/router';
 import { applyCrewRule } from '../crew/apply-crew-rule';
@@ -26,6 +26,10 @@ export function registerMatchRoutes(router: Router): void {
     const { match } = await applyCrewRule(context, params.id, (crew) =>
       postponeMatch(crew, body.reason),
     );
+    return match;
+  });
+  router.addCommand(matchEndpoints.reinstateMatch, async (context, { params }) => {
+    const { match } = await applyCrewRule(context, params.id, reinstateMatch);
     return match;
   });
 }

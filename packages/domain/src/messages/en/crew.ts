@@ -34,7 +34,7 @@ export const crew = {
     staff: 'Withdrawn by the department',
     release: 'Released at their request',
     cancellation: 'Match cancelled',
-    postponement: 'Appointed for the earlier date',
+    postponement: 'Appointed before the postponement',
     deactivation: 'Account deactivated',
     correction: 'Did not officiate in this role',
   },
@@ -103,7 +103,7 @@ export const crew = {
     refuse: 'Refuse',
   },
   sameCrew: {
-    title: 'This match has a new date',
+    title: 'This match is scheduled again',
     message: 'Before it was postponed, its crew was {{names}}.',
     action: 'Invite the same crew',
   },

@@ -60,6 +60,7 @@ export const matches = {
     confirm: 'Postpone match',
     done: 'Match postponed',
   },
+  reinstate: { action: 'Keep the original date', done: 'Postponement undone' },
   form: {
     newTitle: 'New match',
     newSubtitle: 'You choose its crew next',

@@ -10,6 +10,7 @@ export const timeline = {
     match_edited: 'Match edited',
     match_cancelled: 'Match cancelled',
     match_postponed: 'Match postponed',
+    match_reinstated: 'Postponement undone',
     match_completed: 'Match completed',
     offer_sent: 'Offer sent to {{name}}',
     offer_accepted: '{{name}} accepted',

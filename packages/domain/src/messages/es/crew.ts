@@ -35,7 +35,7 @@ export const crew: TranslatedCatalog['crew'] = {
     staff: 'Retirada por el comité',
     release: 'Relevo a petición propia',
     cancellation: 'Partido cancelado',
-    postponement: 'Designación para la fecha anterior',
+    postponement: 'Designación anterior al aplazamiento',
     deactivation: 'Cuenta dada de baja',
     correction: 'No actuó en este puesto',
   },
@@ -100,7 +100,7 @@ export const crew: TranslatedCatalog['crew'] = {
   },
   release: { title: '{{name}} pide el relevo', replace: 'Buscar relevo', refuse: 'Denegar' },
   sameCrew: {
-    title: 'Este partido tiene nueva fecha',
+    title: 'Este partido vuelve a estar programado',
     message: 'Equipo arbitral antes del aplazamiento: {{names}}.',
     action: 'Repetir equipo arbitral',
   },

@@ -69,6 +69,7 @@ export const matches: TranslatedCatalog['matches'] = {
     confirm: 'Aplazar partido',
     done: 'Partido aplazado',
   },
+  reinstate: { action: 'Mantener la fecha original', done: 'Aplazamiento anulado' },
   form: {
     newTitle: 'Nuevo partido',
     newSubtitle: 'Después eliges su equipo arbitral',

@@ -12,6 +12,7 @@ export const timeline: TranslatedCatalog['timeline'] = {
     match_edited: 'Partido editado',
     match_cancelled: 'Partido cancelado',
     match_postponed: 'Partido aplazado',
+    match_reinstated: 'Aplazamiento anulado',
     match_completed: 'Partido finalizado',
     offer_sent: 'Designación enviada a {{name}}',
     offer_accepted: '{{name}} aceptó la designación',

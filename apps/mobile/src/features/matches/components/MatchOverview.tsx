@@ -15,6 +15,7 @@ import { Button } from '@/shared/components/ui/Button';
 import { Text } from '@/shared/components/ui/Text';
 import { useServerNow } from '@/shared/sync/useServerNow';
 import { MatchStatusSheet, type MatchStatusAction } from './MatchStatusSheet';
+import { PostponedBanner } from './PostponedBanner';
 
 interface MatchOverviewProps {
   match: MatchView;
@@ -45,19 +46,7 @@ export function MatchOverview({ match, crewNames }: MatchOverviewProps): ReactNo
         />
       )}
       {postponeReason !== null && (
-        <Banner
-          icon="pause-circle-outline"
-          title={t('matches.detail.postponed')}
-          message={postponeReason}
-        >
-          <Button
-            size="pill"
-            variant="warning"
-            label={t('matches.detail.setNewDate')}
-            onPress={openEditForm}
-            className="mt-1 self-start"
-          />
-        </Banner>
+        <PostponedBanner matchId={match.id} reason={postponeReason} onSetDate={openEditForm} />
       )}
       <FeatureCard
         match={match}

@@ -35,7 +35,10 @@ function RefereeFields({ control }: { control: PersonControl }): ReactNode {
         control={control}
         name="category"
         label={t('people.fields.category')}
-        options={CATEGORIES.map((value) => ({ value, label: t(`common.categories.${value}`) }))}
+        options={[
+          ...CATEGORIES.map((value) => ({ value, label: t(`common.categories.${value}`) })),
+          { value: null, label: t('common.form.none') },
+        ]}
       />
       <EligibilitySection control={control} />
     </>

@@ -3,6 +3,7 @@ import { candidateEndpoints } from '@centrespot/domain/candidates/endpoints';
 import type { Candidate } from '@centrespot/domain/candidates/types';
 import type { MatchView } from '@centrespot/domain/matches/types';
 import { formatFixture } from '@centrespot/domain/messages/match-text';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -50,7 +51,23 @@ export function RefereePickerSheet(props: RefereePickerSheetProps): ReactNode {
     { topics: ['matches', 'drafts', 'users', 'availability', 'catalog'], keepsPreviousData: true },
   );
   const isSaving = savingRefereeId !== undefined;
-  const emptyKey = search === undefined ? 'noReferees' : 'noResults';
+
+  function openRefereeForm(): void {
+    props.onClose();
+    router.push('/referees/new');
+  }
+
+  function renderEmptyState(): ReactNode {
+    const key = search === undefined ? 'noReferees' : 'noResults';
+    return (
+      <EmptyState
+        icon="people-outline"
+        title={t(`picker.${key}.title`)}
+        message={t(`picker.${key}.message`)}
+        action={{ label: t('people.referees.add'), onPress: openRefereeForm }}
+      />
+    );
+  }
 
   function renderCandidate(candidate: Candidate): ReactNode {
     const status = getCandidateStatus(candidate, role, picks);
@@ -87,11 +104,7 @@ export function RefereePickerSheet(props: RefereePickerSheetProps): ReactNode {
       <QueryFrame query={query}>
         {(candidates) =>
           candidates.length === 0 ? (
-            <EmptyState
-              icon="people-outline"
-              title={t(`picker.${emptyKey}.title`)}
-              message={t(`picker.${emptyKey}.message`)}
-            />
+            renderEmptyState()
           ) : (
             <View className="gap-2">{candidates.map(renderCandidate)}</View>
           )

@@ -16,6 +16,7 @@ const ACTION_ICONS: Record<AuditAction, { icon: IconName; tone: Tone }> = {
   match_edited: { icon: 'create-outline', tone: 'cyan' },
   match_cancelled: { icon: 'ban-outline', tone: 'red' },
   match_postponed: { icon: 'pause', tone: 'yellow' },
+  match_reinstated: { icon: 'arrow-undo-outline', tone: 'green' },
   match_completed: { icon: 'flag-outline', tone: 'green' },
   offer_sent: { icon: 'paper-plane-outline', tone: 'grey' },
   offer_accepted: { icon: 'checkmark', tone: 'green' },

@@ -1,0 +1,44 @@
+import { matchEndpoints } from '@centrespot/domain/matches/endpoints';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useApiMutation } from '@/shared/api/useApiMutation';
+import { Banner } from '@/shared/components/feedback/Banner';
+import { ErrorBanner } from '@/shared/components/feedback/ErrorBanner';
+import { showToast } from '@/shared/components/feedback/toast';
+import { Button } from '@/shared/components/ui/Button';
+
+interface PostponedBannerProps {
+  matchId: string;
+  reason: string;
+  onSetDate: () => void;
+}
+
+export function PostponedBanner({ matchId, reason, onSetDate }: PostponedBannerProps): ReactNode {
+  const { t } = useTranslation();
+  const reinstatement = useApiMutation(matchEndpoints.reinstateMatch, {
+    onSuccess: () => showToast({ title: t('matches.reinstate.done') }),
+  });
+  return (
+    <>
+      <Banner icon="pause-circle-outline" title={t('matches.detail.postponed')} message={reason}>
+        <View className="mt-1 flex-row flex-wrap gap-2">
+          <Button
+            size="pill"
+            variant="warning"
+            label={t('matches.detail.setNewDate')}
+            onPress={onSetDate}
+          />
+          <Button
+            size="pill"
+            variant="secondary"
+            label={t('matches.reinstate.action')}
+            isBusy={reinstatement.isPending}
+            onPress={() => reinstatement.mutate({ params: { id: matchId } })}
+          />
+        </View>
+      </Banner>
+      <ErrorBanner error={reinstatement.error} />
+    </>
+  );
+}
