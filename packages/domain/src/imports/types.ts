@@ -40,7 +40,10 @@ export interface ImportOptions {
   /** The year of the earliest match, for a file whose dates have none. */
   startYear?: number;
   createMissing?: boolean;
-  /** Gives each home team that has neither a venue nor a home stadium a stadium of its own. */
+  /**
+   * Gives each home team that has neither a venue nor a home stadium a stadium of its own.
+   * For a file without a stadium column, the default is `createMissing`.
+   */
   createHomeStadiums?: boolean;
   /** Saves the other rows when some have errors. */
   skipErrors?: boolean;
@@ -103,6 +106,8 @@ export interface ImportQuestion {
   option: 'dateOrder' | 'startYear' | 'timeChoice' | 'createHomeStadiums';
   line: number;
   example: string;
+  /** Present when the rows were planned with the option on, be it by default. */
+  isEnabled?: true;
 }
 
 export interface FileColumn {

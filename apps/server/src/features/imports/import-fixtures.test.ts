@@ -257,6 +257,25 @@ describe('a missing venue', () => {
   });
 });
 
+describe('a file without a stadium column', () => {
+  const file = ['Date,Time,Home,Away,Competition', '2030-06-15,15:00,Harwick,Oswinby,Cup'];
+
+  test('gets home stadiums from createMissing alone', async ({ department, server }) => {
+    const { questions } = await importFile(department, 'fixtures', file);
+
+    expect(await server.store.matches.listViews({})).toMatchObject([
+      { stadium: { name: 'Harwick home ground', lat: null } },
+    ]);
+    expect(questions).toMatchObject([{ option: 'createHomeStadiums', isEnabled: true }]);
+  });
+
+  test('gets none when createHomeStadiums is false', async ({ department }) => {
+    const report = await importFile(department, 'fixtures', file, { createHomeStadiums: false });
+
+    expect(listOutcomes(report)).toEqual(['error']);
+  });
+});
+
 describe('two rows with the same teams a few days apart', () => {
   const MOVED_ROW = GOOD_ROW.replace('06-15', '06-19');
 

@@ -96,8 +96,10 @@ export const planFixtureImport: PlanImport = async (context, table) => {
   const pairingByRow = await runInTimeSlices(pairFixtures(fixtureRows, matches, context.now));
   inferStadiums(fixtureRows, pairingByRow, reader.stadiums);
 
+  // A blank cell in a stadium column is an omission: another row may name the team's stadium.
+  const hasStadiumColumn = Boolean(table.layout.columns.stadium);
   const homeStadiums = new HomeStadiumFactory(
-    options.createHomeStadiums ?? false,
+    options.createHomeStadiums ?? (context.createMissing && !hasStadiumColumn),
     context.createId,
     (team) => t('importing.homeStadiumName', { team }),
   );

@@ -24,7 +24,8 @@ export function QuestionBanner({ question, draft }: QuestionBannerProps): ReactN
   const title = t(`importing.questions.${option}.title`);
   const year = new Date(useServerNow()).getFullYear();
   const answers = option === 'startYear' ? [year - 1, year, year + 1] : ANSWERS[option];
-  const isAnswered = draft.options[option] !== undefined;
+  const currentAnswer = draft.options[option] ?? question.isEnabled;
+  const isAnswered = currentAnswer !== undefined;
   return (
     <Banner
       tone={isAnswered ? 'green' : 'yellow'}
@@ -38,7 +39,7 @@ export function QuestionBanner({ question, draft }: QuestionBannerProps): ReactN
             key={String(answer)}
             role="radio"
             label={typeof answer === 'number' ? String(answer) : t(`importing.answers.${answer}`)}
-            isSelected={draft.options[option] === answer}
+            isSelected={currentAnswer === answer}
             onPress={() => draft.updateOptions({ [option]: answer })}
           />
         ))}
