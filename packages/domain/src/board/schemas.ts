@@ -5,6 +5,7 @@ import {
   createListField,
   createObjectSchema,
   idField,
+  ignoreNull,
   timestampField,
 } from '../common/fields';
 import { crewRoleField } from '../crew/schemas';
@@ -55,6 +56,6 @@ export const sendDraftsSchema = createObjectSchema({
   /** The drafts that the summary showed, so that a colleague's newer ones are not sent unseen. */
   drafts: createListField(draftApprovalSchema, MAX_BOARD_SLOTS).required().min(1, 'chooseOne'),
   /** Capped at each match's kick-off. */
-  respondBy: timestampField,
+  respondBy: ignoreNull(timestampField),
 });
 export type SendDraftsInput = InferType<typeof sendDraftsSchema>;

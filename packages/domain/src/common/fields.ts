@@ -10,6 +10,7 @@ import {
   type ISchema,
   type NumberSchema,
   type ObjectShape,
+  type Schema,
   type StringSchema,
 } from 'yup';
 import { countCharacters } from './text';
@@ -59,6 +60,11 @@ export function allowBlank<Value extends string>(
   field: StringSchema<Value | undefined>,
 ): StringSchema<Value | null | undefined> {
   return field.transform((value: unknown) => (value === '' ? null : value)).nullable();
+}
+
+/** Treats null as absent, because many JSON encoders write an unset optional field as null. */
+export function ignoreNull<Field extends Schema>(field: Field): Field {
+  return field.transform((value: unknown) => value ?? undefined);
 }
 
 export function createEnumField<const Value extends string>(

@@ -6,6 +6,7 @@ import {
   createListField,
   createObjectSchema,
   idField,
+  ignoreNull,
   timestampField,
 } from '../common/fields';
 import { overrideRefereeIdsField } from '../matches/schemas';
@@ -32,7 +33,7 @@ export const sendCrewSchema = createObjectSchema({
     .required()
     .min(1, 'chooseOne')
     .test('distinctRoles', 'roleTwice', hasDistinctRoles),
-  respondBy: timestampField,
+  respondBy: ignoreNull(timestampField),
   overrideRefereeIds: overrideRefereeIdsField,
 });
 export type SendCrewInput = InferType<typeof sendCrewSchema>;

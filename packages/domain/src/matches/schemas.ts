@@ -9,6 +9,7 @@ import {
   createPatchSchema,
   createTextField,
   idField,
+  ignoreNull,
   timestampField,
 } from '../common/fields';
 import { pageFields } from '../common/page';
@@ -17,8 +18,8 @@ import { MATCH_STATUSES } from './types';
 export const MAX_NOTES_LENGTH = 1000;
 export const MAX_STATUS_REASON_LENGTH = 300;
 
-export const matchVersionField = createIntegerField(0, 2 ** 31 - 1);
-export const overrideRefereeIdsField = createListField(idField.required(), 4000);
+export const matchVersionField = ignoreNull(createIntegerField(0, 2 ** 31 - 1));
+export const overrideRefereeIdsField = ignoreNull(createListField(idField.required(), 4000));
 
 const matchFields = {
   competitionId: idField.required(),
