@@ -11,6 +11,22 @@ test.for([
     fields: { status: 'withdrawn', withdrawalCause: 'staff', match: { status: 'cancelled' } },
     expected: 'withdrawn',
   },
+  {
+    fields: {
+      status: 'withdrawn',
+      withdrawalCause: 'postponement',
+      match: { status: 'cancelled' },
+    },
+    expected: 'cancelled',
+  },
+  {
+    fields: {
+      status: 'withdrawn',
+      withdrawalCause: 'postponement',
+      match: { status: 'postponed' },
+    },
+    expected: 'withdrawn',
+  },
   { fields: { status: 'declined', match: { status: 'cancelled' } }, expected: 'declined' },
   { fields: { status: 'expired', match: { status: 'completed' } }, expected: 'expired' },
 ] as const)('the outcome of $fields is $expected', ({ fields, expected }) => {

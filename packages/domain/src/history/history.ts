@@ -15,6 +15,7 @@ export interface HistoryFilter {
 export function getOutcome(assignment: RefereeAssignment): HistoryStatus | 'pending' | 'accepted' {
   const { status, withdrawalCause, match } = assignment;
   if (status === 'accepted' && match.status === 'completed') return 'completed';
+  if (withdrawalCause === 'postponement' && match.status === 'cancelled') return 'cancelled';
   return withdrawalCause === 'cancellation' ? 'cancelled' : status;
 }
 
