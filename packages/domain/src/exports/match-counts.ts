@@ -1,4 +1,6 @@
 import { addDuration } from '../common/time';
+import type { Load } from '../fairness/role-groups';
+import { addToLoad } from '../fairness/season';
 import type { MatchListItem } from '../matches/types';
 import type { FormatDate } from '../messages/date-format';
 import type { Translate } from '../messages/translator';
@@ -6,16 +8,13 @@ import type { User } from '../users/types';
 import type { MatchCountsQuery } from './schemas';
 import type { ExportTable } from './types';
 
-export type MatchCounts = Map<string, { main: number; assistant: number; fourth: number }>;
+export type MatchCounts = Map<string, Load>;
 
 /** Adds the accepted assignments of the completed ones among `matches`, by referee id. */
 export function addMatchCounts(counts: MatchCounts, matches: readonly MatchListItem[]): void {
   const slots = matches.flatMap(({ status, crew }) => (status === 'completed' ? crew : []));
   for (const { refereeId, role, status } of slots) {
-    if (status !== 'accepted') continue;
-    const refereeCounts = counts.get(refereeId) ?? { main: 0, assistant: 0, fourth: 0 };
-    refereeCounts[role === 'main' || role === 'fourth' ? role : 'assistant'] += 1;
-    counts.set(refereeId, refereeCounts);
+    if (status === 'accepted') counts.set(refereeId, addToLoad([{ role }], counts.get(refereeId)));
   }
 }
 

@@ -3,7 +3,8 @@ import { ACTIVE_STATUSES, type RefereeAssignment } from '../assignments/types';
 import type { Timestamp } from '../common/time';
 import { formatCompetitionAndRound, formatFixture } from '../messages/match-text';
 import type { Translate } from '../messages/translator';
-import { STAFF_NOTIFICATION_KINDS, type AssignmentNotificationKind } from '../notifications/types';
+import { isStaffNotification } from '../notifications/recipients';
+import type { AssignmentNotificationKind } from '../notifications/types';
 import type { AssignmentNotice, MailDetail, MailSection } from './types';
 
 export interface SectionContext {
@@ -85,7 +86,7 @@ export function buildAssignmentSection(
 ): MailSection {
   const { t, publicUrl } = context;
   const { id, match, status } = assignment;
-  const isForStaff = STAFF_NOTIFICATION_KINDS.some((staffKind) => staffKind === kind);
+  const isForStaff = isStaffNotification(kind);
   const isOnCrew = !isForStaff && ACTIVE_STATUSES.includes(status);
   const wording = kind === 'corrected' && !isOnCrew ? 'corrected_off_crew' : kind;
   const details = [
