@@ -2,6 +2,7 @@ import type { Timestamp } from '@centrespot/domain/common/time';
 import type { MailQueueSummary } from '@centrespot/domain/mail/types';
 import type {
   MailStatus,
+  Notification,
   NotificationKind,
   NotificationRecord,
 } from '@centrespot/domain/notifications/types';
@@ -30,7 +31,7 @@ export interface NotificationRepository {
   /** Ordered by `sequence`. */
   list(filter: NotificationFilter): Promise<NotificationRecord[]>;
   /** For each cursor, its user's records with a greater `sequence`, ordered by `sequence`. */
-  listAfter(cursors: readonly NotificationCursor[]): Promise<NotificationRecord[]>;
+  listAfter(cursors: readonly NotificationCursor[]): Promise<Notification[]>;
   /**
    * Takes the users of the first `limit` due records, by `kindOrder` and then `mailDueAt`. Each of
    * their queued records that is due or was never attempted gets `mailDueAt = leaseUntil` and one

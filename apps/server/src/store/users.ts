@@ -31,4 +31,6 @@ export interface UserRepository {
     ids: readonly string[],
     reminderUserIds?: readonly string[],
   ): Promise<Map<string, number>>;
+  /** As `incrementSyncVersions`, for a caller that needs the updated records. */
+  lockForChange(ids: readonly string[], reminderUserIds: readonly string[]): Promise<UserRecord[]>;
 }

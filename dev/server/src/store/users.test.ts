@@ -99,4 +99,12 @@ describeStoreContract('users', (test) => {
       { syncVersion: 8, reminderSyncVersion: 8 },
     ]);
   });
+
+  test('lockForChange returns the records with their incremented versions', async ({ store }) => {
+    const user = await saveUser(store, { syncVersion: 4 });
+
+    const records = await store.users.lockForChange([user.id], [user.id]);
+
+    expect(records).toEqual([{ ...user, syncVersion: 5, reminderSyncVersion: 5 }]);
+  });
 });

@@ -21,6 +21,19 @@ export function createUserRepository({ users }: SharedTables): UserRepository {
     );
   }
 
+  function incrementVersions(
+    ids: readonly string[],
+    reminderUserIds: readonly string[],
+  ): UserRecord[] {
+    const records = users.select(({ id }) => ids.includes(id));
+    for (const user of records) {
+      user.syncVersion += 1;
+      if (reminderUserIds.includes(user.id)) user.reminderSyncVersion = user.syncVersion;
+    }
+    users.save(records);
+    return records;
+  }
+
   return {
     list: async (filter) => selectUsers(filter),
     listNames: async (filter) => selectUsers(filter).map(({ id, fullName }) => ({ id, fullName })),
@@ -29,13 +42,10 @@ export function createUserRepository({ users }: SharedTables): UserRepository {
 
     save: async (records) => users.save(records),
 
+    lockForChange: async (ids, reminderUserIds) => incrementVersions(ids, reminderUserIds),
+
     async incrementSyncVersions(ids, reminderUserIds = []) {
-      const records = users.select(({ id }) => ids.includes(id));
-      for (const user of records) {
-        user.syncVersion += 1;
-        if (reminderUserIds.includes(user.id)) user.reminderSyncVersion = user.syncVersion;
-      }
-      users.save(records);
+      const records = incrementVersions(ids, reminderUserIds);
       return new Map(records.map(({ id, syncVersion }) => [id, syncVersion]));
     },
   };

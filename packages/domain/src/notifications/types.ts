@@ -37,7 +37,7 @@ export interface NotificationDraft {
 }
 
 /** Holds references only. Content is read at delivery time, so that it is never out of date. */
-export interface NotificationRecord {
+export interface Notification {
   id: string;
   kind: NotificationKind;
   userId: string;
@@ -47,6 +47,10 @@ export interface NotificationRecord {
   /** The recipient's `syncVersion` in the transaction that wrote the record. */
   sequence: number;
   createdAt: Timestamp;
+}
+
+/** A notification with the state of its delivery. */
+export interface NotificationRecord extends Notification {
   retainUntil: Timestamp;
   /** When a device of the recipient acknowledged it. */
   deliveredAt: Timestamp | null;

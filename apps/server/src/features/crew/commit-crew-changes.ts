@@ -37,11 +37,9 @@ export async function commitCrewChanges(
   ]);
   const reminderAssignments = changes.flatMap(listAssignmentsWithStaleReminders);
   const reminderUserIds = reminderAssignments.map(({ refereeId }) => refereeId);
-  const [users, syncVersions] = await Promise.all([
-    store.users.lock(userIds),
-    store.users.incrementSyncVersions(userIds, reminderUserIds),
-  ]);
+  const users = await store.users.lockForChange(userIds, reminderUserIds);
   const userById = indexById(users);
+  const syncVersions = new Map(users.map(({ id, syncVersion }) => [id, syncVersion]));
   for (const change of changes) assertAppointableReferees(change, userById);
   const warnings = await findCrewWarnings(context, changes, userById);
   assertWarningsOverridden(warnings, overrideRefereeIds);

@@ -55,7 +55,7 @@ async function saveMailState(
 
 async function listActiveSlots(
   store: Repositories,
-  notifications: readonly ResolvedNotification[],
+  notifications: readonly ResolvedNotification<NotificationRecord>[],
 ): Promise<AssignmentRecord[]> {
   const matchIds = notifications.flatMap((notification) =>
     'assignment' in notification ? notification.assignment.matchId : [],
@@ -69,7 +69,7 @@ async function mailRecipient(
   services: Services,
   user: UserRecord,
   claimedRecords: readonly NotificationRecord[],
-  notifications: readonly ResolvedNotification[],
+  notifications: readonly ResolvedNotification<NotificationRecord>[],
 ): Promise<void> {
   const { store, settings, clock } = services;
   const notices = selectMailedNotices(

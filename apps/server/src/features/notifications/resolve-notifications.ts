@@ -4,14 +4,14 @@ import { getRequired, indexById } from '@centrespot/domain/common/lookup';
 import { resolveNotificationKind } from '@centrespot/domain/notifications/relevance';
 import type {
   AssignmentNotificationKind,
-  NotificationRecord,
+  Notification,
 } from '@centrespot/domain/notifications/types';
 import { compact, uniq } from 'es-toolkit/array';
 import type { SystemContext } from '../../services';
 import { listRefereeAssignments } from '../assignments/referee-assignments';
 
 /** A notification with the current state of what it refers to. */
-export type ResolvedNotification = { record: NotificationRecord } & (
+export type ResolvedNotification<Source = Notification> = { record: Source } & (
   | { kind: AssignmentNotificationKind; assignment: RefereeAssignment; refereeName: string }
   | { kind: 'alert'; alert: Alert }
   | { kind: 'invitation' }
@@ -27,10 +27,10 @@ async function loadById<Item extends { id: string }>(
 }
 
 /** Loads the subjects of `records`, and leaves out the notifications that are no longer true. */
-export async function resolveNotifications(
+export async function resolveNotifications<Source extends Notification>(
   context: SystemContext,
-  records: readonly NotificationRecord[],
-): Promise<ResolvedNotification[]> {
+  records: readonly Source[],
+): Promise<ResolvedNotification<Source>[]> {
   const { store, now } = context;
   const alertById = await loadById(
     records.map(({ alertId }) => alertId),
@@ -45,7 +45,7 @@ export async function resolveNotifications(
     (ids) => store.users.listNames({ ids }),
   );
 
-  return records.flatMap((record): ResolvedNotification[] => {
+  return records.flatMap((record): ResolvedNotification<Source>[] => {
     if (record.kind === 'invitation') return [{ record, kind: 'invitation' }];
     if (record.kind === 'alert') {
       return [

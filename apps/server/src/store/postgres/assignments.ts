@@ -1,3 +1,4 @@
+import type { AssignmentRecord } from '@centrespot/domain/assignments/types';
 import type { Timestamp } from '@centrespot/domain/common/time';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { AssignmentFilter, AssignmentRepository, AssignmentWithMatch } from '../assignments';
@@ -42,14 +43,12 @@ function buildCondition(filter: AssignmentFilter): Expression<SqlBool> {
 
 export function createAssignmentRepository(database: Database): AssignmentRepository {
   return {
-    list: (filter) =>
-      database
-        .selectFrom('assignments')
-        .selectAll()
-        .where(buildCondition(filter))
-        .orderBy('creationIndex')
-        .limit(filter.limit ?? null)
-        .execute(),
+    async list(filter) {
+      const { rows } = await sql<AssignmentRecord>`
+        select * from assignments where ${buildCondition(filter)}
+        order by "creationIndex" limit ${filter.limit ?? null}`.execute(database);
+      return rows;
+    },
 
     async listWithMatches(filter, now) {
       const { rows } = await sql<AssignmentWithMatch>`

@@ -1,12 +1,17 @@
 import type { Timestamp } from '@centrespot/domain/common/time';
-import type { NotificationRecord } from '@centrespot/domain/notifications/types';
+import type { Notification, NotificationRecord } from '@centrespot/domain/notifications/types';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { NotificationFilter, NotificationRepository } from '../notifications';
 import { acquireAdvisoryLock } from './advisory-lock';
 import type { Database } from './database';
-import { compareColumn, matchAll, matchAny, writeRows } from './sql-helpers';
+import { compareColumn, hideFromPlanner, matchAll, matchAny, writeRows } from './sql-helpers';
 
 function buildCondition(filter: NotificationFilter): Expression<SqlBool> {
+  // By the statistics, the queue is empty, and scanning it looks cheaper than looking up `ids`.
+  const mailStatus =
+    filter.ids && filter.mailStatus
+      ? hideFromPlanner(filter.mailStatus, 'text')
+      : filter.mailStatus;
   return matchAll([
     matchAny('id', filter.ids),
     matchAny('userId', filter.userIds),
@@ -15,7 +20,7 @@ function buildCondition(filter: NotificationFilter): Expression<SqlBool> {
       ? undefined
       : sql<SqlBool>`("deliveredAt" is not null) = ${filter.isDelivered}`,
     compareColumn('sequence', '<=', filter.sequenceUntil),
-    compareColumn('mailStatus', '=', filter.mailStatus),
+    compareColumn('mailStatus', '=', mailStatus),
     compareColumn('retainUntil', '<', filter.retainUntilBefore),
   ]);
 }
@@ -33,8 +38,9 @@ export function createNotificationRepository(database: Database): NotificationRe
     async listAfter(cursors) {
       const userIds = cursors.map(({ userId }) => userId);
       const sequences = cursors.map(({ sequence }) => sequence);
-      const { rows } = await sql<NotificationRecord>`
-        select notifications.*
+      const { rows } = await sql<Notification>`
+        select id, kind, cursors."userId", "assignmentId", "alertId", "leadHours",
+          notifications.sequence, "createdAt"
         from unnest(${userIds}::uuid[], ${sequences}::int[]) as cursors ("userId", sequence)
         join notifications on notifications."userId" = cursors."userId"
           and notifications.sequence > cursors.sequence

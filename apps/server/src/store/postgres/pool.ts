@@ -54,7 +54,7 @@ function toConnection(client: pg.PoolClient): Connection {
       socket.cork();
       process.nextTick(() => socket.uncork());
       const name = values.length > 0 ? getStatementName(text) : undefined;
-      return client.query({ name, text, values }).catch(throwStoreError);
+      return client.query({ name, text }, values).catch(throwStoreError);
     },
     release: (isDiscarded) => client.release(isDiscarded),
   };

@@ -1,9 +1,10 @@
 import type { Timestamp } from '@centrespot/domain/common/time';
+import type { Booking } from '@centrespot/domain/eligibility/clash';
 import type { Fixture } from '@centrespot/domain/fairness/season';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { LoadCount, RosterRepository } from '../rounds';
 import type { Database } from './database';
-import { compareColumn, matchAll, matchAny } from './sql-helpers';
+import { compareColumn, hideFromPlanner, matchAll, matchAny } from './sql-helpers';
 
 /** The condition of `isAssignmentActive`, in the form that the partial indexes have. */
 export function matchActiveAssignments(now: Timestamp): Expression<SqlBool> {
@@ -52,15 +53,16 @@ export function createRosterRepository(database: Database): RosterRepository {
       return rows;
     },
 
-    listBookings: ({ kickoffFrom, kickoffUntil, refereeIds }, now) =>
-      database
-        .selectFrom('assignments')
-        .select(['matchId', 'role', 'refereeId', 'kickoffAt'])
-        .where('kickoffAt', '>=', kickoffFrom)
-        .where('kickoffAt', '<=', kickoffUntil)
-        .where(matchAll([matchActiveAssignments(now), matchAny('refereeId', refereeIds)]))
-        .orderBy('kickoffAt')
-        .execute(),
+    async listBookings({ kickoffFrom, kickoffUntil, refereeIds }, now) {
+      // By the statistics, the round being appointed is empty, and scanning all of it looks free.
+      const { rows } = await sql<Booking>`
+        select "matchId", role, "refereeId", "kickoffAt" from assignments
+        where "kickoffAt" >= ${hideFromPlanner(kickoffFrom, 'timestamptz')}
+          and "kickoffAt" <= ${hideFromPlanner(kickoffUntil, 'timestamptz')}
+          and ${matchAll([matchActiveAssignments(now), matchAny('refereeId', refereeIds)])}
+        order by "kickoffAt"`.execute(database);
+      return rows;
+    },
 
     async listFixtures({ competitionId, seasons, teamIds }, now) {
       const condition = matchAll([

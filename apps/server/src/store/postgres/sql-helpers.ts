@@ -37,9 +37,18 @@ export function matchAny(
   return values && sql`${sql.ref(column)} = any(${padArray(values)})`;
 }
 
-/** The subquery hides `version` from the planner, which then keeps to the generic plan. */
+/** Wraps `value` in a subquery, so that one plan serves every value, whatever the statistics say of it. */
+export function hideFromPlanner<Value>(
+  value: Value,
+  type: 'integer' | 'text' | 'timestamptz',
+): Expression<Value> {
+  return sql`(select ${value}::${sql.raw(type)})`;
+}
+
 export function matchVersionsAfter(version: number | undefined): Condition | undefined {
-  return version === undefined ? undefined : sql`"syncVersion" > (select ${version}::integer)`;
+  return version === undefined
+    ? undefined
+    : sql`"syncVersion" > ${hideFromPlanner(version, 'integer')}`;
 }
 
 /** Keyset pagination: the rows whose (`column`, id) sorts after that of the row `afterId`. */
@@ -81,6 +90,9 @@ function buildWriteSql(
     set (${quoteColumns(valueColumns)}) = row(${quoteColumns(valueColumns, 'excluded.')})`;
 }
 
+/** The records of a table have the same fields, apart from a generated `sequence`. */
+const writeSqlByKey = new Map<string, string>();
+
 /**
  * Inserts any number of rows with one JSON parameter. With `keyColumns`, a row whose key exists
  * replaces the stored one.
@@ -93,6 +105,9 @@ export async function writeRows<Table extends keyof Tables>(
 ): Promise<void> {
   const [firstRow] = rows;
   if (!firstRow) return;
-  const text = buildWriteSql(table, Object.keys(firstRow).sort(), keyColumns);
+  const columnNames = Object.keys(firstRow);
+  const key = `${table} ${columnNames.length} ${keyColumns?.join()}`;
+  const text = writeSqlByKey.get(key) ?? buildWriteSql(table, columnNames, keyColumns);
+  writeSqlByKey.set(key, text);
   await database.executeQuery(CompiledQuery.raw(text, [JSON.stringify(rows)]));
 }

@@ -1,7 +1,7 @@
 import { foldCase } from '@centrespot/domain/common/text';
 import type { UserRecord } from '@centrespot/domain/users/types';
 import { getUserSearchText } from '@centrespot/domain/users/user-record';
-import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { UserFilter, UserRepository } from '../users';
 import type { Database, Tables } from './database';
 import {
@@ -48,6 +48,19 @@ function buildListQuery(
     .limit(filter.limit ?? null);
 }
 
+function buildVersionIncrement(
+  ids: readonly string[],
+  reminderUserIds: readonly string[],
+): Expression<unknown> {
+  return sql`
+    update users
+    set "syncVersion" = "syncVersion" + 1,
+      "reminderSyncVersion" = case when id = any(${reminderUserIds})
+        then "syncVersion" + 1 else "reminderSyncVersion" end
+    where id = any(array(
+      select id from users where id = any(${padArray(ids)}) order by id for no key update))`;
+}
+
 export function createUserRepository(database: Database): UserRepository {
   return {
     async list(filter) {
@@ -73,13 +86,16 @@ export function createUserRepository(database: Database): UserRepository {
 
     async incrementSyncVersions(ids, reminderUserIds = []) {
       const { rows } = await sql<Pick<UserRecord, 'id' | 'syncVersion'>>`
-        update users
-        set "syncVersion" = "syncVersion" + 1,
-            "reminderSyncVersion" = case when id = any(${reminderUserIds})
-              then "syncVersion" + 1 else "reminderSyncVersion" end
-        where id = any(array(select id from users where id = any(${padArray(ids)}) order by id for no key update))
-        returning id, "syncVersion"`.execute(database);
+        ${buildVersionIncrement(ids, reminderUserIds)} returning id, "syncVersion"`.execute(
+        database,
+      );
       return new Map(rows.map(({ id, syncVersion }) => [id, syncVersion]));
+    },
+
+    async lockForChange(ids, reminderUserIds) {
+      const { rows } = await sql<Tables['users']>`
+        ${buildVersionIncrement(ids, reminderUserIds)} returning *`.execute(database);
+      return rows.map(toUserRecord);
     },
   };
 }
