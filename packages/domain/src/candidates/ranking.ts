@@ -1,11 +1,10 @@
-import { memoize } from 'es-toolkit/function';
 import type { Stadium } from '../catalog/types';
 import { EMPTY_SCHEDULE, findEligibilityProblems, type Slot } from '../eligibility/judge';
-import { getExtraMatchCost, getTeamCost, listLoadCosts } from '../fairness/costs';
-import { getRoleGroup, type RoleGroup } from '../fairness/role-groups';
+import { getRoleGroup } from '../fairness/role-groups';
+import { RosterCosts } from '../fairness/roster-costs';
 import type { Official, RefereeProfile, RosterEntry } from '../fairness/season';
 import type { MatchHistories } from '../fairness/team-history';
-import { estimateTrips, getTravelCost } from '../fairness/travel';
+import { estimateTrips } from '../fairness/travel';
 
 interface RankingRequest {
   slot: Slot;
@@ -32,14 +31,11 @@ function* iterateByCost(costs: Float64Array): Generator<number> {
 /** Ranks one roster for any number of slots, computing once whatever the slots have in common. */
 export class RosterRanker<Entry extends RosterEntry> {
   private readonly referees: RefereeProfile[];
-  private readonly indexByRefereeId: Map<string, number>;
-  private readonly getLoadCosts = memoize((roleGroup: RoleGroup) =>
-    listLoadCosts(this.roster, roleGroup),
-  );
+  private readonly rosterCosts: RosterCosts;
 
   constructor(private readonly roster: readonly Entry[]) {
     this.referees = roster.map(({ referee }) => referee);
-    this.indexByRefereeId = new Map(this.referees.map(({ id }, index) => [id, index]));
+    this.rosterCosts = new RosterCosts(roster);
   }
 
   /**
@@ -62,18 +58,12 @@ export class RosterRanker<Entry extends RosterEntry> {
   private computeCosts({ slot, stadium, histories, drafts }: RankingRequest): Float64Array {
     const roleGroup = getRoleGroup(slot.role);
     const { tripsKm, meanKm } = estimateTrips(this.referees, stadium);
-    const costs = this.getLoadCosts(roleGroup).map(
-      (loadCost, index) => loadCost + getTravelCost(tripsKm[index] ?? 0, meanKm),
-    );
-    const addCost = (refereeId: string, cost: number): void => {
-      const index = this.indexByRefereeId.get(refereeId);
-      if (index !== undefined) costs[index] = (costs[index] ?? 0) + cost;
-    };
-    for (const [refereeId, history] of [...histories.home, ...histories.away]) {
-      addCost(refereeId, getTeamCost(history, roleGroup));
-    }
-    for (const { refereeId, role } of drafts)
-      addCost(refereeId, getExtraMatchCost(getRoleGroup(role), roleGroup));
-    return costs;
+    return this.rosterCosts.computeCosts({
+      roleGroup,
+      histories,
+      tripsKm,
+      averageTripKm: meanKm,
+      drafts,
+    });
   }
 }

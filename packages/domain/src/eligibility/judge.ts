@@ -49,15 +49,26 @@ export function meetsCategory(category: Category | null, minimumCategory: Catego
   return category !== null && CATEGORIES.indexOf(category) <= CATEGORIES.indexOf(minimumCategory);
 }
 
+/** The part of `findEligibilityProblems` that concerns the time of the match. */
+export function findScheduleProblems(
+  { bookings, blocks }: Schedule,
+  { match, isCoveredBy }: Slot,
+): EligibilityProblem[] {
+  const block = blocks.find(isCoveredBy);
+  const clashes = findClashes(match, bookings);
+  return block ? [{ kind: 'unavailable', period: toPeriod(block) }, ...clashes] : clashes;
+}
+
 /**
  * Judges a referee for a slot, for the picker, the board, the proposal and the server's check
  * alike. Problems are in the order of `PROBLEM_KINDS`; an eligible referee has none.
  */
 export function findEligibilityProblems(
   { duties, category, excludedTeamIds }: Pick<User, 'duties' | 'category' | 'excludedTeamIds'>,
-  { bookings, blocks }: Schedule,
-  { match, role, minimumCategory, isCoveredBy }: Slot,
+  schedule: Schedule,
+  slot: Slot,
 ): EligibilityProblem[] {
+  const { match, role, minimumCategory } = slot;
   const problems: EligibilityProblem[] = [];
   const duty = getRequiredDuty(role);
   if (!duties.includes(duty)) problems.push({ kind: 'duty', duty });
@@ -68,8 +79,6 @@ export function findEligibilityProblems(
     if (teamId === match.homeTeamId) problems.push({ kind: 'excluded_team', teamId, side: 'home' });
     if (teamId === match.awayTeamId) problems.push({ kind: 'excluded_team', teamId, side: 'away' });
   }
-  const block = blocks.find(isCoveredBy);
-  if (block) problems.push({ kind: 'unavailable', period: toPeriod(block) });
-  if (bookings.length > 0) problems.push(...findClashes(match, bookings));
+  if (schedule !== EMPTY_SCHEDULE) problems.push(...findScheduleProblems(schedule, slot));
   return problems;
 }

@@ -24,8 +24,7 @@ export function getRepeatCost(matchCount: number): number {
   return matchCount ** 3;
 }
 
-export function getTeamCost(history: TeamHistory | undefined, roleGroup: RoleGroup): number {
-  if (!history) return 0;
+export function getTeamCost(history: TeamHistory, roleGroup: RoleGroup): number {
   return (
     getRepeatCost(history.load[roleGroup]) +
     OTHER_ROLE_REPEAT_WEIGHT * (sumLoad(history.load) - history.load[roleGroup]) +

@@ -19,7 +19,11 @@ export interface MatchHistories {
   away: TeamHistories;
 }
 
-function summarizeTeamHistories(teamFixtures: readonly Fixture[], match: SlotMatch): TeamHistories {
+function summarizeTeamHistories(
+  teamFixtures: readonly Fixture[],
+  match: SlotMatch,
+  onlyRefereeId?: string,
+): TeamHistories {
   const otherFixtures = teamFixtures.filter(({ id }) => id !== match.id);
   const isEarlier = ({ id, kickoffAt }: Fixture): boolean =>
     kickoffAt === match.kickoffAt ? id < match.id : kickoffAt < match.kickoffAt;
@@ -28,6 +32,7 @@ function summarizeTeamHistories(teamFixtures: readonly Fixture[], match: SlotMat
   const histories = new Map<string, TeamHistory>();
   for (const [index, { crew, kickoffAt }] of otherFixtures.entries()) {
     for (const { refereeId, role } of crew) {
+      if (onlyRefereeId !== undefined && refereeId !== onlyRefereeId) continue;
       const history = histories.get(refereeId) ?? {
         load: createEmptyLoad(),
         adjacentLoad: createEmptyLoad(),
@@ -48,9 +53,18 @@ function summarizeTeamHistories(teamFixtures: readonly Fixture[], match: SlotMat
 export function summarizeMatchHistories(
   fixturesByTeamId: ReadonlyMap<string, readonly Fixture[]>,
   match: SlotMatch,
+  onlyRefereeId?: string,
 ): MatchHistories {
   return {
-    home: summarizeTeamHistories(fixturesByTeamId.get(match.homeTeamId) ?? [], match),
-    away: summarizeTeamHistories(fixturesByTeamId.get(match.awayTeamId) ?? [], match),
+    home: summarizeTeamHistories(
+      fixturesByTeamId.get(match.homeTeamId) ?? [],
+      match,
+      onlyRefereeId,
+    ),
+    away: summarizeTeamHistories(
+      fixturesByTeamId.get(match.awayTeamId) ?? [],
+      match,
+      onlyRefereeId,
+    ),
   };
 }

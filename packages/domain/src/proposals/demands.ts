@@ -2,15 +2,15 @@ import { groupBy } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import type { CrewRole } from '../assignments/types';
 import { requireFirst } from '../common/errors';
-import { buildSlot } from '../eligibility/judge';
+import { buildSlot, EMPTY_SCHEDULE, type Slot } from '../eligibility/judge';
 import { getSchedule } from '../eligibility/schedules';
-import { getTeamCost, listLoadCosts } from '../fairness/costs';
-import { getRoleGroup, ROLE_GROUPS, type RoleGroup } from '../fairness/role-groups';
+import { getRoleGroup, ROLE_GROUPS } from '../fairness/role-groups';
+import { RosterCosts } from '../fairness/roster-costs';
 import { groupFixturesByTeam } from '../fairness/season';
 import { summarizeMatchHistories } from '../fairness/team-history';
-import { estimateTrips, getMeanDistanceKm, getTravelCost } from '../fairness/travel';
+import { estimateTrips, getMeanDistanceKm } from '../fairness/travel';
 import { linkDemands } from './demand-groups';
-import { createExclusionFinder } from './exclusion';
+import { ExclusionRules } from './exclusion';
 import type { ProposalInput, ProposalMatch } from './input';
 import type { Demand } from './model';
 
@@ -40,14 +40,18 @@ function subtractCommonCosts(demands: readonly Demand[]): void {
 
 /** States the appointment of a round as an optimisation problem, in kick-off and role order. */
 export function buildDemands(input: ProposalInput): Demand[] {
-  const findExclusion = createExclusionFinder(input);
-  const getLoadCosts = memoize((roleGroup: RoleGroup) => listLoadCosts(input.roster, roleGroup));
+  const rules = new ExclusionRules(input);
+  const rosterCosts = new RosterCosts(input.roster);
   const fixturesByTeamId = groupFixturesByTeam(input.fixtures);
   const members = input.roster.map(({ referee }, index) => ({
     referee,
     index,
     schedule: getSchedule(input.schedules, referee.id),
   }));
+  const listFreeMembers = memoize(
+    (slot: Slot) => members.filter(({ schedule }) => rules.isScheduleFree(schedule, slot)),
+    { getCacheKey: ({ match }) => match.kickoffAt },
+  );
   const referees = input.roster.map(({ referee }) => referee);
   const trips = input.matches.map((match) => ({
     match,
@@ -60,15 +64,11 @@ export function buildDemands(input: ProposalInput): Demand[] {
     return groupInterchangeableRoles(match).map((roles): Demand => {
       const slot = buildSlot(match, requireFirst(roles), match);
       const roleGroup = getRoleGroup(slot.role);
-      const loadCosts = getLoadCosts(roleGroup);
+      const allCosts = rosterCosts.computeCosts({ roleGroup, histories, tripsKm, averageTripKm });
       const costs = new Float32Array(members.length).fill(Infinity);
-      for (const { referee, index, schedule } of members) {
-        if (findExclusion(referee, schedule, slot, match.declinedIds) !== null) continue;
-        costs[index] =
-          (loadCosts[index] ?? 0) +
-          getTeamCost(histories.home.get(referee.id), roleGroup) +
-          getTeamCost(histories.away.get(referee.id), roleGroup) +
-          getTravelCost(tripsKm[index] ?? 0, averageTripKm);
+      for (const { referee, index } of listFreeMembers(slot)) {
+        const exclusion = rules.findExclusion(referee, EMPTY_SCHEDULE, slot, match.declinedIds);
+        if (exclusion === null) costs[index] = allCosts[index] ?? Infinity;
       }
       return { match, roles, slot, costs, groups: [] };
     });

@@ -12,7 +12,7 @@ import {
 } from '../fairness/season';
 import { summarizeMatchHistories } from '../fairness/team-history';
 import { getDistanceKm } from '../fairness/travel';
-import { createExclusionFinder } from './exclusion';
+import { ExclusionRules } from './exclusion';
 import type { ProposalInput } from './input';
 import type { CrewPick, Demand } from './model';
 import type { Exclusion, ExclusionKind, PickHighlight, ProposalSlot } from './types';
@@ -70,7 +70,7 @@ export function explainPicks(
   );
   const bookingsByRefereeId = groupBy(bookings, ({ refereeId }) => refereeId);
   const fixturesByTeamId = groupFixturesByTeam(addDraftsToFixtures(input.fixtures, bookings));
-  const findExclusion = createExclusionFinder(input);
+  const rules = new ExclusionRules(input);
   const members = input.roster.map(({ referee }) => {
     const { blocks, bookings: heldBookings } = getSchedule(input.schedules, referee.id);
     const newBookings = bookingsByRefereeId[referee.id] ?? [];
@@ -81,7 +81,7 @@ export function explainPicks(
     const { match, slot } = demand;
     if (!entry) {
       const kinds = members.map(({ referee, schedule }) =>
-        findExclusion(referee, schedule, slot, match.declinedIds),
+        rules.findExclusion(referee, schedule, slot, match.declinedIds),
       );
       return {
         matchId: match.id,
@@ -97,7 +97,7 @@ export function explainPicks(
     );
     const facts = buildCandidateFacts(
       { referee, seasonLoad: addToLoad(otherBookings ?? [], entry.seasonLoad) },
-      summarizeMatchHistories(fixturesByTeamId, match),
+      summarizeMatchHistories(fixturesByTeamId, match, referee.id),
       match.stadium,
     );
     const eligibleEntries = input.roster.filter(

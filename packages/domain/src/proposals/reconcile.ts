@@ -3,14 +3,14 @@ import type { BoardMatch, DraftKey } from '../board/types';
 import { getRequired, indexById } from '../common/lookup';
 import { buildSlot } from '../eligibility/judge';
 import { getSchedule } from '../eligibility/schedules';
-import { createExclusionFinder } from './exclusion';
+import { ExclusionRules } from './exclusion';
 import type { ProposalConstraints } from './input';
 import { needsPick } from './open-slots';
 import type { ProposalSlot } from './types';
 
 /** The returned function books a pick if the hard rules allow it beside those booked before. */
 function createPickValidator(constraints: ProposalConstraints): (pick: DraftKey) => boolean {
-  const findExclusion = createExclusionFinder(constraints);
+  const rules = new ExclusionRules(constraints);
   const matchById = indexById(constraints.matches);
   const refereeById = indexById(constraints.referees);
   const schedules = new Map(constraints.schedules);
@@ -20,7 +20,7 @@ function createPickValidator(constraints: ProposalConstraints): (pick: DraftKey)
     const schedule = getSchedule(schedules, refereeId);
     if (
       !referee ||
-      findExclusion(referee, schedule, buildSlot(match, role, match), match.declinedIds)
+      rules.findExclusion(referee, schedule, buildSlot(match, role, match), match.declinedIds)
     )
       return false;
     const booking = { matchId, role, refereeId, kickoffAt: match.kickoffAt };

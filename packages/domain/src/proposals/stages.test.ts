@@ -1,8 +1,9 @@
 import { range } from 'es-toolkit/math';
 import { expect, test } from 'vitest';
 import { buildTestProposalInput, buildTestProposalMatch } from '../../test/proposal-builders';
-import { toTimestamp } from '../common/time';
-import { splitIntoStages } from './stages';
+import { addDuration, HOUR_MS, toTimestamp } from '../common/time';
+import { buildSchedules, getSchedule } from '../eligibility/schedules';
+import { buildStageInput, splitIntoStages } from './stages';
 
 /** The keys of `matchCounts` are UTC times in March 2030, whose 8th is a Friday. */
 function listStageSizes(matchCounts: Record<string, number>) {
@@ -32,4 +33,20 @@ test('a stage never ends within a day', () => {
 
 test('a stage never ends between clashing matches', () => {
   expect(listStageSizes({ '08T23:30': 20, '13T23:00': 1, '14T01:00': 1 })).toEqual([22]);
+});
+
+test('a stage keeps only the bookings within 25 hours of its matches', () => {
+  const match = buildTestProposalMatch();
+  const bookings = [-26, -25, 25, 26].map((hourOffset) => ({
+    matchId: `other${hourOffset}`,
+    role: 'main' as const,
+    refereeId: 'booked',
+    kickoffAt: addDuration(match.kickoffAt, hourOffset * HOUR_MS),
+  }));
+  const schedules = buildSchedules(bookings, []);
+  const input = buildTestProposalInput({ matches: [match], roster: [], schedules });
+
+  const stageInput = buildStageInput(input, [match], []);
+
+  expect(getSchedule(stageInput.schedules, 'booked').bookings).toEqual(bookings.slice(1, 3));
 });

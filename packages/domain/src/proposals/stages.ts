@@ -1,9 +1,17 @@
 import { getLocalDate } from '../availability/local-date';
 import type { DraftKey } from '../board/types';
 import { requireFirst } from '../common/errors';
-import { DAY_MS, getDurationMs } from '../common/time';
+import {
+  addDuration,
+  DAY_MS,
+  getDurationMs,
+  getEarlierTimestamp,
+  getLaterTimestamp,
+} from '../common/time';
 import { areClashing } from '../eligibility/clash';
+import type { Schedules } from '../eligibility/schedules';
 import { addDraftsToFixtures, addDraftsToRoster } from '../fairness/season';
+import { BOOKING_MARGIN_MS } from './exclusion';
 import type { ProposalInput, ProposalMatch } from './input';
 
 /** Longer than Friday to Monday, and shorter than Friday evening to the next Friday noon. */
@@ -46,6 +54,22 @@ export function splitIntoStages(input: ProposalInput): ProposalMatch[][] {
   return stages;
 }
 
+/** Drops the bookings that cannot affect `matches`, because each slot is checked against each one. */
+function narrowSchedules(schedules: Schedules, matches: readonly ProposalMatch[]): Schedules {
+  const kickoffs = matches.map(({ kickoffAt }) => kickoffAt);
+  const from = addDuration(kickoffs.reduce(getEarlierTimestamp), -BOOKING_MARGIN_MS);
+  const until = addDuration(kickoffs.reduce(getLaterTimestamp), BOOKING_MARGIN_MS);
+  return new Map(
+    [...schedules].map(([refereeId, { bookings, blocks }]) => [
+      refereeId,
+      {
+        bookings: bookings.filter(({ kickoffAt }) => kickoffAt >= from && kickoffAt <= until),
+        blocks,
+      },
+    ]),
+  );
+}
+
 /** Narrows `input` to `matches`, counting the picks of the earlier stages as assignments. */
 export function buildStageInput(
   input: ProposalInput,
@@ -55,6 +79,7 @@ export function buildStageInput(
   return {
     ...input,
     matches,
+    schedules: narrowSchedules(input.schedules, matches),
     roster: addDraftsToRoster(input.roster, earlierPicks),
     fixtures: addDraftsToFixtures(input.fixtures, earlierPicks),
   };

@@ -1,9 +1,9 @@
 import { getSlotId } from '@centrespot/domain/board/keys';
 import type { BoardMatch } from '@centrespot/domain/board/types';
 import { getRequired, indexById } from '@centrespot/domain/common/lookup';
-import { HOUR_MS } from '@centrespot/domain/common/time';
 import { isDeclinedOrReleased } from '@centrespot/domain/eligibility/declined';
 import { addDraftsToFixtures, addToLoad, type OpenDraft } from '@centrespot/domain/fairness/season';
+import { BOOKING_MARGIN_MS } from '@centrespot/domain/proposals/exclusion';
 import type {
   ProposalConstraints,
   ProposalInput,
@@ -16,9 +16,6 @@ import type { SystemContext } from '../../services';
 import { loadSchedules } from '../availability/load-schedules';
 import { attachBoardSlots } from '../board/read-board';
 import { listMatchesWithCrews } from '../matches/read-matches';
-
-/** The day on which the clocks go back. */
-const LONGEST_DAY_MS = 25 * HOUR_MS;
 
 /** The matches of a proposal as they are now, and the hard rules on filling them. */
 interface RoundState {
@@ -74,7 +71,7 @@ export async function loadRoundState(
   const referees = await store.roster.listReferees();
   const schedules = await loadSchedules(context, {
     kickoffs: matches.map(({ kickoffAt }) => kickoffAt),
-    marginMs: LONGEST_DAY_MS,
+    marginMs: BOOKING_MARGIN_MS,
     extraBookings: keptDrafts,
   });
   return {

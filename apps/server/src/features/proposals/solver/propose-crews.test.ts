@@ -1,5 +1,6 @@
 import { CREW_ROLES } from '@centrespot/domain/assignments/types';
 import { addDuration, DAY_MS, HOUR_MS } from '@centrespot/domain/common/time';
+import { buildSchedules } from '@centrespot/domain/eligibility/schedules';
 import type { ProposalInput } from '@centrespot/domain/proposals/input';
 import { KICKOFF } from '@centrespot/domain/test/builders';
 import {
@@ -168,6 +169,23 @@ describe('a period of many weeks', () => {
     const matchCounts = countBy(proposeCrews(highs, input), ({ refereeId }) => String(refereeId));
 
     expect(Object.values(matchCounts)).toEqual(range(12).map(() => 5));
+  });
+
+  test.for([-8, 8])('avoids a referee booked %i hours from each kick-off', (hourOffset) => {
+    const bookings = matches.map(({ id, kickoffAt }) => ({
+      matchId: `other-${id}`,
+      role: 'main' as const,
+      refereeId: 'booked',
+      kickoffAt: addDuration(kickoffAt, hourOffset * HOUR_MS),
+    }));
+
+    const refereeIds = proposeRefereeIds({
+      matches,
+      roster: [buildTestRosterEntry({ id: 'booked' }), buildTestRosterEntry({ id: 'free' })],
+      schedules: buildSchedules(bookings, []),
+    });
+
+    expect(new Set(refereeIds.filter(Boolean))).toEqual(new Set(['free']));
   });
 
   test('reports rising progress', () => {
