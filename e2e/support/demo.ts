@@ -75,3 +75,14 @@ export async function waitForScreen(page: Page) {
   await page.getByRole('heading', { level: 1 }).first().waitFor();
   await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
 }
+
+/** Opens another screen through the browser's history, which is much faster than a page load. */
+export async function navigateTo(page: Page, path: string) {
+  const previousTitle = await page.getByRole('heading', { level: 1 }).first().elementHandle();
+  await page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, `/app${path}`);
+  await previousTitle!.waitForElementState('hidden');
+  await waitForScreen(page);
+}

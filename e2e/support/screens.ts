@@ -25,7 +25,6 @@ export async function listScreenVisits(
 
   return {
     referee: [
-      { route: '/' },
       { route: '/inbox' },
       { route: '/assignments/[id]', id: offer.id, sheets: ['Accept', 'Decline'] },
       { route: '/calendar', tabs: ['Week'] },
@@ -41,7 +40,7 @@ export async function listScreenVisits(
       { route: '/matches/[id]', id: offer.match.id, sheets: [/^Replace: /, /^Receipts: /] },
       { route: '/matches/[id]/edit', id: offer.match.id },
       { route: '/matches/new', sheets: [/^Home team: /] },
-      { route: '/board', sheets: [/^Main referee, /] },
+      { route: '/board', sheets: ['Board options'] },
       { route: '/fairness' },
       { route: '/referees' },
       { route: '/referees/[id]', id: referee.id, sheets: [/^Deactivate/] },

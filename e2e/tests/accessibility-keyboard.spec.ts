@@ -34,21 +34,27 @@ test('Space and Enter both select a tab', async ({ openDemo }) => {
   await expect(selectedTab).toHaveText('Day');
 });
 
-for (const { role, login, path } of [
-  { role: 'checkbox', login: 'admin', path: '/referees/new' },
-  { role: 'switch', login: 'assistant', path: '/profile' },
-] as const) {
-  test(`Space and Enter each toggle a ${role} once`, async ({ openDemo }) => {
-    const page = await openDemo(login, path);
-    const control = page.getByRole(role).last();
-    const wasChecked = await control.isChecked();
+test('Space and Enter each toggle a checkbox once', async ({ openDemo }) => {
+  const page = await openDemo('admin', '/referees/new');
+  await getButton(page, /^Eligibility/).press('Enter');
+  const checkbox = page.getByRole('checkbox').first();
 
-    await control.press('Space');
-    await expect(control).toBeChecked({ checked: !wasChecked });
-    await control.press('Enter');
-    await expect(control).toBeChecked({ checked: wasChecked });
-  });
-}
+  await checkbox.press('Space');
+  await expect(checkbox).not.toBeChecked();
+  await checkbox.press('Enter');
+  await expect(checkbox).toBeChecked();
+});
+
+test('Space and Enter each toggle a switch once', async ({ openDemo }) => {
+  const page = await openDemo('assistant', '/profile');
+  const toggle = page.getByRole('switch').last();
+  const wasChecked = await toggle.isChecked();
+
+  await toggle.press('Space');
+  await expect(toggle).toBeChecked({ checked: !wasChecked });
+  await toggle.press('Enter');
+  await expect(toggle).toBeChecked({ checked: wasChecked });
+});
 
 test('Tab and Shift+Tab stay inside a sheet', async ({ openDemo }) => {
   const page = await openDemo('admin');
@@ -118,6 +124,7 @@ test("the server's refusal of a field is announced once", async ({ openDemo }) =
   const page = await openDemo('admin', '/staff/new');
   await page.getByLabel('Full name').fill('Helen Marsh');
   await page.getByLabel('E-mail').fill('assigner@centrespot.example');
+  await page.getByLabel('Phone').fill('+44 7700 900123');
 
   await page.getByRole('main').getByRole('button').last().press('Enter');
 

@@ -1,20 +1,23 @@
 import { readdirSync } from 'node:fs';
 import { AxeBuilder } from '@axe-core/playwright';
+import { LOGINS } from '@centrespot/dev-server/logins';
 import { expect, type Page } from '@playwright/test';
 import { getButton } from '../support/actions';
-import { test, waitForScreen } from '../support/demo';
+import { navigateTo, test, waitForScreen } from '../support/demo';
 import { DESK, PHONE } from '../support/fixtures';
 import { listScreenVisits, type ScreenVisit } from '../support/screens';
 
 const ROUTE_DIRECTORY = new URL('../../apps/mobile/src/app', import.meta.url);
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
+/** Excludes `/`, which only redirects. */
 function listRoutes() {
   return readdirSync(ROUTE_DIRECTORY, { recursive: true, encoding: 'utf8' })
     .filter((path) => path.endsWith('.tsx') && !path.endsWith('_layout.tsx'))
     .map((path) => path.replace(/\.tsx$/, '').split(/[\\/]/))
     .map((segments) => segments.filter((name) => !name.startsWith('(') && name !== 'index'))
-    .map((segments) => `/${segments.join('/')}`);
+    .map((segments) => `/${segments.join('/')}`)
+    .filter((route) => route !== '/');
 }
 
 async function expectNoViolations(page: Page, description: string, selector = 'html') {
@@ -29,8 +32,7 @@ async function expectNoViolations(page: Page, description: string, selector = 'h
 }
 
 async function checkScreen(page: Page, { route, id = '', tabs = [], sheets = [] }: ScreenVisit) {
-  await page.goto(`/app${route.replace('[id]', id)}`);
-  await waitForScreen(page);
+  await navigateTo(page, route.replace('[id]', id));
   await expect(page.getByText('This could not be loaded'), route).toHaveCount(0);
   await expectNoViolations(page, route);
 
@@ -44,6 +46,7 @@ async function checkScreen(page: Page, { route, id = '', tabs = [], sheets = [] 
     await waitForScreen(page);
     await expectNoViolations(page, `${route}, sheet ${name}`, '[role=dialog]');
     await page.keyboard.press('Escape');
+    await page.getByRole('dialog').waitFor({ state: 'hidden' });
   }
 }
 
@@ -63,7 +66,7 @@ for (const viewport of [PHONE, DESK]) {
       await page.getByRole('alert').waitFor();
       await expectNoViolations(page, 'e-mail step');
 
-      await page.getByLabel('E-mail address').fill(`${viewport.width}@example.org`);
+      await page.getByLabel('E-mail address').fill(LOGINS.referee.email);
       await getButton(page, 'Send code').click();
       await page.getByLabel('One-time code').waitFor();
       await expectNoViolations(page, 'code step');
@@ -75,7 +78,7 @@ for (const viewport of [PHONE, DESK]) {
         openDemo,
       }) => {
         const visits = await listScreenVisits(demo);
-        const page = await openDemo(login);
+        const page = await openDemo(login, '/+not-found');
 
         for (const visit of visits[login]) await checkScreen(page, visit);
       });
