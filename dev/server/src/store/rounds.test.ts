@@ -103,6 +103,14 @@ describeStoreContract('drafts', (test) => {
     ]);
   });
 
+  test('an offer closes the draft of its own role only', async ({ store }) => {
+    const { matchId } = await saveAssignment(store);
+    await saveDraft(store, { matchId, role: 'main' });
+    await saveDraft(store, { matchId, role: 'fourth' });
+
+    expect(await store.drafts.listOpen(NOW)).toMatchObject([{ matchId, role: 'fourth' }]);
+  });
+
   test('a draft on a started or cancelled match is not open', async ({ store }) => {
     await saveDraft(store, { matchId: (await saveMatch(store, { kickoffAt: NOW })).id });
     await saveDraft(store, { matchId: (await saveMatch(store, { status: 'cancelled' })).id });

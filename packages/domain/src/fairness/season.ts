@@ -51,9 +51,13 @@ export function addDraftsToRoster(
   drafts: readonly Official[],
 ): readonly RosterEntry[] {
   if (drafts.length === 0) return roster;
-  const draftsByRefereeId = new Map(Object.entries(groupBy(drafts, ({ refereeId }) => refereeId)));
+  const refereeIds = new Set(roster.map(({ referee }) => referee.id));
+  const draftsByRefereeId = groupBy(
+    drafts.filter(({ refereeId }) => refereeIds.has(refereeId)),
+    ({ refereeId }) => refereeId,
+  );
   return roster.map((entry) => {
-    const ownDrafts = draftsByRefereeId.get(entry.referee.id);
+    const ownDrafts = draftsByRefereeId[entry.referee.id];
     return ownDrafts ? { ...entry, seasonLoad: addToLoad(ownDrafts, entry.seasonLoad) } : entry;
   });
 }
@@ -62,7 +66,11 @@ export function addDraftsToFixtures(
   fixtures: readonly Fixture[],
   drafts: readonly (Official & { matchId: string })[],
 ): Fixture[] {
-  const draftsByMatchId = groupBy(drafts, ({ matchId }) => matchId);
+  const matchIds = new Set(fixtures.map(({ id }) => id));
+  const draftsByMatchId = groupBy(
+    drafts.filter(({ matchId }) => matchIds.has(matchId)),
+    ({ matchId }) => matchId,
+  );
   return fixtures.map((fixture) => {
     const ownDrafts = draftsByMatchId[fixture.id];
     return ownDrafts ? { ...fixture, crew: [...fixture.crew, ...ownDrafts] } : fixture;

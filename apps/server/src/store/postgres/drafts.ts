@@ -1,3 +1,4 @@
+import { CREW_ROLES, type CrewRole } from '@centrespot/domain/assignments/types';
 import type { DraftKey } from '@centrespot/domain/board/types';
 import type { OpenDraft } from '@centrespot/domain/fairness/season';
 import { sql, type Expression, type SqlBool } from 'kysely';
@@ -6,6 +7,10 @@ import { acquireAdvisoryLock } from './advisory-lock';
 import type { Database } from './database';
 import { matchActiveAssignments } from './roster';
 import { compareColumn, matchAll, matchAny, writeRows } from './sql-helpers';
+
+interface DraftedMatchRow extends Pick<OpenDraft, 'matchId' | 'kickoffAt' | 'season'> {
+  refereeIdByRole: Partial<Record<CrewRole, string>>;
+}
 
 function matchKeys(keys: readonly DraftKey[]): Expression<SqlBool> {
   return sql`("matchId", role, "refereeId") in (select * from unnest(
@@ -33,17 +38,26 @@ export function createDraftRepository(database: Database): DraftRepository {
       database.selectFrom('drafts').selectAll().where(matchDrafts(filter)).execute(),
 
     async listOpen(now) {
-      const { rows } = await sql<OpenDraft>`
-        select drafts."matchId", drafts.role, drafts."refereeId", matches."kickoffAt", season,
-          true as "isDraft"
-        from drafts
-        join matches on matches.id = drafts."matchId"
-        join competitions on competitions.id = matches."competitionId"
-        where matches.status = 'scheduled' and matches."kickoffAt" > ${now} and not exists (
-          select from assignments
-          where assignments."matchId" = drafts."matchId" and assignments.role = drafts.role
-            and ${matchActiveAssignments(now)})`.execute(database);
-      return rows;
+      // Grouped by match, so that the joins run and the match fields are sent once per crew.
+      const { rows } = await sql<DraftedMatchRow>`
+        select "matchId", "kickoffAt", season, "refereeIdByRole" - array(
+          select role from assignments
+          where "matchId" = matches.id and ${matchActiveAssignments(now)}) as "refereeIdByRole"
+        from (
+          select "matchId", jsonb_object_agg(role, "refereeId") as "refereeIdByRole"
+          from drafts group by "matchId") as crews
+        join matches on matches.id = "matchId"
+        join competitions on competitions.id = "competitionId"
+        where status = 'scheduled' and "kickoffAt" > ${now}`.execute(database);
+      const drafts: OpenDraft[] = [];
+      for (const { matchId, kickoffAt, season, refereeIdByRole } of rows) {
+        for (const role of CREW_ROLES) {
+          const refereeId = refereeIdByRole[role];
+          if (refereeId)
+            drafts.push({ matchId, role, refereeId, kickoffAt, season, isDraft: true });
+        }
+      }
+      return drafts;
     },
 
     save: (drafts) => writeRows(database, 'drafts', drafts, ['matchId', 'role']),
