@@ -9,7 +9,7 @@ import type { MatchDetail } from '@centrespot/domain/matches/types';
 import { KICKOFF, NOW } from '@centrespot/domain/test/builders';
 import { buildTestStaffAssignment } from '@centrespot/domain/test/staff-builders';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { pressControl } from '../../../test/interactions';
 import { buildPage, CANDIDATE, MATCH, MatchApp } from '../../../test/match-app';
@@ -214,6 +214,48 @@ test('a release request can be refused', async () => {
   await pressControl('Refuse release');
 
   expect(await screen.findByText('Robin Marsh stays appointed')).toBeVisible();
+});
+
+test('refusing a release request inside the picker closes the picker', async () => {
+  const releaseRequest = { reason: 'A wedding that weekend', requestedAt: NOW, refusedAt: null };
+  const app = await openCrewBuilder({ assignments: [{ ...accepted, releaseRequest }] });
+  app.server.setResult(assignmentEndpoints.refuseRelease, accepted);
+  await pressControl('Find replacement: Robin Marsh');
+  await screen.findByText('Jo Quill');
+
+  await userEvent.press(screen.getAllByRole('button', { name: 'Refuse: Robin Marsh' }).at(-1)!);
+  await pressControl('Refuse release');
+
+  expect(await screen.findByText('Robin Marsh stays appointed')).toBeVisible();
+  expect(screen.queryByText('Jo Quill')).toBeNull();
+});
+
+describe('a postponed match', () => {
+  const postponement = { status: 'postponed', postponeReason: 'Frozen pitch' } as const;
+
+  test('offers its crew again after keeping the original date', async () => {
+    const assignments = [
+      buildTestStaffAssignment({ status: 'withdrawn', withdrawalCause: 'postponement' }),
+    ];
+    const app = await openCrewBuilder({ ...postponement, assignments });
+    app.server.setResult(matchEndpoints.reinstateMatch, MATCH);
+    app.setMatch({ assignments });
+
+    await pressControl('Keep the original date');
+
+    expect(await screen.findByText('Postponement undone')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Invite the same crew' })).toBeVisible();
+  });
+
+  test('refuses the original kick-off as its new date', async () => {
+    const app = await openCrewBuilder(postponement);
+
+    await pressControl('Set a new date');
+    await pressControl('Save date');
+
+    expect(await screen.findByText(/^This is the original kick-off/)).toBeVisible();
+    expect(app.server.listRequests(matchEndpoints.updateMatch)).toEqual([]);
+  });
 });
 
 test('an official can be called', async () => {

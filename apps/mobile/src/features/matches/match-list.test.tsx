@@ -1,9 +1,11 @@
 import { attentionEndpoints } from '@centrespot/domain/attention/endpoints';
 import { countProblems } from '@centrespot/domain/attention/ranking';
 import type { AssignmentAttentionItem, AttentionItem } from '@centrespot/domain/attention/types';
+import { buildImportedStadium } from '@centrespot/domain/imports/catalog/new-records';
 import { matchEndpoints } from '@centrespot/domain/matches/endpoints';
 import { buildTestUser, KICKOFF, NOW } from '@centrespot/domain/test/builders';
 import { buildTestStaffAssignment } from '@centrespot/domain/test/staff-builders';
+import { userEndpoints } from '@centrespot/domain/users/endpoints';
 import { screen } from '@testing-library/react-native';
 import { countBy } from 'es-toolkit/array';
 import { fillField, pressControl } from '../../../test/interactions';
@@ -115,6 +117,79 @@ describe('Needs attention', () => {
     await pressControl(/^Robin Marsh has not seen a change/);
 
     expect(await screen.findByRole('button', { name: 'Send again' })).toBeVisible();
+  });
+
+  test('opens the picker for a release request in one tap', async () => {
+    const app = await openMatches([buildItem('release_requested')]);
+    const releaseRequest = { reason: 'Torn hamstring', requestedAt: NOW, refusedAt: null };
+    app.setMatch({ assignments: [{ ...offer, status: 'accepted', releaseRequest }] });
+
+    await pressControl(/^Robin Marsh asks to be released/);
+
+    expect(await screen.findByRole('button', { name: /Jo Quill/ })).toBeVisible();
+  });
+
+  test('opens the picker of the first of several unfilled roles in one tap', async () => {
+    await openMatches([
+      {
+        id: 'unfilled',
+        kind: 'unfilled',
+        dueAt: KICKOFF,
+        match: MATCH,
+        roles: ['assistant2', 'fourth'],
+      },
+    ]);
+
+    await pressControl(/^2 roles are unfilled/);
+
+    expect(await screen.findByRole('heading', { name: 'Assistant 2' })).toBeVisible();
+  });
+
+  test('opens the date field of a postponed match in one tap', async () => {
+    const app = await openMatches([
+      { id: 'postponed', kind: 'postponed', dueAt: null, match: MATCH },
+    ]);
+    app.setMatch({ status: 'postponed', postponeReason: 'Frozen pitch' });
+
+    await pressControl(/^Postponed, with no new date/);
+
+    expect(await screen.findByRole('button', { name: /^Kick-off date/ })).toBeVisible();
+  });
+
+  test("opens a stadium's location field in one tap", async () => {
+    const stadium = buildImportedStadium(MATCH.stadiumId, { name: 'Quay Park' });
+    await openMatches([{ id: 'stadium', kind: 'stadium_without_location', dueAt: null, stadium }]);
+
+    await pressControl(/^Quay Park has no location/);
+
+    expect(await screen.findByLabelText('Latitude and longitude')).toBeVisible();
+  });
+
+  test('saves a corrected address in the sheet of a refused mail', async () => {
+    const app = await openMatches([
+      { id: 'mail', kind: 'mail_failed', dueAt: NOW, user, mailError: '550 No such mailbox' },
+    ]);
+
+    await pressControl(/^E-mail to Robin Marsh was refused/);
+    await fillField('E-mail address', 'corrected@example.org');
+    await pressControl('Save and send');
+
+    expect(app.server.listRequests(userEndpoints.updateUser).at(-1)).toMatchObject({
+      path: `/users/${user.id}`,
+      body: { email: 'corrected@example.org' },
+    });
+  });
+
+  test("refers an assigner to an admin for a staff member's refused address", async () => {
+    const admin = buildTestUser({ role: 'admin' });
+    await openMatches([
+      { id: 'mail', kind: 'mail_failed', dueAt: NOW, user: admin, mailError: null },
+    ]);
+
+    await pressControl(/^E-mail to Robin Marsh was refused/);
+
+    expect(screen.getByText(/^Ask an admin/)).toBeVisible();
+    expect(screen.queryByLabelText('E-mail address')).toBeNull();
   });
 
   test('drops an item that a colleague has fixed', async () => {

@@ -54,7 +54,9 @@ export const attention = {
     delayedMessage:
       'The mail server is not taking messages. Nothing is lost: they go out when it is back. Call anyone who must know sooner.',
     failedMessage: 'Correct the address, or try again if the mailbox has been repaired.',
-    correctAddress: 'Correct the address',
+    failedStaffMessage:
+      'Ask an admin to correct the address, or try again if the mailbox has been repaired.',
+    saveAddress: 'Save and send',
     retry: 'Try again',
     retried: 'The e-mail is on its way again',
   },

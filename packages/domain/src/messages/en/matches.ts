@@ -60,6 +60,11 @@ export const matches = {
     confirm: 'Postpone match',
     done: 'Match postponed',
   },
+  newDate: {
+    confirm: 'Save date',
+    unchanged: 'This is the original kick-off. Choose another date or time.',
+    done: 'New date set',
+  },
   reinstate: { action: 'Keep the original date', done: 'Postponement undone' },
   form: {
     newTitle: 'New match',

@@ -56,7 +56,9 @@ export const attention: TranslatedCatalog['attention'] = {
     delayedMessage:
       'El servidor de correo no acepta mensajes. No se pierde nada: saldrán cuando vuelva a funcionar. Llama a quien deba enterarse antes.',
     failedMessage: 'Corrige la dirección o reinténtalo si el buzón ya funciona.',
-    correctAddress: 'Corregir la dirección',
+    failedStaffMessage:
+      'Pide a un administrador que corrija la dirección o reinténtalo si el buzón ya funciona.',
+    saveAddress: 'Guardar y enviar',
     retry: 'Reintentar',
     retried: 'El correo va de nuevo en camino',
   },

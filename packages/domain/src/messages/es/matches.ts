@@ -69,6 +69,11 @@ export const matches: TranslatedCatalog['matches'] = {
     confirm: 'Aplazar partido',
     done: 'Partido aplazado',
   },
+  newDate: {
+    confirm: 'Guardar fecha',
+    unchanged: 'Es el horario original. Elige otra fecha u otra hora.',
+    done: 'Nueva fecha fijada',
+  },
   reinstate: { action: 'Mantener la fecha original', done: 'Aplazamiento anulado' },
   form: {
     newTitle: 'Nuevo partido',

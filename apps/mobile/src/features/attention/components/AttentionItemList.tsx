@@ -1,38 +1,35 @@
 import type { AttentionItem } from '@centrespot/domain/attention/types';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { CatalogFormSheet } from '@/features/catalog/components/CatalogFormSheet';
 import { useMatchSelection } from '@/features/matches/hooks/useMatchSelection';
 import { AttentionRow } from './AttentionRow';
-import { MailFaultSheet, type MailAttentionItem } from './MailFaultSheet';
+import { DelayedMailSheet } from './DelayedMailSheet';
+import { FailedMailSheet } from './FailedMailSheet';
 
 export function AttentionItemList({ items }: { items: readonly AttentionItem[] }): ReactNode {
-  const { selectItem, selectSlot } = useMatchSelection();
-  const [mailItem, setMailItem] = useState<MailAttentionItem | null>(null);
+  const { openMatchSheet } = useMatchSelection();
+  const [sheetItem, setSheetItem] = useState<AttentionItem | null>(null);
+  const closeSheet = (): void => setSheetItem(null);
 
   function openFix(item: AttentionItem): void {
     switch (item.kind) {
       case 'declined':
       case 'expired':
       case 'inactive_referee':
-        return selectSlot(item.match.id, { sheet: 'picker', role: item.role });
+      case 'release_requested':
+        return openMatchSheet(item.match.id, { sheet: 'picker', role: item.role });
       case 'deadline_near':
       case 'unseen_change':
-        return selectSlot(item.match.id, { sheet: 'receipts', role: item.role });
-      case 'unfilled': {
-        const [role, ...otherRoles] = item.roles;
-        return role && otherRoles.length === 0
-          ? selectSlot(item.match.id, { sheet: 'picker', role })
-          : selectItem(item.match.id);
-      }
-      case 'release_requested':
+        return openMatchSheet(item.match.id, { sheet: 'receipts', role: item.role });
+      case 'unfilled':
+        return openMatchSheet(item.match.id, { sheet: 'picker', role: item.roles[0] });
       case 'postponed':
-        return selectItem(item.match.id);
+        return openMatchSheet(item.match.id, { sheet: 'date' });
       case 'mail_delayed':
       case 'mail_failed':
-        return setMailItem(item);
       case 'stadium_without_location':
-        return router.navigate(`/catalog?kind=stadiums&edit=${item.stadium.id}`);
+        return setSheetItem(item);
     }
   }
 
@@ -46,7 +43,15 @@ export function AttentionItemList({ items }: { items: readonly AttentionItem[] }
           onPress={() => openFix(item)}
         />
       ))}
-      {mailItem && <MailFaultSheet item={mailItem} onClose={() => setMailItem(null)} />}
+      {sheetItem?.kind === 'mail_delayed' && (
+        <DelayedMailSheet item={sheetItem} onClose={closeSheet} />
+      )}
+      {sheetItem?.kind === 'mail_failed' && (
+        <FailedMailSheet item={sheetItem} onClose={closeSheet} />
+      )}
+      {sheetItem?.kind === 'stadium_without_location' && (
+        <CatalogFormSheet kind="stadiums" record={sheetItem.stadium} onClose={closeSheet} />
+      )}
     </View>
   );
 }

@@ -22,6 +22,7 @@ interface AssignmentActionSheetProps {
   match: MatchView;
   assignment: StaffAssignment;
   onClose: () => void;
+  onSaved?: () => void;
 }
 
 export function AssignmentActionSheet({
@@ -29,6 +30,7 @@ export function AssignmentActionSheet({
   match,
   assignment,
   onClose,
+  onSaved,
 }: AssignmentActionSheetProps): ReactNode {
   const { endpoint, icon } = ACTIONS[action];
   const name = assignment.referee.fullName;
@@ -36,6 +38,7 @@ export function AssignmentActionSheet({
   const submission = useApiMutation(endpoint, {
     onSuccess() {
       onClose();
+      onSaved?.();
       showToast({ title: t(`crew.${action}.done`, { name }) });
     },
   });

@@ -13,7 +13,9 @@ import { SlotButton } from './SlotButton';
 interface ReleaseRequestBannerProps {
   match: MatchView;
   assignment: StaffAssignment;
-  onReplace: () => void;
+  /** Omitted inside the picker, which already lists the replacements. */
+  onReplace?: () => void;
+  onRefused?: () => void;
 }
 
 /** Renders nothing unless `assignment` has an open release request. */
@@ -21,6 +23,7 @@ export function ReleaseRequestBanner({
   match,
   assignment,
   onReplace,
+  onRefused,
 }: ReleaseRequestBannerProps): ReactNode {
   const { role, releaseRequest } = assignment;
   const name = assignment.referee.fullName;
@@ -39,12 +42,14 @@ export function ReleaseRequestBanner({
         {t(`common.roles.${role}`)} · {formatDate(releaseRequest.requestedAt, 'shortDateTime')}
       </Text>
       <View className="mt-1 max-w-xs flex-row flex-wrap gap-2">
-        <SlotButton
-          variant="warning"
-          label={t('crew.release.replace')}
-          subject={name}
-          onPress={onReplace}
-        />
+        {onReplace && (
+          <SlotButton
+            variant="warning"
+            label={t('crew.release.replace')}
+            subject={name}
+            onPress={onReplace}
+          />
+        )}
         <SlotButton
           label={t('crew.release.refuse')}
           subject={name}
@@ -57,6 +62,7 @@ export function ReleaseRequestBanner({
           match={match}
           assignment={assignment}
           onClose={() => setIsRefusing(false)}
+          onSaved={onRefused}
         />
       )}
     </Banner>

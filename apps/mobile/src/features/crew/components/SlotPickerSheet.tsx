@@ -9,6 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefereePickerSheet } from '@/features/picker/components/RefereePickerSheet';
 import { Banner } from '@/shared/components/feedback/Banner';
+import { ReleaseRequestBanner } from './ReleaseRequestBanner';
 
 interface SlotPickerSheetProps {
   match: MatchView;
@@ -47,6 +48,9 @@ export function SlotPickerSheet(props: SlotPickerSheetProps): ReactNode {
       onPick={pickCandidate}
       onClose={onClose}
     >
+      {slot.holder && !isCorrection && (
+        <ReleaseRequestBanner match={match} assignment={slot.holder} onRefused={onClose} />
+      )}
       {slot.assignment?.declineReason && (
         <Banner
           tone="grey"

@@ -1,7 +1,7 @@
 import type { CrewRole } from '@centrespot/domain/assignments/types';
 import { router, useLocalSearchParams } from 'expo-router';
 
-export type CrewSheetParams = { sheet: 'picker' | 'receipts'; role: CrewRole };
+export type CrewSheetParams = { sheet: 'picker' | 'receipts' | 'date'; role?: CrewRole };
 
 interface CrewSheet extends Partial<CrewSheetParams> {
   openSheet: (params: CrewSheetParams) => void;

@@ -45,9 +45,7 @@ export function MatchOverview({ match, crewNames }: MatchOverviewProps): ReactNo
           message={cancelReason}
         />
       )}
-      {postponeReason !== null && (
-        <PostponedBanner matchId={match.id} reason={postponeReason} onSetDate={openEditForm} />
-      )}
+      {postponeReason !== null && <PostponedBanner match={match} reason={postponeReason} />}
       <FeatureCard
         match={match}
         leading={<StatusPill status={getMatchStatus(match, now)} />}

@@ -1,21 +1,24 @@
 import { matchEndpoints } from '@centrespot/domain/matches/endpoints';
+import type { MatchView } from '@centrespot/domain/matches/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useCrewSheet } from '@/features/crew/hooks/useCrewSheet';
 import { useApiMutation } from '@/shared/api/useApiMutation';
 import { Banner } from '@/shared/components/feedback/Banner';
 import { ErrorBanner } from '@/shared/components/feedback/ErrorBanner';
 import { showToast } from '@/shared/components/feedback/toast';
 import { Button } from '@/shared/components/ui/Button';
+import { NewDateSheet } from './NewDateSheet';
 
 interface PostponedBannerProps {
-  matchId: string;
+  match: MatchView;
   reason: string;
-  onSetDate: () => void;
 }
 
-export function PostponedBanner({ matchId, reason, onSetDate }: PostponedBannerProps): ReactNode {
+export function PostponedBanner({ match, reason }: PostponedBannerProps): ReactNode {
   const { t } = useTranslation();
+  const { sheet, openSheet, closeSheet } = useCrewSheet();
   const reinstatement = useApiMutation(matchEndpoints.reinstateMatch, {
     onSuccess: () => showToast({ title: t('matches.reinstate.done') }),
   });
@@ -27,18 +30,19 @@ export function PostponedBanner({ matchId, reason, onSetDate }: PostponedBannerP
             size="pill"
             variant="warning"
             label={t('matches.detail.setNewDate')}
-            onPress={onSetDate}
+            onPress={() => openSheet({ sheet: 'date' })}
           />
           <Button
             size="pill"
             variant="secondary"
             label={t('matches.reinstate.action')}
             isBusy={reinstatement.isPending}
-            onPress={() => reinstatement.mutate({ params: { id: matchId } })}
+            onPress={() => reinstatement.mutate({ params: { id: match.id } })}
           />
         </View>
       </Banner>
       <ErrorBanner error={reinstatement.error} />
+      {sheet === 'date' && <NewDateSheet match={match} onClose={closeSheet} />}
     </>
   );
 }

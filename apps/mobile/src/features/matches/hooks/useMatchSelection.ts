@@ -4,17 +4,17 @@ import { useIsWideScreen } from '@/shared/components/layout/useIsWideScreen';
 import { useSelection, type Selection } from '@/shared/components/layout/useSelection';
 
 interface MatchSelection extends Selection {
-  /** Selects a match, and opens the sheet of one of its roles. */
-  selectSlot: (matchId: string, params: CrewSheetParams) => void;
+  /** Selects a match, and opens one of its Crew builder's sheets. */
+  openMatchSheet: (matchId: string, params: CrewSheetParams) => void;
 }
 
 export function useMatchSelection(): MatchSelection {
   const isWideScreen = useIsWideScreen();
   const selection = useSelection((id) => `/matches/${id}`);
 
-  function selectSlot(matchId: string, params: CrewSheetParams): void {
+  function openMatchSheet(matchId: string, params: CrewSheetParams): void {
     if (isWideScreen) router.setParams({ selected: matchId, ...params });
     else router.push({ pathname: '/matches/[id]', params: { id: matchId, ...params } });
   }
-  return { ...selection, selectSlot };
+  return { ...selection, openMatchSheet };
 }
