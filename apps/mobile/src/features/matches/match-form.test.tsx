@@ -3,6 +3,7 @@ import { buildTeam } from '@centrespot/domain/catalog/records';
 import { matchEndpoints } from '@centrespot/domain/matches/endpoints';
 import { createTestId } from '@centrespot/domain/test/builders';
 import { screen } from '@testing-library/react-native';
+import { REQUEST_TIMEOUT_MS } from '@/shared/api/http';
 import { fillField, pressControl } from '../../../test/interactions';
 import { MATCH, MatchApp, MOOR_LANE_ID, TEAMS } from '../../../test/match-app';
 
@@ -107,6 +108,56 @@ test('a field that a colleague has changed too is named before it can be overwri
 
   expect(screen.getByText('You both changed: Notes for the crew')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Save changes' })).toBeNull();
+});
+
+describe('a save that timed out', () => {
+  let app: MatchApp;
+
+  beforeEach(async () => {
+    app = await openEditForm();
+    app.server.setUnresponsive(updateMatch);
+    await fillField(NOTES_LABEL, 'Use gate 4');
+    await pressControl('Save changes');
+    await app.advanceTime(REQUEST_TIMEOUT_MS);
+  });
+
+  test('closes the form once the match shows that it took effect', async () => {
+    app.setMatch({ version: 2, notes: 'Use gate 4' });
+
+    await app.announceMatchChange();
+
+    expect(await screen.findByText('Match updated')).toBeVisible();
+    expect(screen.queryByLabelText(NOTES_LABEL)).toBeNull();
+  });
+
+  test('is confirmed by the version conflict of its retry', async () => {
+    app.setMatch({ version: 2, notes: 'Use gate 4' });
+    app.server.setError(previewMatchEdit, 409, { code: 'match_changed' });
+
+    await pressControl('Save changes');
+
+    expect(await screen.findByText('Match updated')).toBeVisible();
+  });
+
+  test('becomes the base of what was typed after it', async () => {
+    await fillField(NOTES_LABEL, 'Use gate 5');
+    app.setMatch({ version: 2, notes: 'Use gate 4' });
+    await app.announceMatchChange();
+    await screen.findByText('Match updated');
+
+    await pressControl('Save changes');
+
+    const lastRequest = app.server.listRequests(previewMatchEdit).at(-1);
+    expect(lastRequest?.body).toEqual({ notes: 'Use gate 5', version: 2 });
+  });
+
+  test("is not confirmed by a colleague's change", async () => {
+    app.setMatch({ version: 2, notes: 'Use gate 7' });
+
+    await app.announceMatchChange();
+
+    expect(await screen.findByText('A colleague has changed this match')).toBeVisible();
+  });
 });
 
 test('a cancelled match cannot be saved', async () => {

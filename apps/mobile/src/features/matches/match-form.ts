@@ -1,5 +1,5 @@
-import { listChangedFields } from '@centrespot/domain/common/patch';
-import type { CreateMatchInput } from '@centrespot/domain/matches/schemas';
+import { applyPatch, listChangedFields } from '@centrespot/domain/common/patch';
+import type { CreateMatchInput, UpdateMatchInput } from '@centrespot/domain/matches/schemas';
 import type { Match } from '@centrespot/domain/matches/types';
 import type { SchemaForm } from '@/shared/components/form/useSchemaForm';
 
@@ -27,4 +27,11 @@ export function toMatchFormValues(match?: Match): MatchFormValues {
 
 export function listEditedFields(previous: Match, current: Match): MatchField[] {
   return listChangedFields(toMatchFormValues(previous), toMatchFormValues(current));
+}
+
+/** Whether `edit` of `previous`, and nothing else, has produced `current`. */
+export function isResultOfEdit(current: Match, previous: Match, edit: UpdateMatchInput): boolean {
+  const isNextVersion =
+    edit.version === previous.version && current.version === previous.version + 1;
+  return isNextVersion && listEditedFields(applyPatch(previous, edit), current).length === 0;
 }

@@ -8,7 +8,7 @@ import { ApiError } from './errors';
 interface ApiMutationOptions<Input, Result> {
   /** Runs once the queries on screen have been fetched again, so they already show the change. */
   onSuccess?: (result: Result, input: Input) => unknown;
-  onError?: (error: Error) => void;
+  onError?: (error: Error, input: Input) => void;
 }
 
 export function useApiMutation<Path extends string, Query, Body, Result>(
@@ -36,10 +36,10 @@ export function useApiMutation<Path extends string, Query, Body, Result>(
       await queryClient.invalidateQueries();
       await options.onSuccess?.(result, input);
     },
-    async onError(error) {
+    async onError(error, input) {
       const isConflict = error instanceof ApiError && error.status === 409;
       if (isConflict) await queryClient.invalidateQueries();
-      options.onError?.(error);
+      options.onError?.(error, input);
     },
   });
 }

@@ -8,18 +8,32 @@ import {
 import type { MatchEditPreview, MatchView } from '@centrespot/domain/matches/types';
 import type { MutationStatus } from '@tanstack/react-query';
 import { pick } from 'es-toolkit/object';
-import { useState } from 'react';
+import { isEqual } from 'es-toolkit/predicate';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listWarnings } from '@/features/crew/list-warnings';
+import { NetworkError } from '@/shared/api/errors';
 import { useApiMutation } from '@/shared/api/useApiMutation';
 import { showToast } from '@/shared/components/feedback/toast';
 import { useSchemaForm } from '@/shared/components/form/useSchemaForm';
 import { useCloseScreen } from '@/shared/components/layout/useCloseScreen';
-import { toMatchFormValues, type MatchForm } from '../match-form';
+import {
+  isResultOfEdit,
+  toMatchFormValues,
+  type MatchForm,
+  type MatchFormValues,
+} from '../match-form';
 
 /** An edit that waits for confirmation, with its consequences. */
 export interface EditReview extends MatchEditPreview {
   body: UpdateMatchInput;
+}
+
+/** A save that got no response, and that may have taken effect. */
+interface UnconfirmedSave {
+  body: UpdateMatchInput;
+  /** The form's values when it was submitted. */
+  values: MatchFormValues;
 }
 
 interface MatchEdit {
@@ -47,6 +61,12 @@ export function useMatchEdit(match: MatchView): MatchEdit {
   const [baseMatch, setBaseMatch] = useState(match);
   const [review, setReview] = useState<EditReview | null>(null);
   const form = useSchemaForm(createMatchSchema, toMatchFormValues(baseMatch));
+  const [submittedValues, setSubmittedValues] = useState(() => toMatchFormValues(match));
+  const [unconfirmedSave, setUnconfirmedSave] = useState<UnconfirmedSave | null>(null);
+  const appliedSave =
+    unconfirmedSave && isResultOfEdit(match, baseMatch, unconfirmedSave.body)
+      ? unconfirmedSave
+      : null;
   const params = { id: match.id };
 
   function handleError(error: Error): void {
@@ -65,7 +85,10 @@ export function useMatchEdit(match: MatchView): MatchEdit {
       closeScreen();
       showToast({ title: t(isUnchanged ? 'matches.form.unchanged' : 'matches.form.saved') });
     },
-    onError: handleError,
+    onError(error, { body }) {
+      if (error instanceof NetworkError) setUnconfirmedSave({ body, values: submittedValues });
+      handleError(error);
+    },
   });
   const preview = useApiMutation(matchEndpoints.previewMatchEdit, {
     onSuccess(result, { body }) {
@@ -78,6 +101,7 @@ export function useMatchEdit(match: MatchView): MatchEdit {
 
   function previewEdit(input: CreateMatchInput): void {
     const patch = pick(input, listChangedFields(baseMatch, input));
+    setSubmittedValues(form.getValues());
     update.reset();
     preview.mutate({ params, body: { ...patch, version: baseMatch.version } });
   }
@@ -87,9 +111,10 @@ export function useMatchEdit(match: MatchView): MatchEdit {
     update.mutate({ params, body: { ...body, overrideRefereeIds } });
   }
 
-  function rebaseForm(): void {
+  /** Resets the form to `match`, except for the fields that differ from `baseValues`. */
+  function rebaseForm(baseValues: MatchFormValues): void {
     const values = form.getValues();
-    const editedFields = listChangedFields(toMatchFormValues(baseMatch), values);
+    const editedFields = listChangedFields(baseValues, values);
     form.reset(toMatchFormValues(match));
     for (const field of editedFields) form.setValue(field, values[field], { shouldDirty: true });
     setBaseMatch(match);
@@ -97,17 +122,29 @@ export function useMatchEdit(match: MatchView): MatchEdit {
     update.reset();
   }
 
+  // A refetched `match` that shows the save stands in for the lost response, once.
+  const reportedSave = useRef<UnconfirmedSave | null>(null);
+  useEffect(() => {
+    if (appliedSave === null || appliedSave === reportedSave.current) return;
+    reportedSave.current = appliedSave;
+    if (isEqual(form.getValues(), appliedSave.values)) closeScreen();
+    else rebaseForm(appliedSave.values);
+    showToast({ title: t('matches.form.saved') });
+  });
+
+  const saveStatus = appliedSave ? 'success' : update.status;
   return {
     form,
     baseMatch,
-    isStale: match.version !== baseMatch.version && !update.isPending && !update.isSuccess,
+    isStale:
+      match.version !== baseMatch.version && saveStatus !== 'pending' && saveStatus !== 'success',
     review,
     error: form.getBannerError(update.error ?? preview.error),
     isBusy: preview.isPending || update.isPending,
-    saveStatus: update.status,
+    saveStatus,
     submitForm: form.handleSubmit(previewEdit),
     confirmReview,
     closeReview: () => setReview(null),
-    rebaseForm,
+    rebaseForm: () => rebaseForm(toMatchFormValues(baseMatch)),
   };
 }
