@@ -51,7 +51,9 @@ export function createRuntime(services: AppServices): Runtime {
     onReachabilityChange: isOnline.setValue,
     onTokenRejected(token) {
       // A late response to the previous user's request must not sign out the current user.
-      if (token !== null && token === session.token.getValue()) void session.end();
+      if (token === null || token !== session.token.getValue()) return;
+      session.isRevoked.setValue(true);
+      void session.end();
     },
   });
 

@@ -76,6 +76,14 @@ describe('the session', () => {
     await expectDeviceCleared();
   });
 
+  test('says that it has ended when the server rejects its token', async () => {
+    app.server.setError(syncEndpoints.getSync, 401, { code: 'unauthorized' });
+
+    await app.emitPushEvent({ type: 'disconnected' });
+
+    expect(await screen.findByText('You have been signed out')).toBeVisible();
+  });
+
   test.each([200, 401, 502])('outlasts an HTML page with status %i', async (status) => {
     app.server.setResponder(
       syncEndpoints.getSync,

@@ -7,6 +7,10 @@ export interface Session {
   token: Observable<string | null | undefined>;
   /** Resolves once `token` is defined. */
   restoration: Promise<void>;
+  /** Whether the server rejected the token. It is false again after the next sign-in. */
+  isRevoked: Observable<boolean>;
+  /** The route that was open when the server rejected the token. */
+  interruptedPath: Observable<string | null>;
   start(token: string): Promise<void>;
   /** Removes the token, the cache and all notifications from the device. It needs no network. */
   end(): Promise<void>;
@@ -17,6 +21,7 @@ export function createSession(
   cache: SyncCache,
 ): Session {
   const token = createObservable<string | null | undefined>(undefined);
+  const isRevoked = createObservable(false);
 
   /** Each step runs even if another fails. */
   async function clearUserData(): Promise<void> {
@@ -33,10 +38,13 @@ export function createSession(
   return {
     token,
     restoration: restoreSession(),
+    isRevoked,
+    interruptedPath: createObservable<string | null>(null),
     async start(newToken) {
       // The previous sign-out may have been interrupted.
       await clearUserData();
       await tokenStore.setToken(newToken);
+      isRevoked.setValue(false);
       token.setValue(newToken);
     },
     async end() {

@@ -1,5 +1,7 @@
 export const auth = {
   tagline: 'Referee appointments',
+  revokedTitle: 'You have been signed out',
+  revokedMessage: 'Sign in again to continue.',
   emailLabel: 'E-mail address',
   emailHint: 'Use the address that the referee department has for you.',
   sendCode: 'Send code',

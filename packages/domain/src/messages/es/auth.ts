@@ -2,6 +2,8 @@ import type { TranslatedCatalog } from '../en';
 
 export const auth: TranslatedCatalog['auth'] = {
   tagline: 'Designaciones arbitrales',
+  revokedTitle: 'Se cerró tu sesión',
+  revokedMessage: 'Inicia sesión de nuevo para continuar.',
   emailLabel: 'Correo electrónico',
   emailHint: 'Usa la dirección que diste al comité de árbitros.',
   sendCode: 'Enviar código',

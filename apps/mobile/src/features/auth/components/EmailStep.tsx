@@ -4,14 +4,17 @@ import { requestCodeSchema } from '@centrespot/domain/auth/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useRuntime } from '@/providers/runtime-context';
 import { useApiMutation } from '@/shared/api/useApiMutation';
 import { useApiQuery } from '@/shared/api/useApiQuery';
+import { Banner } from '@/shared/components/feedback/Banner';
 import { ErrorBanner } from '@/shared/components/feedback/ErrorBanner';
 import { EMAIL_INPUT_PROPS, TextField } from '@/shared/components/form/TextField';
 import { useSchemaForm } from '@/shared/components/form/useSchemaForm';
 import { Button } from '@/shared/components/ui/Button';
 import { Logo } from '@/shared/components/ui/Logo';
 import { Text } from '@/shared/components/ui/Text';
+import { useObservable } from '@/shared/observable';
 import { StaggeredBlock } from './StaggeredBlock';
 
 interface EmailStepProps {
@@ -21,6 +24,7 @@ interface EmailStepProps {
 
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNode {
   const { t } = useTranslation();
+  const isRevoked = useObservable(useRuntime().session.isRevoked);
   const association = useApiQuery(associationEndpoints.getAssociation, {});
   const form = useSchemaForm(requestCodeSchema, { email: initialEmail });
   const request = useApiMutation(authEndpoints.requestCode, {
@@ -48,6 +52,14 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
         </View>
       </StaggeredBlock>
       <StaggeredBlock index={1}>
+        {isRevoked && (
+          <Banner
+            tone="grey"
+            icon="log-out-outline"
+            title={t('auth.revokedTitle')}
+            message={t('auth.revokedMessage')}
+          />
+        )}
         <TextField
           {...EMAIL_INPUT_PROPS}
           control={form.control}

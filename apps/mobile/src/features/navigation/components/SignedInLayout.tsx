@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { RouteRestorer } from '@/features/auth/components/RouteRestorer';
 import { usePushEvents } from '@/features/push/hooks/usePushEvents';
 import { usePushTokenUpload } from '@/features/push/hooks/usePushTokenUpload';
 import { ToastHost } from '@/shared/components/feedback/ToastHost';
@@ -19,6 +20,7 @@ export function SignedInLayout(): ReactNode {
           <Stack.Screen name="(tabs)" />
         </Stack>
         <ToastHost />
+        <RouteRestorer />
       </View>
     </View>
   );
