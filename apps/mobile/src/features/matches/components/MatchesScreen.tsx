@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CrewBuilder } from '@/features/crew/components/CrewBuilder';
 import { EmptyState } from '@/shared/components/feedback/EmptyState';
+import { UnsavedChangesGuard } from '@/shared/components/form/UnsavedChangesGuard';
 import { HomeHeader } from '@/shared/components/layout/HomeHeader';
 import { Screen } from '@/shared/components/layout/Screen';
 import { SplitView } from '@/shared/components/layout/SplitView';
@@ -17,6 +18,7 @@ export function MatchesScreen(): ReactNode {
   const { selectedId } = useMatchSelection();
   // Held here, so that unsent picks survive while the detail pane shows another match.
   const [picksByMatchId, setPicksByMatchId] = useState<Record<string, CrewPick[]>>({});
+  const hasUnsentPicks = Object.values(picksByMatchId).some((picks) => picks.length > 0);
 
   function renderCrewBuilder(matchId: string): ReactNode {
     return (
@@ -62,6 +64,7 @@ export function MatchesScreen(): ReactNode {
       >
         <MatchList picksByMatchId={picksByMatchId} />
       </Screen>
+      <UnsavedChangesGuard isDirty={hasUnsentPicks} saveStatus="idle" />
     </SplitView>
   );
 }

@@ -1,7 +1,7 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import type { MutationStatus } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Sheet } from '../layout/Sheet';
@@ -23,13 +23,29 @@ export function UnsavedChangesGuard({ isDirty, saveStatus }: UnsavedChangesGuard
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+  const isRestoringHistory = useRef(false);
+  usePreventRemove(isActive, ({ data: { action } }) => {
+    if (action.type === 'RESET' && isRestoringHistory.current) return;
+    setBlockedAction(action);
+  });
 
   useEffect(() => {
     if (Platform.OS !== 'web' || !isActive) return;
     window.addEventListener('beforeunload', preventUnload);
     return () => window.removeEventListener('beforeunload', preventUnload);
   }, [isActive]);
+
+  function restoreHistory(): void {
+    isRestoringHistory.current = true;
+    window.addEventListener('popstate', () => (isRestoringHistory.current = false), { once: true });
+    window.history.forward();
+  }
+
+  function keepEditing(): void {
+    // The browser's Back arrives as a reset, after the address has already changed.
+    if (Platform.OS === 'web' && blockedAction?.type === 'RESET') restoreHistory();
+    setBlockedAction(null);
+  }
 
   if (blockedAction === null) return null;
   return (
@@ -38,7 +54,7 @@ export function UnsavedChangesGuard({ isDirty, saveStatus }: UnsavedChangesGuard
       icon="warning-outline"
       tone="yellow"
       cancelLabel={t('common.form.keepEditing')}
-      onClose={() => setBlockedAction(null)}
+      onClose={keepEditing}
       action={{
         label: t('common.form.discard'),
         variant: 'danger',
