@@ -2,7 +2,11 @@ import { assignmentEndpoints } from '@centrespot/domain/assignments/endpoints';
 import type { RefereeAssignment } from '@centrespot/domain/assignments/types';
 import { addDuration, HOUR_MS } from '@centrespot/domain/common/time';
 import { toMatchSnapshot } from '@centrespot/domain/matches/snapshot';
-import { buildTestRefereeAssignment, KICKOFF } from '@centrespot/domain/test/builders';
+import {
+  buildTestRefereeAssignment,
+  createTestId,
+  KICKOFF,
+} from '@centrespot/domain/test/builders';
 import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { fillField, pressControl } from '../../../test/interactions';
@@ -109,4 +113,18 @@ test('a crewmate who shares a number can be called', async () => {
   await pressControl('Call Jo Quill');
 
   expect(openUrl).toHaveBeenLastCalledWith('tel:+447700900456');
+});
+
+test('a withdrawn assignment leads to the new offer for its match', async () => {
+  const withdrawn: RefereeAssignment = {
+    ...offer,
+    id: createTestId(),
+    status: 'withdrawn',
+    withdrawalCause: 'postponement',
+  };
+  await new TestApp({ assignments: [withdrawn, offer] }).launch(`/assignments/${withdrawn.id}`);
+
+  await pressControl('Open the new assignment');
+
+  expect(await screen.findByRole('button', { name: 'Accept' })).toBeVisible();
 });

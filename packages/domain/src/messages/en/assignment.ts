@@ -36,6 +36,11 @@ export const assignment = {
     expired: 'The time to answer ran out',
     withdrawn: 'You are no longer on this crew',
   },
+  reappointment: {
+    offered: 'You have a new offer for this match',
+    accepted: 'You have since accepted a new offer for this match',
+    open: 'Open the new assignment',
+  },
   offlineNote:
     'You are offline. Accept and Decline need a connection, so that the department gets your answer.',
   accept: {

@@ -38,6 +38,11 @@ export const assignment: TranslatedCatalog['assignment'] = {
     expired: 'Venció el plazo para responder',
     withdrawn: 'Ya no estás en este equipo arbitral',
   },
+  reappointment: {
+    offered: 'Tienes una nueva designación para este partido',
+    accepted: 'Ya aceptaste una nueva designación para este partido',
+    open: 'Abrir la nueva designación',
+  },
   offlineNote:
     'No tienes conexión. La necesitas para aceptar o rechazar, y que el comité reciba tu respuesta.',
   accept: {

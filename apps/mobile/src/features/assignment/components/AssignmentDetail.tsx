@@ -1,5 +1,5 @@
 import { canRequestRelease, hasOpenReleaseRequest } from '@centrespot/domain/assignments/status';
-import type { RefereeAssignment } from '@centrespot/domain/assignments/types';
+import { ACTIVE_STATUSES, type RefereeAssignment } from '@centrespot/domain/assignments/types';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InfoCard } from '@/shared/components/cards/InfoCard';
@@ -9,6 +9,7 @@ import { ScrollArea } from '@/shared/components/layout/ScrollArea';
 import { Button } from '@/shared/components/ui/Button';
 import { Text } from '@/shared/components/ui/Text';
 import { useFormatDate } from '@/shared/i18n/useFormatDate';
+import { useAssignments } from '@/shared/sync/useAssignments';
 import { useServerNow } from '@/shared/sync/useServerNow';
 import { useIsOnline } from '@/state/useIsOnline';
 import { useAssignmentVisit } from '../hooks/useAssignmentVisit';
@@ -19,6 +20,7 @@ import { ChangeBanner } from './ChangeBanner';
 import { CrewCard } from './CrewCard';
 import { DeclineSheet } from './DeclineSheet';
 import { OutcomeBanner } from './OutcomeBanner';
+import { ReappointmentBanner } from './ReappointmentBanner';
 import { ReleaseSheet } from './ReleaseSheet';
 import { StadiumCard } from './StadiumCard';
 
@@ -31,6 +33,15 @@ export function AssignmentDetail({ assignment }: { assignment: RefereeAssignment
   const previousMatch = useAssignmentVisit(assignment);
   const [openSheet, setOpenSheet] = useState<'accept' | 'decline' | 'release' | null>(null);
   const sheetProps = { assignment, onClose: () => setOpenSheet(null) };
+  const reappointment = useAssignments().find(
+    (other) =>
+      other.id !== assignment.id &&
+      other.match.id === match.id &&
+      ACTIVE_STATUSES.includes(other.status),
+  );
+  const isReleaseRequested = hasOpenReleaseRequest(assignment);
+  // A new key returns the scroll position to the top, where a banner states the new outcome.
+  const scrollKey = `${assignment.status}:${isReleaseRequested}`;
 
   return (
     <Screen
@@ -51,9 +62,13 @@ export function AssignmentDetail({ assignment }: { assignment: RefereeAssignment
         )
       }
     >
-      <ScrollArea>
+      <ScrollArea key={scrollKey}>
+        {reappointment ? (
+          <ReappointmentBanner assignment={reappointment} />
+        ) : (
+          <OutcomeBanner assignment={assignment} />
+        )}
         {previousMatch && <ChangeBanner previousMatch={previousMatch} match={match} />}
-        <OutcomeBanner assignment={assignment} />
         <AssignmentCard assignment={assignment} />
         {match.notes !== null && (
           <InfoCard title={t('assignment.notesTitle')}>
@@ -62,7 +77,7 @@ export function AssignmentDetail({ assignment }: { assignment: RefereeAssignment
         )}
         <StadiumCard stadium={match.stadium} />
         <CrewCard assignment={assignment} />
-        {canRequestRelease(assignment, match, now) && !hasOpenReleaseRequest(assignment) && (
+        {canRequestRelease(assignment, match, now) && !isReleaseRequested && (
           <Button
             variant="danger"
             icon="exit-outline"

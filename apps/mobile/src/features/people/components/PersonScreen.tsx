@@ -81,7 +81,8 @@ export function PersonScreen({ group, userId }: { group: PeopleGroup; userId: st
         />
       }
     >
-      <ScrollArea>
+      {/* A new key returns the scroll position to the top, where the account's status shows. */}
+      <ScrollArea key={String(user.active)}>
         <View className="items-center gap-2 pb-2">
           <InitialsDisc name={user.fullName} size={96} tone={user.active ? 'lime' : 'grey'} />
           <Text
