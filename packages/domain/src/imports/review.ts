@@ -37,6 +37,19 @@ export function listNamesToReview(kind: ImportKind, { names }: ImportReport): Im
   );
 }
 
+/** Lists the names that become new records by default although they resemble an existing one. */
+export function listUnconfirmedNames(
+  { names }: ImportReport,
+  options: ImportOptions,
+): ImportName[] {
+  const choices = options.names ?? [];
+  return names
+    .filter(({ resolution, suggestions }) => resolution === 'create' && suggestions.length > 0)
+    .filter(
+      ({ kind, name }) => !choices.some((choice) => choice.kind === kind && choice.name === name),
+    );
+}
+
 /** Whether a row without an error still needs review: it has a conflict, a choice or a note. */
 export function needsCheck({ outcome, changes, decisions, notes }: ImportRow): boolean {
   const isConflict = outcome === 'skip' && changes !== undefined;

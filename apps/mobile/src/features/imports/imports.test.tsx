@@ -2,7 +2,7 @@ import { catalogEndpoints } from '@centrespot/domain/catalog/endpoints';
 import { buildTeam } from '@centrespot/domain/catalog/records';
 import { importEndpoints } from '@centrespot/domain/imports/endpoints';
 import { MAX_FILE_BYTES } from '@centrespot/domain/imports/limits';
-import type { ImportReport, ImportRow } from '@centrespot/domain/imports/types';
+import type { ImportName, ImportReport, ImportRow } from '@centrespot/domain/imports/types';
 import { buildTestUser, createTestId } from '@centrespot/domain/test/builders';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { countBy } from 'es-toolkit/array';
@@ -156,6 +156,42 @@ test('an unknown name can be linked to an existing record', async () => {
 
   expect(await getLastRequestBody(app)).toMatchObject({
     names: [{ kind: 'teams', name: 'Harwick', recordId: team.id }],
+  });
+});
+
+describe('a new name that resembles an existing one', () => {
+  const similarName: ImportName = {
+    kind: 'teams',
+    name: 'Harwick',
+    rowCount: 1,
+    resolution: 'create',
+    record: null,
+    suggestions: [{ id: createTestId(), label: 'Harwick Town' }],
+  };
+
+  beforeEach(async () => {
+    const app = await launchImport({ names: [similarName] });
+    app.server.setResult(catalogEndpoints.teams.list, { items: [] });
+    await pressControl('Choose a file');
+    await pressControl('Continue');
+  });
+
+  test('raises a warning in the preview, which leads back to the name', async () => {
+    await pressControl('Continue');
+
+    await pressControl('Check names');
+
+    expect(await screen.findByText('New, unless it is Harwick Town')).toBeVisible();
+  });
+
+  test('raises no warning once staff have confirmed that it is new', async () => {
+    await pressControl(/Harwick/);
+    await pressControl('A new team', 'radio');
+
+    await pressControl('Continue');
+
+    expect(await screen.findByRole('button', { name: 'Import 1 row' })).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Check names' })).toBeNull();
   });
 });
 

@@ -157,6 +157,10 @@ export const importing = {
     overrideHint: 'The override is recorded for {{names}}.',
     notified_one: '{{count, number}} referee will be told of a change',
     notified_other: '{{count, number}} referees will be told of a change',
+    similarNames_one: '{{count, number}} new name looks like one that you have',
+    similarNames_other: '{{count, number}} new names look like ones that you have',
+    similarNamesHint: 'Another spelling of the same name would be added as a duplicate.',
+    reviewNames: 'Check names',
     showNotified: 'Show who',
     emptyTitle: 'No such rows are left',
     emptyMessage: 'Look through the other rows, or go on with the import.',
@@ -165,6 +169,7 @@ export const importing = {
   row: {
     line: 'Line {{line}}',
     changedValue: '{{field}}: {{storedValue}} → {{fileValue}}',
+    keptBlank: '{{field}} stays empty. The file has {{fileValue}}.',
     keptValue: '{{field}} stays {{storedValue}}. The file has {{fileValue}}.',
     decision: 'What to do with line {{line}}',
     conflict: { keep: 'Keep ours', overwrite: 'Use the file', create: 'Add it as another' },

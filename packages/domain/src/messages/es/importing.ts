@@ -163,6 +163,10 @@ export const importing: TranslatedCatalog['importing'] = {
     overrideHint: 'La excepción queda registrada para {{names}}.',
     notified_one: 'Se avisará de un cambio a {{count, number}} árbitro',
     notified_other: 'Se avisará de un cambio a {{count, number}} árbitros',
+    similarNames_one: '{{count, number}} nombre nuevo se parece a uno que ya tienes',
+    similarNames_other: '{{count, number}} nombres nuevos se parecen a otros que ya tienes',
+    similarNamesHint: 'Otra forma de escribir el mismo nombre se añadiría como duplicado.',
+    reviewNames: 'Revisar nombres',
     showNotified: 'Ver a quién',
     emptyTitle: 'No quedan filas de este tipo',
     emptyMessage: 'Revisa las demás filas o sigue con la importación.',
@@ -171,6 +175,7 @@ export const importing: TranslatedCatalog['importing'] = {
   row: {
     line: 'Línea {{line}}',
     changedValue: '{{field}}: {{storedValue}} → {{fileValue}}',
+    keptBlank: '{{field}}: se queda en blanco. El archivo dice {{fileValue}}.',
     keptValue: '{{field}}: se mantiene {{storedValue}}. El archivo dice {{fileValue}}.',
     decision: 'Qué hacer con la línea {{line}}',
     conflict: { keep: 'Mantener', overwrite: 'Usar el archivo', create: 'Añadir como otro' },

@@ -1,3 +1,4 @@
+import { listUnconfirmedNames } from '@centrespot/domain/imports/review';
 import { formatList } from '@centrespot/domain/messages/list-format';
 import { uniq } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
@@ -47,14 +48,19 @@ function NotifiedBanner({ names }: { names: string[] }): ReactNode {
   );
 }
 
-/** What concerns the import as a whole: its errors, its crew warnings and who will be told. */
-export function PreviewBanners({ draft, report }: DraftProps): ReactNode {
+interface PreviewBannersProps extends DraftProps {
+  onReviewNames: () => void;
+}
+
+/** What concerns the import as a whole: errors, doubtful names, crew warnings and who is told. */
+export function PreviewBanners({ draft, report, onReviewNames }: PreviewBannersProps): ReactNode {
   const { t } = useTranslation();
   const { counts, questions, warnings, notifiedReferees } = report;
   const warnedIds = uniq(warnings.map(({ refereeId }) => refereeId));
   const overriddenIds = draft.options.overrideRefereeIds ?? [];
   // Resolving a name can raise a question that the columns step did not have.
   const openQuestions = questions.filter(({ option }) => draft.options[option] === undefined);
+  const unconfirmedNames = listUnconfirmedNames(report, draft.options);
 
   return (
     <>
@@ -69,6 +75,20 @@ export function PreviewBanners({ draft, report }: DraftProps): ReactNode {
       {openQuestions.map((question) => (
         <QuestionBanner key={question.option} question={question} draft={draft} />
       ))}
+      {unconfirmedNames.length > 0 && (
+        <Banner
+          title={t('importing.preview.similarNames', { count: unconfirmedNames.length })}
+          message={t('importing.preview.similarNamesHint')}
+        >
+          <Button
+            size="pill"
+            variant="secondary"
+            className="self-start"
+            label={t('importing.preview.reviewNames')}
+            onPress={onReviewNames}
+          />
+        </Banner>
+      )}
       {warnedIds.length > 0 && (
         <SwitchRow
           label={t('importing.preview.override')}

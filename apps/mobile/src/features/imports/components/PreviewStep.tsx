@@ -41,7 +41,7 @@ export function PreviewStep({ draft, report, onBack }: Omit<StepProps, 'onContin
     draft.updateOptions({ decisions: decision ? [...decisions, { line, decision }] : decisions });
   }
 
-  const banners = <PreviewBanners draft={draft} report={report} />;
+  const banners = <PreviewBanners draft={draft} report={report} onReviewNames={onBack} />;
   const header = (
     <>
       {!isWideScreen && banners}

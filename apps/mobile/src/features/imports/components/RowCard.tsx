@@ -32,9 +32,10 @@ function ChangeLine({ change }: { change: FieldChange }): ReactNode {
   const { t } = useTranslation();
   const formatValue = useFormatValue();
   const { field, storedValue, fileValue, conflict } = change;
+  const keptKey = storedValue === null ? 'keptBlank' : 'keptValue';
   return (
     <Text size="secondary">
-      {t(conflict ? 'importing.row.keptValue' : 'importing.row.changedValue', {
+      {t(`importing.row.${conflict ? keptKey : 'changedValue'}`, {
         field: t(`importing.fields.${field}`),
         storedValue: storedValue === null ? t('common.notSet') : formatValue(field, storedValue),
         fileValue: formatValue(field, fileValue),
