@@ -80,6 +80,7 @@ export const catalog = {
     nextStep: 'Set-up, step {{stepNumber}} of {{stepCount}}',
     done: 'Done',
     importFile: 'Import a file',
+    fixturesShortcut: 'Have a fixture list? Importing it also adds its teams and stadiums.',
     steps: {
       stadiums: {
         title: 'Stadiums',

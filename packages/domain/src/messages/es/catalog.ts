@@ -83,6 +83,8 @@ export const catalog: TranslatedCatalog['catalog'] = {
     nextStep: 'Configuración, paso {{stepNumber}} de {{stepCount}}',
     done: 'Listo',
     importFile: 'Importar un archivo',
+    fixturesShortcut:
+      '¿Tienes el calendario de partidos? Al importarlo se añaden también sus equipos y estadios.',
     steps: {
       stadiums: {
         title: 'Estadios',

@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '@/shared/components/ui/Button';
 import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { Text } from '@/shared/components/ui/Text';
 import { useRemainingSetupSteps } from '../hooks/useRemainingSetupSteps';
@@ -36,6 +38,19 @@ export function SetupGuide(): ReactNode {
       {SETUP_STEPS.map((step) => (
         <SetupStepRow key={step} step={step} status={getStatus(step)} />
       ))}
+      {remainingSteps.includes('teams') && (
+        <View className="mx-3 mt-1 items-start gap-2 border-t border-raised pt-3">
+          <Text size="secondary" tone="grey">
+            {t('catalog.setup.fixturesShortcut')}
+          </Text>
+          <Button
+            size="pill"
+            variant="secondary"
+            label={t('matches.list.importFixtures')}
+            onPress={() => router.push('/import?kind=fixtures')}
+          />
+        </View>
+      )}
     </View>
   );
 }
