@@ -6,7 +6,7 @@ export function getButton(scope: Page | Locator, name: string | RegExp) {
   return scope.getByRole('button', { name, exact: true });
 }
 
-export async function openTab(page: Page, name: string) {
+export async function openTab(page: Page, name: string | RegExp) {
   await getButton(page.getByRole('navigation'), name).click();
 }
 

@@ -67,7 +67,10 @@ test('a swipe moves to the next day without opening the event beneath it', async
   });
   const page = await openApp(referee, { path: '/calendar' });
   await page.getByRole('tab', { name: 'Day' }).click();
-  const { x, y, width, height } = (await getButton(page, / v /).boundingBox())!;
+  const { x, y, width, height } = (await getButton(
+    page,
+    /Mon 4 Mar 2030, 15:00.*Accepted$/,
+  ).boundingBox())!;
 
   await page.mouse.move(x + width - 10, y + height / 2);
   await page.mouse.down();
