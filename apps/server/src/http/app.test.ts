@@ -72,6 +72,22 @@ describe('the web app', () => {
     expect(await response.text()).toBe('<title>Centrespot</title>');
   });
 
+  test('has a content security policy that admits no outside host or inline script', async ({
+    webServer,
+  }) => {
+    const { headers } = await webServer.anonymousApi.fetchPath('/app/');
+
+    expect(headers.get('Content-Security-Policy')?.split(';')).toEqual([
+      "default-src 'self'",
+      "style-src 'self' 'unsafe-inline'",
+      "img-src 'self' data:",
+      "object-src 'none'",
+      "base-uri 'none'",
+      "form-action 'self'",
+      "frame-ancestors 'none'",
+    ]);
+  });
+
   test.for([
     '/app/missing.js',
     '/app/assets/',
