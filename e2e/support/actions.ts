@@ -6,6 +6,11 @@ export function getButton(scope: Page | Locator, name: string | RegExp) {
   return scope.getByRole('button', { name, exact: true });
 }
 
+/** Leaves out the inactive tabs and covered screens, which stay mounted. */
+export function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true });
+}
+
 export async function openTab(page: Page, name: string | RegExp) {
   await getButton(page.getByRole('navigation'), name).click();
 }

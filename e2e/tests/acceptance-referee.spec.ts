@@ -3,7 +3,13 @@ import type { CrewRole } from '@centrespot/domain/assignments/types';
 import { DAY_MS } from '@centrespot/domain/common/time';
 import { syncEndpoints } from '@centrespot/domain/sync/endpoints';
 import { expect } from '@playwright/test';
-import { acceptOffer, getButton, openTab, waitForServiceWorker } from '../support/actions';
+import {
+  acceptOffer,
+  getButton,
+  getVisibleText,
+  openTab,
+  waitForServiceWorker,
+} from '../support/actions';
 import { test } from '../support/fixtures';
 
 // The clock starts on Monday 4 March 2030 at 09:00.
@@ -68,7 +74,7 @@ test('Acceptance check 7: month, week and day show their events, which open the 
   async function expectReadOnlyDetail(event: RegExp, date: string) {
     await getButton(page, event).click();
     await expect(getButton(page, 'Open in maps')).toBeVisible();
-    await expect(page.getByText(date).filter({ visible: true })).toBeVisible();
+    await expect(getVisibleText(page, date)).toBeVisible();
     await expect(getButton(page, /^(Accept|Decline)$/)).toHaveCount(0);
     await getButton(page, 'Back').click();
   }
@@ -125,7 +131,7 @@ test('Acceptance check 9: offline, cached data and the bar show and Accept is di
   await page.context().setOffline(true);
   await page.reload();
 
-  await expect(page.getByText('Offline — last updated 09:00')).toBeVisible();
+  await expect(getVisibleText(page, 'Offline — last updated 09:00')).toBeVisible();
   await getButton(page, /Answer by/).click();
   await expect(getButton(page, 'Accept')).toBeDisabled();
   await expect(getButton(page, 'Decline')).toBeDisabled();

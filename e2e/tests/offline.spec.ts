@@ -1,6 +1,12 @@
 import { DAY_MS } from '@centrespot/domain/common/time';
 import { expect } from '@playwright/test';
-import { acceptOffer, getButton, openTab, waitForServiceWorker } from '../support/actions';
+import {
+  acceptOffer,
+  getButton,
+  getVisibleText,
+  openTab,
+  waitForServiceWorker,
+} from '../support/actions';
 import { test } from '../support/fixtures';
 
 test('calendar, history, a detail and statistics open after a cold start without the server', async ({
@@ -21,7 +27,7 @@ test('calendar, history, a detail and statistics open after a cold start without
   const page = await firstPage.context().newPage();
   await page.goto('/app/calendar');
 
-  await expect(page.getByText(/^Offline — last updated/)).toBeVisible();
+  await expect(getVisibleText(page, /^Offline — last updated/)).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Tuesday 5 March 2030, 1 match' })).toBeVisible();
   await openTab(page, 'Statistics');
   await expect(page.getByText('100%')).toBeVisible();
@@ -40,11 +46,11 @@ test('the app recovers by itself when the server returns', async ({
   await expect(page.getByText('No pending assignments')).toBeVisible();
   await waitForServiceWorker(page);
   await backend.stopServer();
-  await expect(page.getByText(/^Offline/)).toBeVisible();
+  await expect(getVisibleText(page, /^Offline/)).toBeVisible();
 
   await backend.startServer();
   await department.sendOffer(await department.createMatch(), referee);
 
-  await expect(page.getByText(/^Offline/)).toBeHidden();
+  await expect(getVisibleText(page, /^Offline/)).toBeHidden();
   await acceptOffer(page);
 });

@@ -1,6 +1,6 @@
 import { catalogEndpoints } from '@centrespot/domain/catalog/endpoints';
 import { expect } from '@playwright/test';
-import { getButton, openTab } from '../support/actions';
+import { getButton, getVisibleText, openTab } from '../support/actions';
 import { test } from '../support/fixtures';
 import { confirmSheet, fillFields } from '../support/people';
 
@@ -9,7 +9,7 @@ test('a new admin is led from an empty database to the first match', async ({
   openApp,
 }) => {
   const page = await openApp(department.admin);
-  await expect(page.getByText('0 of 5 done')).toBeVisible();
+  await expect(getVisibleText(page, '0 of 5 done')).toBeVisible();
 
   await getButton(page, 'Add a stadium').click();
   await fillFields(page, {
@@ -45,10 +45,10 @@ test('a new admin is led from an empty database to the first match', async ({
   await expect(page.getByText('Noor Haddad registered')).toBeVisible();
 
   await openTab(page, 'Matches');
-  await expect(page.getByText('4 of 5 done')).toBeVisible();
+  await expect(getVisibleText(page, '4 of 5 done')).toBeVisible();
   const { items: stadiums } = await department.admin.api.call(catalogEndpoints.stadiums.list, {});
   expect(stadiums).toMatchObject([{ name: 'Quay Park', lat: 53.43, lng: -2.96 }]);
 
   await department.createMatch();
-  await expect(page.getByText('Set up your department')).toBeHidden();
+  await expect(getVisibleText(page, 'Set up your department')).toBeHidden();
 });

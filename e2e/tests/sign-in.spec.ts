@@ -1,5 +1,11 @@
 import { expect } from '@playwright/test';
-import { getButton, signInWithCode, signOut, waitForServiceWorker } from '../support/actions';
+import {
+  getButton,
+  getVisibleText,
+  signInWithCode,
+  signOut,
+  waitForServiceWorker,
+} from '../support/actions';
 import { test } from '../support/fixtures';
 
 test('a link opens its assignment after sign-in', async ({ backend, department, openApp }) => {
@@ -26,7 +32,7 @@ test('the next user sees nothing of the previous one, offline too', async ({
   const { referee } = await department.createPendingAssignment({ homeTeamId: homeTeam.id });
   const nextReferee = await department.createReferee();
   const page = await openApp(referee);
-  await expect(page.getByText('Harwick Town')).toBeVisible();
+  await expect(getVisibleText(page, 'Harwick Town')).toBeVisible();
   await waitForServiceWorker(page);
   await signOut(page);
   await signInWithCode(page, backend, nextReferee.email);
@@ -35,7 +41,7 @@ test('the next user sees nothing of the previous one, offline too', async ({
   await backend.stopServer();
   await page.reload();
 
-  await expect(page.getByText(/^Offline — last updated/)).toBeVisible();
+  await expect(getVisibleText(page, /^Offline — last updated/)).toBeVisible();
   await expect(page.getByText('No pending assignments')).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Harwick Town');
 });

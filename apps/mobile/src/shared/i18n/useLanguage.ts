@@ -1,6 +1,13 @@
 import type { Language } from '@centrespot/domain/messages/languages';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
+import { getCurrentLanguage, i18n } from './i18n';
 
+function subscribeToLanguage(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
+/** Avoids `useTranslation`, which copies the i18next instance each time a component mounts. */
 export function useLanguage(): Language {
-  return useTranslation().i18n.language as Language;
+  return useSyncExternalStore(subscribeToLanguage, getCurrentLanguage);
 }

@@ -37,20 +37,24 @@ export function useCalendarPeriod(view: CalendarView): CalendarPeriod {
   // Until a day is chosen, the selection follows today past midnight.
   const [chosenKey, setChosenKey] = useState<string | null>(null);
   const selectedKey = chosenKey ?? todayKey;
-  const selectedDate = parseISO(selectedKey);
+  const selectedDate = useMemo(() => parseISO(selectedKey), [selectedKey]);
   const eventsByDay = useMemo(() => groupEventsByDay(assignments), [assignments]);
 
-  const days = listVisibleDays(view, selectedDate, weekStart).map((date) => {
-    const key = getDayKey(date);
-    return {
-      key,
-      date,
-      events: eventsByDay[key] ?? [],
-      isToday: key === todayKey,
-      isSelected: key === selectedKey,
-      isInPeriod: view !== 'month' || isSameMonth(date, selectedDate),
-    };
-  });
+  const days = useMemo(
+    () =>
+      listVisibleDays(view, selectedDate, weekStart).map((date) => {
+        const key = getDayKey(date);
+        return {
+          key,
+          date,
+          events: eventsByDay[key] ?? [],
+          isToday: key === todayKey,
+          isSelected: key === selectedKey,
+          isInPeriod: view !== 'month' || isSameMonth(date, selectedDate),
+        };
+      }),
+    [view, selectedDate, weekStart, eventsByDay, todayKey, selectedKey],
+  );
 
   return {
     selectedDate,

@@ -1,29 +1,37 @@
 import { hasAccess } from '@centrespot/domain/users/abilities';
-import { Tabs } from 'expo-router';
+import { Tabs, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
+import { TabsFocusContext } from '@/shared/components/layout/FreezeWhileHidden';
 import { useIsWideScreen } from '@/shared/components/layout/useIsWideScreen';
 import { useCurrentUser } from '@/state/useCurrentUser';
-import { DESTINATIONS } from '../destinations';
+import { DESTINATIONS, listDestinations } from '../destinations';
+import { usePreloadedTabCount } from '../hooks/usePreloadedTabCount';
 import { TabBar } from './TabBar';
 import { TabScene } from './TabScene';
 
 export function TabsLayout(): ReactNode {
   const { role } = useCurrentUser();
   const isWideScreen = useIsWideScreen();
+  const isFocused = useIsFocused();
+  const destinations = listDestinations(role);
+  const preloadedCount = usePreloadedTabCount(destinations.length);
+  const preloadedNames = destinations.slice(0, preloadedCount).map(({ name }) => name);
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-      backBehavior="history"
-      tabBar={({ state }) =>
-        !isWideScreen && <TabBar activeName={state.routes[state.index]?.name} />
-      }
-    >
-      {DESTINATIONS.map(({ name, access }) => (
-        <Tabs.Protected key={name} guard={hasAccess(role, access)}>
-          <Tabs.Screen name={name} />
-        </Tabs.Protected>
-      ))}
-    </Tabs>
+    <TabsFocusContext value={isFocused}>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+        backBehavior="history"
+        tabBar={({ state }) =>
+          !isWideScreen && <TabBar activeName={state.routes[state.index]?.name} />
+        }
+      >
+        {DESTINATIONS.map(({ name, access }) => (
+          <Tabs.Protected key={name} guard={hasAccess(role, access)}>
+            <Tabs.Screen name={name} options={{ lazy: !preloadedNames.includes(name) }} />
+          </Tabs.Protected>
+        ))}
+      </Tabs>
+    </TabsFocusContext>
   );
 }

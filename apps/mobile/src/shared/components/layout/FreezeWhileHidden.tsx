@@ -1,7 +1,10 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Freeze } from 'react-freeze';
 import { Platform } from 'react-native';
+
+/** True inside the tabs while no screen covers them. An inactive tab then still has its layout. */
+export const TabsFocusContext = createContext(false);
 
 /**
  * Wrap every FlashList in this. On the web a covered screen has `display: none`, where the list
@@ -9,5 +12,6 @@ import { Platform } from 'react-native';
  */
 export function FreezeWhileHidden({ children }: { children: ReactNode }): ReactNode {
   const isFocused = useIsFocused();
-  return <Freeze freeze={Platform.OS === 'web' && !isFocused}>{children}</Freeze>;
+  const hasLayout = use(TabsFocusContext) || isFocused;
+  return <Freeze freeze={Platform.OS === 'web' && !hasLayout}>{children}</Freeze>;
 }
