@@ -10,7 +10,7 @@ export function formatBanner(options: DevOptions, logins: readonly User[]): stri
     : 'start with `npm run dev -- --lan`';
   return [
     '',
-    `  App      ${options.appUrl}`,
+    `  App      ${options.appUrl}${options.isBuilt ? '' : ' (the first load takes a minute to bundle)'}`,
     ...(options.isBuilt ? [] : [`  Phone    ${phoneDescription}`]),
     `  API      ${options.apiUrl}`,
     `  Mailbox  http://localhost:${options.mailboxPort}`,
