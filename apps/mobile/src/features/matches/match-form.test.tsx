@@ -24,6 +24,13 @@ async function openEditForm() {
   return app;
 }
 
+test('the only competition is preselected', async () => {
+  await new MatchApp().launch('/matches/new');
+
+  const name = `Competition: ${MATCH.competition.name}`;
+  expect(await screen.findByRole('button', { name })).toBeVisible();
+});
+
 test('the stadium follows the home team', async () => {
   await new MatchApp().launch('/matches/new');
 

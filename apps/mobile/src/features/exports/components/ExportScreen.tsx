@@ -61,7 +61,7 @@ export function ExportScreen(): ReactNode {
           {kind === 'referees' ? (
             <RefereeFilterFields form={form} />
           ) : (
-            <MatchFilterFields form={form} hasDetailFilters={kind !== 'matchCounts'} />
+            <MatchFilterFields form={form} isMatchCounts={kind === 'matchCounts'} />
           )}
           {kind !== 'sheet' && (
             <ChipField

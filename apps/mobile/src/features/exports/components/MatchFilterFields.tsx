@@ -1,3 +1,4 @@
+import { PERIOD_PRESETS } from '@centrespot/domain/exports/period';
 import { MATCH_STATUSES } from '@centrespot/domain/matches/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +9,15 @@ import { TwoColumns } from '@/shared/components/layout/TwoColumns';
 import type { ExportForm } from '../hooks/useExportForm';
 import { PeriodFields } from './PeriodFields';
 
+const PAST_PRESETS = PERIOD_PRESETS.filter((preset) => preset !== 'nextSevenDays');
+
 interface MatchFilterFieldsProps {
   form: ExportForm;
-  /** Adds the round, status, team and stadium to the period and the competition. */
-  hasDetailFilters: boolean;
+  /** Counts of completed matches take a past period and a competition, and no other filter. */
+  isMatchCounts: boolean;
 }
 
-export function MatchFilterFields({ form, hasDetailFilters }: MatchFilterFieldsProps): ReactNode {
+export function MatchFilterFields({ form, isMatchCounts }: MatchFilterFieldsProps): ReactNode {
   const { t } = useTranslation();
   const competitions = useCatalogOptions('competitions', { includesArchived: true });
   const teams = useCatalogOptions('teams', { includesArchived: true });
@@ -24,14 +27,14 @@ export function MatchFilterFields({ form, hasDetailFilters }: MatchFilterFieldsP
 
   return (
     <>
-      <PeriodFields form={form} />
+      <PeriodFields form={form} presets={isMatchCounts ? PAST_PRESETS : PERIOD_PRESETS} />
       <SelectField
         {...selectProps}
         name="competitionId"
         label={t('importing.fields.competition')}
         options={competitions}
       />
-      {hasDetailFilters && (
+      {!isMatchCounts && (
         <>
           <TwoColumns
             first={

@@ -1,5 +1,9 @@
 import { MINUTE_MS } from '@centrespot/domain/common/time';
-import { getPresetRange, PERIOD_PRESETS, type DayRange } from '@centrespot/domain/exports/period';
+import {
+  getPresetRange,
+  type DayRange,
+  type PeriodPreset,
+} from '@centrespot/domain/exports/period';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +16,12 @@ import { useServerNow } from '@/shared/sync/useServerNow';
 import { useSnapshot } from '@/shared/sync/useSnapshot';
 import type { ExportForm } from '../hooks/useExportForm';
 
-export function PeriodFields({ form: { control } }: { form: ExportForm }): ReactNode {
+interface PeriodFieldsProps {
+  form: ExportForm;
+  presets: readonly PeriodPreset[];
+}
+
+export function PeriodFields({ form: { control }, presets }: PeriodFieldsProps): ReactNode {
   const { t } = useTranslation();
   const now = useServerNow(MINUTE_MS);
   const { timeZone } = useSnapshot().association;
@@ -46,7 +55,7 @@ export function PeriodFields({ form: { control } }: { form: ExportForm }): React
         aria-label={t('exporting.filters.period')}
         className="flex-row flex-wrap gap-x-2"
       >
-        {PERIOD_PRESETS.map((preset) => {
+        {presets.map((preset) => {
           const range = getPresetRange(preset, now, timeZone);
           return (
             <Chip

@@ -1,8 +1,9 @@
 import { matchEndpoints } from '@centrespot/domain/matches/endpoints';
 import { createMatchSchema } from '@centrespot/domain/matches/schemas';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCatalogOptions } from '@/features/catalog/hooks/useCatalogOptions';
 import { useApiMutation } from '@/shared/api/useApiMutation';
 import { ErrorBanner } from '@/shared/components/feedback/ErrorBanner';
 import { showToast } from '@/shared/components/feedback/toast';
@@ -25,6 +26,13 @@ export function NewMatchScreen(): ReactNode {
     },
     onError: form.showServerErrors,
   });
+
+  const competitions = useCatalogOptions('competitions');
+  const onlyCompetitionId = competitions.length === 1 ? competitions[0]?.value : undefined;
+  const { setValue } = form;
+  useEffect(() => {
+    if (onlyCompetitionId) setValue('competitionId', onlyCompetitionId);
+  }, [onlyCompetitionId, setValue]);
 
   return (
     <Screen
