@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ContentScrollView } from '@/shared/components/layout/ContentScrollView';
+import { KeyboardAvoider } from '@/shared/components/layout/KeyboardAvoider';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 
@@ -19,11 +20,7 @@ export function SignInScreen(): ReactNode {
   }
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      className="flex-1"
-    >
+    <KeyboardAvoider bottomInset={insets.bottom}>
       <View
         role="main"
         className="flex-1"
@@ -40,6 +37,6 @@ export function SignInScreen(): ReactNode {
           )}
         </ContentScrollView>
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }

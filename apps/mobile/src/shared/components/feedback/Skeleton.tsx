@@ -18,8 +18,14 @@ export function Skeleton({ cardCount = 3 }: { cardCount?: number }): ReactNode {
           </View>
         ))}
       </Motion>
-      <View className="absolute left-0 right-0 top-0 h-28 justify-center">
-        <ActivityIndicator aria-label={t('common.states.loading')} color={getColor('lime')} />
+      {/* A phone's `ActivityIndicator` ignores `aria-label`. */}
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('common.states.loading')}
+        className="absolute left-0 right-0 top-0 h-28 justify-center"
+      >
+        <ActivityIndicator aria-hidden color={getColor('lime')} />
       </View>
     </View>
   );

@@ -2,9 +2,9 @@ import { CODE_LENGTH } from '@centrespot/domain/auth/one-time-code';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
-import { getColor } from '../../styles/theme';
 import { Icon } from '../ui/Icon';
 import { FieldFrame } from './FieldFrame';
+import { INPUT_THEME_PROPS } from './input-theme';
 import type { FormFieldProps } from './useSchemaForm';
 
 interface CodeFieldProps<Values extends FieldValues, Output> extends FormFieldProps<
@@ -34,6 +34,7 @@ export function CodeField<Values extends FieldValues, Output>({
       >
         <Icon name="key-outline" tone={isFilled ? 'lime' : 'grey'} />
         <TextInput
+          {...INPUT_THEME_PROPS}
           ref={ref}
           aria-label={label}
           aria-invalid={fieldState.invalid}
@@ -44,8 +45,7 @@ export function CodeField<Values extends FieldValues, Output>({
           autoFocus
           autoComplete="one-time-code"
           keyboardType="number-pad"
-          keyboardAppearance="dark"
-          cursorColor={getColor('lime')}
+          maxFontSizeMultiplier={1.5}
           style={{ textAlign: 'center' }}
           className="min-w-0 flex-1 py-3 pr-3 font-bold text-code tracking-[8px] text-white"
         />

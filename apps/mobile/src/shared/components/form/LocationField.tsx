@@ -5,10 +5,10 @@ import { useController, type FieldPath, type FieldValues } from 'react-hook-form
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { openInMaps } from '../../external-links';
-import { getColor } from '../../styles/theme';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { FieldFrame, getFieldBoxClasses } from './FieldFrame';
+import { INPUT_THEME_PROPS } from './input-theme';
 import type { FormFieldProps } from './useSchemaForm';
 
 interface LocationFieldProps<Values extends FieldValues, Output> extends Omit<
@@ -70,6 +70,7 @@ export function LocationField<Values extends FieldValues, Output>(
       <View className={getFieldBoxClasses({ hasError, isFocused })}>
         <Icon name="navigate-outline" size={18} tone={isFocused ? 'lime' : 'grey'} />
         <TextInput
+          {...INPUT_THEME_PROPS}
           ref={ref}
           aria-label={label}
           aria-invalid={hasError}
@@ -82,9 +83,6 @@ export function LocationField<Values extends FieldValues, Output>(
           // The numeric keypads lack a minus or a space. Android shows its full keyboard for this type.
           keyboardType="numbers-and-punctuation"
           autoCorrect={false}
-          keyboardAppearance="dark"
-          placeholderTextColor={getColor('faint')}
-          cursorColor={getColor('lime')}
           className="min-w-0 flex-1 py-3 font-regular text-input text-white"
         />
         {hasLocation && (

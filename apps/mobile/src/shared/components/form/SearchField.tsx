@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { getColor } from '../../styles/theme';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { getFieldBoxClasses } from './FieldFrame';
+import { INPUT_THEME_PROPS } from './input-theme';
 
 interface SearchFieldProps {
   label: string;
@@ -19,6 +19,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
     <View className={getFieldBoxClasses({ isFocused })}>
       <Icon name="search-outline" size={18} />
       <TextInput
+        {...INPUT_THEME_PROPS}
         role="searchbox"
         aria-label={label}
         placeholder={label}
@@ -30,9 +31,6 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
-        keyboardAppearance="dark"
-        placeholderTextColor={getColor('faint')}
-        cursorColor={getColor('lime')}
         className="min-w-0 flex-1 py-3 font-regular text-input text-white"
       />
       {value !== '' && (

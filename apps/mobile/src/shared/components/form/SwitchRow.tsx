@@ -42,7 +42,8 @@ export function SwitchRow({
       <Switch
         {...SWITCH_KEYBOARD_PROPS}
         {...THUMB_COLORS}
-        aria-label={label}
+        // A phone's `Switch` ignores `aria-label`.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={isDisabled}

@@ -2,9 +2,9 @@ import { countCharacters } from '@centrespot/domain/common/text';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { getColor } from '../../styles/theme';
 import { Icon, type IconName } from '../ui/Icon';
 import { FieldFrame, getFieldBoxClasses } from './FieldFrame';
+import { INPUT_THEME_PROPS } from './input-theme';
 import type { FormFieldProps } from './useSchemaForm';
 
 type InputProps = Pick<
@@ -53,6 +53,7 @@ export function TextField<Values extends FieldValues, Output>(
       <View className={getFieldBoxClasses({ hasError: fieldState.invalid, isFocused })}>
         {icon && <Icon name={icon} size={18} tone={isFocused ? 'lime' : 'grey'} />}
         <TextInput
+          {...INPUT_THEME_PROPS}
           {...inputProps}
           ref={ref}
           aria-label={label}
@@ -65,9 +66,6 @@ export function TextField<Values extends FieldValues, Output>(
             onBlur();
           }}
           onSubmitEditing={onSubmit && (() => onSubmit())}
-          keyboardAppearance="dark"
-          placeholderTextColor={getColor('faint')}
-          cursorColor={getColor('lime')}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={`min-w-0 flex-1 py-3 font-regular text-input text-white ${inputProps.multiline ? 'min-h-28' : ''}`}
         />

@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '@/state/useIsOnline';
 import { OfflineBar } from '../feedback/OfflineBar';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { DetailPaneContext } from './useCloseScreen';
 import { useIsWideScreen } from './useIsWideScreen';
 
@@ -29,12 +30,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
     paddingLeft: isWideScreen ? 0 : insets.left,
   };
   return (
-    // The keyboard covers the bottom inset, so the offset takes it out of the padding.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-padding.paddingBottom}
-      className="flex-1 bg-page"
-    >
+    <KeyboardAvoider bottomInset={padding.paddingBottom} className="bg-page">
       <View className="flex-1" style={padding}>
         {header}
         {!isOnline && !isInDetailPane && <OfflineBar />}
@@ -45,6 +41,6 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
           </View>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }

@@ -12,7 +12,7 @@ import { ContentScrollView } from './ContentScrollView';
 import { SheetFrame } from './SheetFrame';
 import { useHasLargeText } from './useHasLargeText';
 
-interface SheetProps {
+export interface SheetProps {
   title: string;
   subtitle?: string;
   icon?: IconName;

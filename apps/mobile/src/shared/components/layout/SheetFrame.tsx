@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, View } from 'react-native';
+import { Animated, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Motion } from '../ui/Motion';
 import { useFocusReturn } from './focus';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { useDragToDismiss } from './useDragToDismiss';
 import { useIsWideScreen } from './useIsWideScreen';
 
@@ -37,11 +38,7 @@ export function SheetFrame({
       aria-label={title}
       onRequestClose={onDismiss}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-bottomInset}
-        className="flex-1 bg-black/65"
-      >
+      <KeyboardAvoider bottomInset={bottomInset} className="bg-black/65">
         <View
           className={`flex-1 items-center ${isWideScreen ? 'justify-center' : 'justify-end'}`}
           style={{ paddingTop: insets.top }}
@@ -56,7 +53,7 @@ export function SheetFrame({
             animation={isWideScreen ? 'scaleIn' : 'slideUp'}
             style={{
               width: '100%',
-              maxWidth: 560,
+              maxWidth: isWideScreen ? 560 : 672,
               maxHeight: '90%',
               height: isTall ? 760 : undefined,
             }}
@@ -80,7 +77,7 @@ export function SheetFrame({
             </Animated.View>
           </Motion>
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </Modal>
   );
 }
