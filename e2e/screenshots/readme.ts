@@ -39,7 +39,7 @@ test.describe('at a desk', () => {
 
   test("the assigner's screens", async ({ openDemo }) => {
     const page = await openDemo('assigner');
-    await getButton(page, / v .*Sat 6 Mar 2027/)
+    await getButton(page, / v .*Fri 5 Mar 2027/)
       .first()
       .click();
     await page.getByRole('group', { name: 'Main referee' }).waitFor();

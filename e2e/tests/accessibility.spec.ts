@@ -1,10 +1,12 @@
 import { readdirSync } from 'node:fs';
 import { AxeBuilder } from '@axe-core/playwright';
 import { LOGINS } from '@centrespot/dev-server/logins';
+import { readSample } from '@centrespot/server/test/import-files';
 import { expect, type Page } from '@playwright/test';
 import { getButton } from '../support/actions';
 import { navigateTo, test, waitForScreen } from '../support/demo';
 import { DESK, PHONE } from '../support/fixtures';
+import { chooseFile, continueToStep } from '../support/imports';
 import { listScreenVisits, type ScreenVisit } from '../support/screens';
 
 const ROUTE_DIRECTORY = new URL('../../apps/mobile/src/app', import.meta.url);
@@ -54,6 +56,18 @@ test('the accessibility checks visit every route file', async ({ demo }) => {
   const visits = Object.values(await listScreenVisits(demo)).flat();
 
   expect(visits.map(({ route }) => route).sort()).toEqual(listRoutes().sort());
+});
+
+test('the steps of an import have no WCAG 2.2 AA violation', async ({ openDemo }) => {
+  const page = await openDemo('admin', '/import');
+  await chooseFile(page, 'fixtures.csv', readSample('fixtures'));
+  await page.getByRole('progressbar', { name: 'Columns' }).waitFor();
+  await expectNoViolations(page, 'Columns');
+
+  for (const step of ['Names', 'Preview'] as const) {
+    await continueToStep(page, step);
+    await expectNoViolations(page, step);
+  }
 });
 
 for (const viewport of [PHONE, DESK]) {

@@ -1,5 +1,6 @@
 import { canRequestRelease, hasOpenReleaseRequest } from '@centrespot/domain/assignments/status';
 import { ACTIVE_STATUSES, type RefereeAssignment } from '@centrespot/domain/assignments/types';
+import { upperFirst } from 'es-toolkit/string';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InfoCard } from '@/shared/components/cards/InfoCard';
@@ -49,7 +50,7 @@ export function AssignmentDetail({ assignment }: { assignment: RefereeAssignment
         <PushedHeader
           canRefresh
           title={t('assignment.title')}
-          subtitle={formatDate(match.kickoffAt, 'longDate')}
+          subtitle={upperFirst(formatDate(match.kickoffAt, 'longDate'))}
         />
       }
       footer={

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PressableCard } from '@/shared/components/cards/PressableCard';
+import { useHasLargeText } from '@/shared/components/layout/useHasLargeText';
 import type { IconName } from '@/shared/components/ui/Icon';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { Text } from '@/shared/components/ui/Text';
@@ -32,6 +33,7 @@ interface AttentionRowProps {
 
 export function AttentionRow({ item, isFirst, onPress }: AttentionRowProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { title, detail } = describeAttentionItem(item, t, useFormatDate());
   const action = t(`attention.actions.${item.kind}`);
   return (
@@ -42,15 +44,15 @@ export function AttentionRow({ item, isFirst, onPress }: AttentionRowProps): Rea
     >
       <IconTile {...KIND_ICONS[item.kind]} size={32} />
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
-          <Text size="secondary" weight="semibold" numberOfLines={3} className="flex-1">
+        <View className={hasLargeText ? '' : 'flex-row items-center gap-2'}>
+          <Text size="secondary" weight="semibold" className={hasLargeText ? '' : 'flex-1'}>
             {title}
           </Text>
           <Text size="caption" weight="bold" tone="lime">
             {action}
           </Text>
         </View>
-        <Text size="caption" tone="grey" numberOfLines={2}>
+        <Text size="caption" tone="grey" numberOfLines={hasLargeText ? 4 : 2}>
           {detail}
         </Text>
       </View>

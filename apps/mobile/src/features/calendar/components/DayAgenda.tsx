@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit/string';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssignmentRow } from '@/features/assignment/components/AssignmentRow';
@@ -11,7 +12,7 @@ export function DayAgenda({ day }: { day: CalendarDay }): ReactNode {
   const formatDate = useFormatDate();
   return (
     <>
-      <SectionHeading title={formatDate(day.date, 'longDate')} />
+      <SectionHeading title={upperFirst(formatDate(day.date, 'longDate'))} />
       {day.events.length === 0 && (
         <Text size="secondary" tone="grey">
           {t('calendar.emptyDay')}

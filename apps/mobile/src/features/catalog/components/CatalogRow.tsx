@@ -53,7 +53,7 @@ export function CatalogRow({ kind, entry }: { kind: CatalogKind; entry: CatalogE
         <Text weight="semibold" numberOfLines={2}>
           {entry.name}
         </Text>
-        <Text size="secondary" tone="grey" numberOfLines={1}>
+        <Text size="secondary" tone="grey" numberOfLines={2}>
           {entry.description}
         </Text>
         <EntryPills entry={entry} />

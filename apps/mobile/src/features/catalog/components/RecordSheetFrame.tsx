@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApiMutation } from '@/shared/api/useApiMutation';
 import { showToast } from '@/shared/components/feedback/toast';
+import { useAnnouncement } from '@/shared/components/feedback/useAnnouncement';
 import type { RecordForm } from '@/shared/components/form/useRecordForm';
 import { Sheet, type SheetProps } from '@/shared/components/layout/Sheet';
 import { Button } from '@/shared/components/ui/Button';
@@ -48,6 +49,7 @@ export function RecordSheetFrame({
       showToast({ title: t(`catalog.removal.${outcome}`, { name: recordToRemove?.name ?? '' }) });
     },
   });
+  useAnnouncement(recordToRemove ? t('catalog.removal.message') : undefined);
 
   function getSheetProps(): SheetProps {
     if (recordToRemove) {
@@ -80,7 +82,11 @@ export function RecordSheetFrame({
   // iOS can leave the outer one presented, where it takes every touch.
   return (
     <Sheet {...getSheetProps()}>
-      {recordToRemove && <Text tone="grey">{t('catalog.removal.message')}</Text>}
+      {recordToRemove && (
+        <Text role="alert" tone="grey">
+          {t('catalog.removal.message')}
+        </Text>
+      )}
       <View className="gap-4" style={{ display: recordToRemove ? 'none' : 'flex' }}>
         {record?.archived && <ArchivedBanner kind={kind} recordId={record.id} />}
         {children}

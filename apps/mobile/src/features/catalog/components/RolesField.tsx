@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CheckboxRow } from '@/shared/components/form/CheckboxRow';
 import { FieldFrame } from '@/shared/components/form/FieldFrame';
+import { useHasLargeText } from '@/shared/components/layout/useHasLargeText';
 import { MinimumCategoryChip } from './MinimumCategoryChip';
 
 export interface CompetitionValues extends Pick<
@@ -23,6 +24,7 @@ export function RolesField({
   control: Control<CompetitionValues, unknown, object>;
 }): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { field, fieldState } = useController({ control, name: 'roles' });
   const { value: roles, onChange: setRoles } = field;
   const { value: categories, onChange: setCategories } = useController({
@@ -47,8 +49,8 @@ export function RolesField({
     >
       <View className="rounded-xl bg-raised px-3 py-1">
         {CREW_ROLES.map((role) => (
-          <View key={role} className="flex-row items-center gap-2">
-            <View className="flex-1">
+          <View key={role} className="flex-row flex-wrap items-center gap-x-2">
+            <View className={hasLargeText ? 'basis-full' : 'flex-1'}>
               <CheckboxRow
                 label={t(`common.roles.${role}`)}
                 isChecked={roles.includes(role)}

@@ -15,6 +15,7 @@ import { useApiMutation } from '@/shared/api/useApiMutation';
 import { MenuRow } from '@/shared/components/cards/MenuRow';
 import { showToast } from '@/shared/components/feedback/toast';
 import { Sheet } from '@/shared/components/layout/Sheet';
+import { useIsCompact } from '@/shared/components/layout/useIsCompact';
 import { RoleBadge } from '@/shared/components/match/RoleBadge';
 import { StatusPill } from '@/shared/components/match/StatusPill';
 import { Icon } from '@/shared/components/ui/Icon';
@@ -28,6 +29,7 @@ function StepRow({ step, error }: { step: ReceiptStep; error: string | null }): 
   const { name, occurredAt } = step;
   const { t } = useTranslation();
   const formatDate = useFormatDate();
+  const isCompact = useIsCompact();
   const isDone = occurredAt !== null;
   return (
     <View role="listitem" className="gap-1">
@@ -36,12 +38,14 @@ function StepRow({ step, error }: { step: ReceiptStep; error: string | null }): 
           name={isDone ? 'checkmark-circle' : 'ellipse-outline'}
           tone={isDone ? 'cyan' : 'grey'}
         />
-        <Text size="secondary" weight="medium" tone={isDone ? 'white' : 'grey'} className="flex-1">
-          {t(`crew.receipts.steps.${name}`)}
-        </Text>
-        <Text size="secondary" tone="grey">
-          {isDone ? formatDate(occurredAt, 'shortDateTime') : t('crew.receipts.notYet')}
-        </Text>
+        <View className={`flex-1 ${isCompact ? '' : 'flex-row flex-wrap justify-between gap-x-2'}`}>
+          <Text size="secondary" weight="medium" tone={isDone ? 'white' : 'grey'}>
+            {t(`crew.receipts.steps.${name}`)}
+          </Text>
+          <Text size="secondary" tone="grey">
+            {isDone ? formatDate(occurredAt, 'shortDateTime') : t('crew.receipts.notYet')}
+          </Text>
+        </View>
       </View>
       {error !== null && (
         <Text size="caption" tone="red" selectable className="pl-7">

@@ -93,6 +93,7 @@ export function FileStep({ kind, onKindChange, onRead }: FileStepProps): ReactNo
               <Button
                 key={format}
                 size="pill"
+                className="grow"
                 variant="secondary"
                 icon="download-outline"
                 label={t(`importing.file.templates.${format}`)}

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useCatalog } from '@/features/catalog/hooks/useCatalog';
 import { QueryFrame } from '@/shared/components/feedback/QueryFrame';
 import { TextField } from '@/shared/components/form/TextField';
+import { useHasLargeText } from '@/shared/components/layout/useHasLargeText';
 import type { MatchField, MatchForm } from '../match-form';
 import { CatalogSelectField } from './CatalogSelectField';
 import { KickoffField } from './KickoffField';
@@ -14,6 +15,7 @@ import { KickoffField } from './KickoffField';
 export function MatchFields({ form }: { form: MatchForm }): ReactNode {
   const { control } = form;
   const { t } = useTranslation();
+  const shortFieldClasses = useHasLargeText() ? 'basis-full' : 'grow basis-40';
   const competitions = useCatalog('competitions');
   const teams = useCatalog('teams');
   const stadiums = useCatalog('stadiums');
@@ -55,10 +57,10 @@ export function MatchFields({ form }: { form: MatchForm }): ReactNode {
       <CatalogSelectField form={form} name="stadiumId" kind="stadiums" icon="location-outline" />
       <KickoffField control={control} />
       <View className="flex-row flex-wrap gap-x-3 gap-y-4">
-        <View className="grow basis-40">
+        <View className={shortFieldClasses}>
           <TextField control={control} name="round" label={getOptionalLabel('round')} />
         </View>
-        <View className="grow basis-40">
+        <View className={shortFieldClasses}>
           <TextField
             control={control}
             name="fixtureNo"

@@ -25,15 +25,17 @@ export function PostponedBanner({ match, reason }: PostponedBannerProps): ReactN
   return (
     <>
       <Banner icon="pause-circle-outline" title={t('matches.detail.postponed')} message={reason}>
-        <View className="mt-1 flex-row flex-wrap gap-2">
+        <View className="mt-1 max-w-sm flex-row flex-wrap gap-2">
           <Button
             size="pill"
+            className="grow"
             variant="warning"
             label={t('matches.detail.setNewDate')}
             onPress={() => openSheet({ sheet: 'date' })}
           />
           <Button
             size="pill"
+            className="grow"
             variant="secondary"
             label={t('matches.reinstate.action')}
             isBusy={reinstatement.isPending}

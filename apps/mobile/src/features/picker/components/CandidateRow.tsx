@@ -4,6 +4,7 @@ import type { MatchView } from '@centrespot/domain/matches/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View } from 'react-native';
+import { useIsCompact } from '@/shared/components/layout/useIsCompact';
 import { InitialsDisc } from '@/shared/components/ui/InitialsDisc';
 import { Pill } from '@/shared/components/ui/Pill';
 import { Text } from '@/shared/components/ui/Text';
@@ -54,6 +55,7 @@ interface CandidateRowProps {
 export function CandidateRow(props: CandidateRowProps): ReactNode {
   const { candidate, status, match, role, isDisabled, isSaving, onPress } = props;
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const { fullName, category, problems, facts, nearbyMatches, hasDeclined } = candidate;
   const tone = STATUS_TONES[status.kind];
   const statusLabel =
@@ -68,9 +70,9 @@ export function CandidateRow(props: CandidateRowProps): ReactNode {
       onPress={onPress}
       className={`gap-2 rounded-2xl border p-3 hover:border-edge active:opacity-70 ${status.kind === 'selected' ? 'border-lime' : 'border-raised'} ${isDisabled ? 'opacity-50' : ''}`}
     >
-      <View className="flex-row items-center gap-2.5">
-        <InitialsDisc name={fullName} size={30} tone={tone} />
-        <View className="flex-1">
+      <View className={isCompact ? 'gap-1.5' : 'flex-row items-center gap-2.5'}>
+        {!isCompact && <InitialsDisc name={fullName} size={30} tone={tone} />}
+        <View className={isCompact ? '' : 'flex-1'}>
           <Text weight="bold" numberOfLines={2}>
             {fullName}
           </Text>
@@ -80,7 +82,7 @@ export function CandidateRow(props: CandidateRowProps): ReactNode {
             </Text>
           )}
         </View>
-        <View className="max-w-[45%] flex-row">
+        <View className={`flex-row ${isCompact ? '' : 'max-w-[45%]'}`}>
           {isSaving ? (
             <ActivityIndicator aria-hidden color={getColor('lime')} />
           ) : (

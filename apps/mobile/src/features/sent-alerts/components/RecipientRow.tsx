@@ -21,7 +21,7 @@ export function RecipientRow({ recipient }: { recipient: AlertRecipient }): Reac
     >
       <InitialsDisc name={fullName} size={30} tone={readAt ? 'green' : 'grey'} />
       <View className="flex-1">
-        <Text weight="medium" numberOfLines={1}>
+        <Text weight="medium" numberOfLines={2}>
           {fullName}
         </Text>
         <Text size="caption" tone={readAt ? 'grey' : 'yellow'}>

@@ -18,7 +18,13 @@ export function FigureRow({ figures }: { figures: Figure[] }): ReactNode {
           <Text size="figure" weight="extrabold" tone={tone} maxFontSizeMultiplier={1.2}>
             {value}
           </Text>
-          <Text size="caption" weight="semibold" tone="grey" className="text-center">
+          <Text
+            size="caption"
+            weight="semibold"
+            tone="grey"
+            maxFontSizeMultiplier={1.5}
+            className="text-center"
+          >
             {label}
           </Text>
         </View>

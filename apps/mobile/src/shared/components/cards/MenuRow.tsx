@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { Tone } from '../../styles/theme';
+import { useIsCompact } from '../layout/useIsCompact';
 import { Icon, type IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
@@ -15,13 +16,14 @@ interface MenuRowProps {
 
 /** A row of a menu sheet or an information card that opens something. */
 export function MenuRow({ icon, label, description, tone, onPress }: MenuRowProps): ReactNode {
+  const isCompact = useIsCompact();
   return (
     <Pressable
       role="button"
       onPress={() => onPress()}
       className="min-h-11 flex-row items-center gap-3 rounded-xl active:opacity-70"
     >
-      <IconTile icon={icon} tone={tone} />
+      {!isCompact && <IconTile icon={icon} tone={tone} />}
       <View className="flex-1">
         <Text weight="semibold">{label}</Text>
         {description !== undefined && (

@@ -31,7 +31,7 @@ export function MessageCard({
     >
       <IconTile icon="megaphone-outline" size={40} tone={isUnread ? 'lime' : 'grey'} />
       <View className="flex-1 gap-1">
-        <Text weight={isUnread ? 'bold' : 'medium'} numberOfLines={hasLargeText ? 3 : 1}>
+        <Text weight={isUnread ? 'bold' : 'medium'} numberOfLines={hasLargeText ? 4 : 2}>
           {title}
         </Text>
         <Text size="secondary" tone="grey" numberOfLines={2}>

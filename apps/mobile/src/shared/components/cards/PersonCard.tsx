@@ -29,7 +29,7 @@ export function PersonCard({
   return (
     <PressableCard
       onPress={onPress}
-      className={`gap-3 rounded-3xl border bg-card p-4 ${isSelected ? 'border-lime' : 'border-raised'}`}
+      className={`grow gap-3 rounded-3xl border bg-card p-4 ${isSelected ? 'border-lime' : 'border-raised'}`}
     >
       <View className="flex-row items-center gap-3">
         <InitialsDisc name={name} tone={tone} />
@@ -37,12 +37,13 @@ export function PersonCard({
           <Text weight="extrabold" numberOfLines={2}>
             {name}
           </Text>
-          <Text size="secondary" tone="grey" numberOfLines={1}>
+          {/* An e-mail address has no space at which to wrap. */}
+          <Text size="secondary" tone="grey" numberOfLines={subtitle.includes(' ') ? 2 : 1}>
             {subtitle}
           </Text>
         </View>
       </View>
-      <View className="flex-row flex-wrap items-center gap-2">{badges}</View>
+      <View className="grow flex-row flex-wrap content-start items-center gap-2">{badges}</View>
       {children}
     </PressableCard>
   );

@@ -12,7 +12,10 @@ export function Skeleton({ cardCount = 3 }: { cardCount?: number }): ReactNode {
     <View>
       <Motion animation="pulse" style={{ gap: 8 }}>
         {range(cardCount).map((index) => (
-          <View key={index} className="h-28 justify-center gap-3 rounded-2xl bg-card p-4">
+          <View
+            key={index}
+            className="h-28 justify-center gap-3 rounded-2xl border border-raised bg-card p-4"
+          >
             <View className="h-4 w-2/5 rounded-full bg-raised" />
             <View className="h-3 w-1/4 rounded-full bg-raised" />
           </View>

@@ -47,8 +47,8 @@ export function DateTimeField<Values extends FieldValues, Output>({
 
   return (
     <FieldFrame label={label} hint={hint} error={getErrorMessage()}>
-      <View className={isStacked ? 'gap-3' : 'flex-row gap-3'}>
-        <View className={isStacked ? '' : 'flex-[3]'}>
+      <View className={isStacked ? 'gap-3' : 'flex-row flex-wrap gap-3'}>
+        <View className={isStacked ? '' : 'grow basis-40'}>
           <PickerInput
             mode="date"
             label={t('common.form.date', { label })}
@@ -57,7 +57,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
             onChange={(newDate) => field.onChange(joinParts(newDate, time))}
           />
         </View>
-        <View className={isStacked ? '' : 'flex-[2]'}>
+        <View className={isStacked ? '' : 'grow basis-32'}>
           <PickerInput
             mode="time"
             label={t('common.form.time', { label })}

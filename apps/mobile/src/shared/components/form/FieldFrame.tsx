@@ -19,8 +19,8 @@ export function getFieldBoxClasses({
   hasError?: boolean;
   isFocused?: boolean;
 }): string {
-  const restingBorder = hasError ? 'border-red' : 'border-edge';
-  return `min-h-12 flex-row items-center gap-2 rounded-xl border bg-raised px-3 ${isFocused ? 'border-lime' : restingBorder}`;
+  const validBorder = isFocused ? 'border-lime' : 'border-edge';
+  return `min-h-12 flex-row items-center gap-2 rounded-xl border bg-raised px-3 ${hasError ? 'border-red' : validBorder}`;
 }
 
 /** A field's label above its input, with the error or hint and the counter beneath. */
@@ -33,7 +33,7 @@ export function FieldFrame({ label, hint, error, counter, children }: FieldFrame
           {label}
         </Text>
         {counter !== undefined && (
-          <Text size="caption" tone="grey">
+          <Text size="caption" tone="grey" className="shrink-0">
             {counter}
           </Text>
         )}

@@ -54,7 +54,7 @@ export function SelectField<Values extends FieldValues, Output>(
           className={`flex-1 active:opacity-70 ${getFieldBoxClasses({ hasError: fieldState.invalid })}`}
         >
           {icon && <Icon name={icon} size={18} />}
-          <Text tone={selectedOption ? 'white' : 'faint'} numberOfLines={1} className="flex-1">
+          <Text tone={selectedOption ? 'white' : 'faint'} numberOfLines={2} className="my-2 flex-1">
             {displayedText}
           </Text>
           <Icon name="chevron-down" size={18} />

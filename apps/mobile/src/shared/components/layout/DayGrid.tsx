@@ -4,6 +4,7 @@ import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormatDate } from '../../i18n/useFormatDate';
 import { Text } from '../ui/Text';
+import { useIsWideScreen } from './useIsWideScreen';
 
 interface DayGridProps<Day> {
   /** Whole weeks. */
@@ -18,6 +19,7 @@ export function DayGrid<Day extends { date: Date }>({
   renderDay,
 }: DayGridProps<Day>): ReactNode {
   const formatDate = useFormatDate();
+  const isWideScreen = useIsWideScreen();
   return (
     <View role="radiogroup">
       <View aria-hidden className="flex-row py-1.5">
@@ -37,7 +39,10 @@ export function DayGrid<Day extends { date: Date }>({
       </View>
       {/* Cells are keyed by position, so that a change of month updates them without remounting. */}
       {chunk(days, DAYS_PER_WEEK).map((week, rowIndex) => (
-        <View key={rowIndex} className="flex-row">
+        <View
+          key={rowIndex}
+          className={`flex-row ${isWideScreen ? 'border-t border-raised py-0.5' : ''}`}
+        >
           {week.map((day, columnIndex) => (
             <Fragment key={columnIndex}>{renderDay(day)}</Fragment>
           ))}

@@ -6,6 +6,7 @@ import { Text } from '../ui/Text';
 import { RefreshButton } from './RefreshButton';
 import { MAX_HEADER_FONT_SCALE, ScreenTitle } from './ScreenTitle';
 import { DetailPaneContext, useCloseScreen } from './useCloseScreen';
+import { useIsCompact } from './useIsCompact';
 
 interface PushedHeaderProps {
   title: string;
@@ -28,6 +29,7 @@ export function PushedHeader({
   const { t } = useTranslation();
   const isInDetailPane = use(DetailPaneContext) !== null;
   const closeScreen = useCloseScreen();
+  const isCompact = useIsCompact();
   return (
     <View className="min-h-16 flex-row items-center gap-1 border-b border-raised px-2">
       <IconButton
@@ -36,8 +38,8 @@ export function PushedHeader({
         tone="white"
         onPress={onBack ?? closeScreen}
       />
-      <View className="flex-1">
-        <ScreenTitle title={title} size="header" />
+      <View className={`flex-1 py-1.5 ${canRefresh || actions ? '' : 'pr-2'}`}>
+        <ScreenTitle title={title} size={isCompact ? 'section' : 'header'} />
         {subtitle !== undefined && (
           <Text
             size="caption"

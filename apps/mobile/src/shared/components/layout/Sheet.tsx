@@ -11,6 +11,7 @@ import { Text } from '../ui/Text';
 import { ContentScrollView } from './ContentScrollView';
 import { SheetFrame } from './SheetFrame';
 import { useHasLargeText } from './useHasLargeText';
+import { useIsCompact } from './useIsCompact';
 
 export interface SheetProps {
   title: string;
@@ -37,16 +38,26 @@ function SheetHeader({
   subtitle,
   icon,
   tone,
-}: Pick<SheetProps, 'title' | 'subtitle' | 'icon' | 'tone'>): ReactNode {
+  maxLineCount,
+}: Pick<SheetProps, 'title' | 'subtitle' | 'icon' | 'tone'> & {
+  maxLineCount?: number;
+}): ReactNode {
+  const isCompact = useIsCompact();
   return (
     <View className="flex-row items-center gap-3">
-      {icon && <IconTile icon={icon} tone={tone} isRound />}
+      {icon && !isCompact && <IconTile icon={icon} tone={tone} isRound />}
       <View className="flex-1">
-        <Text role="heading" aria-level={2} size="header" weight="extrabold" numberOfLines={3}>
+        <Text
+          role="heading"
+          aria-level={2}
+          size="header"
+          weight="extrabold"
+          numberOfLines={maxLineCount}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text size="secondary" tone="grey" numberOfLines={3}>
+          <Text size="secondary" tone="grey" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         )}
@@ -63,11 +74,13 @@ function FooterButtons({
   action?: ButtonProps;
 }): ReactNode {
   const isStacked = useHasLargeText();
-  const buttonClasses = isStacked ? '' : 'flex-1';
+  // A long `action.label` takes width from the cancel button before it wraps.
+  const cancelClasses = isStacked ? '' : 'grow basis-[104px]';
+  const actionClasses = isStacked ? '' : 'min-w-[49%] shrink';
   return (
     <View className={isStacked ? 'flex-col-reverse gap-2' : 'flex-row gap-3'}>
-      <Button size="large" variant="secondary" className={buttonClasses} {...cancel} />
-      {action && <Button size="large" className={buttonClasses} {...action} />}
+      <Button size="large" variant="secondary" className={cancelClasses} {...cancel} />
+      {action && <Button size="large" className={actionClasses} {...action} />}
     </View>
   );
 }
@@ -99,7 +112,15 @@ export function Sheet(props: SheetProps): ReactNode {
     else onClose();
   }
 
-  const header = <SheetHeader title={title} subtitle={subtitle} icon={icon} tone={tone} />;
+  const header = (
+    <SheetHeader
+      title={title}
+      subtitle={subtitle}
+      icon={icon}
+      tone={tone}
+      maxLineCount={isHeaderPinned ? 3 : undefined}
+    />
+  );
   return (
     <SheetFrame
       title={title}

@@ -52,7 +52,7 @@ export function Button({
       disabled={isDisabled}
       // A busy button stays enabled, because disabling it would drop the keyboard focus.
       onPress={() => !isBusy && onPress()}
-      className={`flex-row items-center justify-center gap-2 py-2 active:opacity-70 ${SIZE_CLASSES[size]} ${variantClasses} ${isDisabled ? 'opacity-50' : ''} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 py-2 active:opacity-70 ${SIZE_CLASSES[size]} ${variantClasses} ${isDisabled ? 'opacity-50' : ''} ${className}`}
     >
       {isBusy && <ActivityIndicator aria-hidden color={getColor(tone)} />}
       {!isBusy && icon && <Icon name={icon} size={18} tone={tone} />}

@@ -34,7 +34,7 @@ export function Chip({
   };
   const content = (
     <View
-      className={`min-h-[34px] flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${isSelected ? 'border-lime bg-lime' : 'border-raised bg-card'}`}
+      className={`min-h-[34px] flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${isSelected ? 'border-lime bg-lime' : 'border-edge/50 bg-card'}`}
     >
       <Text size="secondary" weight="semibold" tone={tone} numberOfLines={1} className="shrink">
         {label}

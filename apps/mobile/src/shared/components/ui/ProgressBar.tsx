@@ -15,7 +15,12 @@ export function ProgressBar({
     <View aria-hidden className="h-1.5 overflow-hidden rounded-full bg-raised">
       <Motion
         animation="fill"
-        style={{ width: `${fraction * 100}%`, height: '100%', backgroundColor: getColor(tone) }}
+        style={{
+          width: `${fraction * 100}%`,
+          height: '100%',
+          borderRadius: 3,
+          backgroundColor: getColor(tone),
+        }}
       />
     </View>
   );

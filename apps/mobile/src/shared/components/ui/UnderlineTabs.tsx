@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsCompact } from '../layout/useIsCompact';
 import { Choice } from './Choice';
 import { Text } from './Text';
 
@@ -14,6 +15,7 @@ export function UnderlineTabs<Value extends string>({
   value,
   onChange,
 }: UnderlineTabsProps<Value>): ReactNode {
+  const widthClasses = useIsCompact() ? 'shrink grow px-1' : 'flex-1';
   return (
     <View role="tablist" className="flex-row border-b border-raised">
       {tabs.map((tab) => {
@@ -25,7 +27,7 @@ export function UnderlineTabs<Value extends string>({
             isSelected={isSelected}
             isTabStop={isSelected}
             onPress={() => onChange(tab.value)}
-            className={`-mb-px min-h-12 flex-1 items-center justify-center border-b-2 ${isSelected ? 'border-lime' : 'border-transparent'}`}
+            className={`-mb-px min-h-12 items-center justify-center border-b-2 ${widthClasses} ${isSelected ? 'border-lime' : 'border-transparent'}`}
           >
             <Text
               size="secondary"

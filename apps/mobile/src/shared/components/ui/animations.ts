@@ -15,7 +15,7 @@ export const ANIMATIONS = {
     timing: { ...ENTRANCE, animationDuration: '200ms' },
   },
   slideUp: {
-    keyframes: { from: { transform: 'translateY(400px)' } },
+    keyframes: { from: { opacity: 0, transform: 'translateY(400px)' } },
     timing: { ...ENTRANCE, animationDuration: '300ms' },
   },
   fill: {
