@@ -8,7 +8,7 @@ export type CandidateStatus =
   | { kind: 'available' | 'notAvailable' | 'notEligible' | 'inactive' | 'selected' }
   | { kind: 'picked' | 'drafted' | 'appointed'; role: CrewRole };
 
-/** Returns the most important thing to know about `candidate` when choosing for `role`. */
+/** Returns the most important fact about `candidate` when choosing for `role`. */
 export function getCandidateStatus(
   { id, crewSlot, active, problems }: Candidate,
   role: CrewRole,

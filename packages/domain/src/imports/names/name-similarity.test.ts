@@ -20,6 +20,10 @@ test('a shared generic word suggests nothing', () => {
   expect(findSimilar('FC Eastleigh')).toEqual([]);
 });
 
+test('a shared word for a venue suggests nothing', () => {
+  expect(createSimilarityIndex([{ name: 'Harwick Park' }])('Eastleigh Park')).toEqual([]);
+});
+
 test.each([
   ['Abbey Lane', 'Abbey Lane Stadium', true],
   ['Noex Arena', 'The Northern Express Community Stadium', true],

@@ -6,6 +6,8 @@ const GENERIC_WORDS = new Set(
   `the de del la le of fc afc cf sc ac as fk sk sv if il cd ud club stadium stadion estadio stade
   stadio arena ground`.split(/\s+/),
 );
+/** These tell "Abbey Lane" from "Abbey Road", but sharing one is no resemblance. */
+const VENUE_WORDS = new Set(['park', 'road', 'lane', 'street', 'field']);
 const MIN_SUGGESTION_SIMILARITY = 0.4;
 const MAX_SUGGESTION_COUNT = 3;
 /** A prefix that more records share, such as that of "United", distinguishes none of them. */
@@ -91,7 +93,12 @@ export function createSimilarityIndex<NamedRecord extends { name: string }>(
     const candidates = listKeys(words)
       .map((key) => entriesByKey.get(key) ?? [])
       .filter((entries) => entries.length <= MAX_RECORDS_PER_PREFIX);
+    const properWords = words.filter((word) => !VENUE_WORDS.has(word));
     return [...new Set(candidates.flat())]
+      .filter(
+        (entry) =>
+          getCoverage(properWords, entry.words) > 0 || getCoverage(entry.words, words) === 1,
+      )
       .map((entry) => ({
         record: entry.record,
         similarity: (getCoverage(words, entry.words) + getCoverage(entry.words, words)) / 2,

@@ -36,7 +36,7 @@ function listFlags(assignment: StaffAssignment, match: Match): Flag[] {
   return flags;
 }
 
-/** One pill for each thing that staff should know about an official beside their status. */
+/** One pill for each fact that staff should know about an official beside their status. */
 export function OfficialFlags({
   match,
   assignment,
