@@ -136,6 +136,17 @@ test('removing a record in use reports that it was archived', async () => {
   expect(await screen.findByText('Quay Park is in use, so it was archived')).toBeVisible();
 });
 
+test('cancelling a removal returns to the form with its input', async () => {
+  await openCatalog(`?kind=stadiums&edit=${quayPark.id}`);
+  await fillField('Name', 'New Quay Park');
+
+  await pressControl('Delete or archive');
+  expect(screen.queryByDisplayValue('New Quay Park')).toBeNull();
+  await pressControl('Cancel');
+
+  expect(screen.getByDisplayValue('New Quay Park')).toBeVisible();
+});
+
 test('an archived record is restored from the Archived filter', async () => {
   const app = await openCatalog('', { stadiums: [archivedStadium, quayPark] });
 

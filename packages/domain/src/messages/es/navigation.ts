@@ -11,7 +11,7 @@ export const navigation: TranslatedCatalog['navigation'] = {
     catalog: 'Catálogo',
     profile: 'Perfil',
   },
-  shortcuts: { board: 'Panel de jornada', fairness: 'Equidad', sentAlerts: 'Avisos' },
+  shortcuts: { board: 'Jornada', fairness: 'Equidad', sentAlerts: 'Avisos' },
   create: 'Crear',
   menuTitle: '¿Qué quieres hacer?',
   menu: {

@@ -42,7 +42,12 @@ export function AttentionTile({
         </Text>
         <Icon name={group.icon} size={18} tone={isEmpty ? 'faint' : group.tone} />
       </View>
-      <Text size="caption" weight="semibold" tone={isExpanded ? 'white' : 'grey'}>
+      <Text
+        size="caption"
+        weight="semibold"
+        tone={isExpanded ? 'white' : 'grey'}
+        maxFontSizeMultiplier={1.5}
+      >
         {label}
       </Text>
     </Pressable>

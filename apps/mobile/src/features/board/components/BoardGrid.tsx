@@ -27,13 +27,7 @@ function ColumnHeaders({ roles }: { roles: CrewRole[] }): ReactNode {
         <View key={role} role="columnheader" className="flex-1">
           <View className="flex-row items-center gap-1.5 px-3">
             <Dot tone={ROLE_TONES[role]} />
-            <Text
-              size="caption"
-              weight="semibold"
-              tone="grey"
-              numberOfLines={1}
-              className="shrink uppercase"
-            >
+            <Text size="caption" weight="semibold" tone="grey" className="shrink uppercase">
               {t(`common.roles.${role}`)}
             </Text>
           </View>

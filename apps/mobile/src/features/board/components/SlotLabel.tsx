@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsCompact } from '@/shared/components/layout/useIsCompact';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Text } from '@/shared/components/ui/Text';
 import type { SlotDescription } from '../describe-slot';
 
 export function SlotLabel({ title, detail, icon, tone, hasReferee }: SlotDescription): ReactNode {
+  const isCompact = useIsCompact();
   return (
     <View className="flex-1">
       <Text
         size="secondary"
         weight={hasReferee ? 'semibold' : 'regular'}
         tone={hasReferee ? 'white' : 'grey'}
-        numberOfLines={1}
+        numberOfLines={isCompact ? 2 : 1}
       >
         {title}
       </Text>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PressableCard } from '@/shared/components/cards/PressableCard';
+import { useHasLargeText } from '@/shared/components/layout/useHasLargeText';
 import { Icon } from '@/shared/components/ui/Icon';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { InitialsDisc } from '@/shared/components/ui/InitialsDisc';
@@ -38,17 +39,19 @@ function EntryPills({ entry }: { entry: CatalogEntry }): ReactNode {
 }
 
 export function CatalogRow({ kind, entry }: { kind: CatalogKind; entry: CatalogEntry }): ReactNode {
+  const hasLargeText = useHasLargeText();
   const tone = entry.archived ? 'grey' : 'lime';
   return (
     <PressableCard
       onPress={() => router.setParams({ kind, edit: entry.id })}
       className="flex-row items-center gap-3 rounded-xl bg-card p-3.5"
     >
-      {kind === 'teams' ? (
-        <InitialsDisc name={entry.name} tone={tone} />
-      ) : (
-        <IconTile icon={CATALOG_ICONS[kind]} tone={tone} size={44} />
-      )}
+      {!hasLargeText &&
+        (kind === 'teams' ? (
+          <InitialsDisc name={entry.name} tone={tone} />
+        ) : (
+          <IconTile icon={CATALOG_ICONS[kind]} tone={tone} size={44} />
+        ))}
       <View className="flex-1">
         <Text weight="semibold" numberOfLines={2}>
           {entry.name}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PressableCard } from '@/shared/components/cards/PressableCard';
+import { useHasLargeText } from '@/shared/components/layout/useHasLargeText';
 import { Icon, type IconName } from '@/shared/components/ui/Icon';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { Text } from '@/shared/components/ui/Text';
@@ -17,6 +18,7 @@ interface NameStatus {
 
 export function NameCard({ name, onPress }: { name: ImportName; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const formatValue = useFormatValue();
 
   function getStatus({ kind, resolution, record, suggestions }: ImportName): NameStatus {
@@ -38,15 +40,17 @@ export function NameCard({ name, onPress }: { name: ImportName; onPress: () => v
   return (
     <PressableCard onPress={onPress} className="flex-row items-center gap-3 rounded-xl bg-card p-3">
       <IconTile icon={icon} tone={tone} size={36} />
-      <View className="flex-1">
-        <Text weight="semibold">{name.name}</Text>
-        <Text size="caption" tone={tone}>
-          {text}
+      <View className={`flex-1 ${hasLargeText ? '' : 'flex-row items-center gap-3'}`}>
+        <View className={hasLargeText ? '' : 'flex-1'}>
+          <Text weight="semibold">{name.name}</Text>
+          <Text size="caption" tone={tone}>
+            {text}
+          </Text>
+        </View>
+        <Text size="caption" tone="faint">
+          {t('importing.names.rowCount', { count: name.rowCount })}
         </Text>
       </View>
-      <Text size="caption" tone="faint">
-        {t('importing.names.rowCount', { count: name.rowCount })}
-      </Text>
       <Icon name="chevron-forward" size={18} />
     </PressableCard>
   );

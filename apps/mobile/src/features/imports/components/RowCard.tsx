@@ -8,6 +8,7 @@ import type {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useHasLargeText } from '@/shared/components/layout/useHasLargeText';
 import { Pill } from '@/shared/components/ui/Pill';
 import { Text } from '@/shared/components/ui/Text';
 import type { Tone } from '@/shared/styles/theme';
@@ -53,6 +54,7 @@ interface RowCardProps {
 export function RowCard({ kind, row, children }: RowCardProps): ReactNode {
   const { t } = useTranslation();
   const formatValue = useFormatValue();
+  const hasLargeText = useHasLargeText();
   const { outcome, values, problem, notes = [], changes = [] } = row;
   const { homeTeam = '?', awayTeam = '?' } = values;
   const hasTeam = values.homeTeam !== undefined || values.awayTeam !== undefined;
@@ -66,8 +68,8 @@ export function RowCard({ kind, row, children }: RowCardProps): ReactNode {
 
   return (
     <View role="group" aria-label={lineLabel} className="gap-2 rounded-xl bg-card p-3.5">
-      <View className="flex-row items-start gap-3">
-        <View className="flex-1 gap-0.5">
+      <View className={hasLargeText ? 'gap-2' : 'flex-row items-start gap-3'}>
+        <View className={`gap-0.5 ${hasLargeText ? '' : 'flex-1'}`}>
           <Text weight="semibold">{title ?? lineLabel}</Text>
           {values.kickoffAt !== undefined && (
             <Text size="secondary" weight="semibold" tone="lime">
@@ -80,7 +82,9 @@ export function RowCard({ kind, row, children }: RowCardProps): ReactNode {
             </Text>
           )}
         </View>
-        <View className="items-end gap-1.5">
+        <View
+          className={hasLargeText ? 'flex-row flex-wrap items-center gap-3' : 'items-end gap-1.5'}
+        >
           <Pill label={t(`importing.outcomes.${outcome}`)} tone={OUTCOME_TONES[outcome]} />
           {title !== undefined && (
             <Text size="caption" tone="faint">

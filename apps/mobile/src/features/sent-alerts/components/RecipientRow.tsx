@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PressableCard } from '@/shared/components/cards/PressableCard';
+import { useHasLargeText } from '@/shared/components/layout/useHasLargeText';
 import { Icon } from '@/shared/components/ui/Icon';
 import { InitialsDisc } from '@/shared/components/ui/InitialsDisc';
 import { Text } from '@/shared/components/ui/Text';
@@ -12,6 +13,7 @@ import { useFormatDate } from '@/shared/i18n/useFormatDate';
 /** Opens the referee, whom staff can then call. */
 export function RecipientRow({ recipient }: { recipient: AlertRecipient }): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const formatDate = useFormatDate();
   const { userId, fullName, readAt } = recipient;
   return (
@@ -19,7 +21,7 @@ export function RecipientRow({ recipient }: { recipient: AlertRecipient }): Reac
       onPress={() => router.push(`/referees/${userId}`)}
       className="flex-row items-center gap-3 rounded-xl bg-card px-3.5 py-2.5"
     >
-      <InitialsDisc name={fullName} size={30} tone={readAt ? 'green' : 'grey'} />
+      {!hasLargeText && <InitialsDisc name={fullName} size={30} tone={readAt ? 'green' : 'grey'} />}
       <View className="flex-1">
         <Text weight="medium" numberOfLines={2}>
           {fullName}

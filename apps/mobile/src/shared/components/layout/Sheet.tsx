@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Tone } from '../../styles/theme';
 import { Banner } from '../feedback/Banner';
 import { ErrorBanner } from '../feedback/ErrorBanner';
@@ -12,6 +12,9 @@ import { ContentScrollView } from './ContentScrollView';
 import { SheetFrame } from './SheetFrame';
 import { useHasLargeText } from './useHasLargeText';
 import { useIsCompact } from './useIsCompact';
+
+/** Excludes a phone in landscape. */
+const PINNED_HEADER_MIN_WINDOW_HEIGHT = 500;
 
 export interface SheetProps {
   title: string;
@@ -102,8 +105,10 @@ export function Sheet(props: SheetProps): ReactNode {
     children,
   } = props;
   const { t } = useTranslation();
-  // With large text, a pinned header would leave no room between the keyboard and the footer.
-  const isHeaderPinned = !useHasLargeText() || Boolean(searchField);
+  const { height } = useWindowDimensions();
+  // Otherwise a pinned header would leave no room for the content once the keyboard is open.
+  const hasRoomForHeader = !useHasLargeText() && height >= PINNED_HEADER_MIN_WINDOW_HEIGHT;
+  const isHeaderPinned = hasRoomForHeader || Boolean(searchField);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function requestClose(): void {

@@ -48,7 +48,7 @@ export function FeatureCard(props: FeatureCardProps): ReactNode {
         </Text>
       </TeamPair>
       <View className="items-center gap-1">
-        <View className="max-w-full flex-row items-center gap-1">
+        <View className="max-w-full flex-row flex-wrap items-center justify-center gap-1">
           <Icon name="location-outline" size={14} />
           <Text size="secondary" tone="grey" className="shrink text-center">
             {match.stadium.name}

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useFormatDate } from '../../i18n/useFormatDate';
 import type { Tone } from '../../styles/theme';
 import { PressableCard } from '../cards/PressableCard';
+import { useHasLargeText } from '../layout/useHasLargeText';
 import { InitialsDisc } from '../ui/InitialsDisc';
 import { Text } from '../ui/Text';
 
@@ -30,36 +31,10 @@ function TeamLine({ name, tone }: { name: string; tone: Tone }): ReactNode {
   );
 }
 
-export function FixtureRow({
-  match,
-  onPress,
-  isSelected,
-  footer,
-  footerDescription,
-}: FixtureRowProps): ReactNode {
-  const { t } = useTranslation();
+function DateColumn({ kickoffAt }: Pick<MatchView, 'kickoffAt'>): ReactNode {
   const formatDate = useFormatDate();
-  const { kickoffAt, stadium } = match;
-  const nameParts = [
-    formatFixture(match, t),
-    formatDate(kickoffAt, 'dateTime'),
-    stadium.name,
-    footerDescription,
-  ];
   return (
-    <PressableCard
-      onPress={onPress}
-      accessibleName={nameParts.filter(Boolean).join(', ')}
-      className={`flex-row items-center gap-3 rounded-xl border bg-card p-3.5 ${isSelected ? 'border-lime' : 'border-card'}`}
-    >
-      <View className="flex-1 gap-1.5">
-        <TeamLine name={match.homeTeam.name} tone="lime" />
-        <TeamLine name={match.awayTeam.name} tone="cyan" />
-        <Text size="caption" tone="faint" numberOfLines={2}>
-          {formatCompetitionAndRound(match, t)} · {stadium.name}
-        </Text>
-        {footer && <View className="mt-0.5 flex-row flex-wrap items-center gap-2">{footer}</View>}
-      </View>
+    <>
       <View className="h-14 w-px bg-raised" />
       <View className="min-w-12 items-center">
         <Text size="caption" tone="grey" className="uppercase">
@@ -75,6 +50,47 @@ export function FixtureRow({
           {formatDate(kickoffAt, 'time')}
         </Text>
       </View>
+    </>
+  );
+}
+
+export function FixtureRow({
+  match,
+  onPress,
+  isSelected,
+  footer,
+  footerDescription,
+}: FixtureRowProps): ReactNode {
+  const { t } = useTranslation();
+  const formatDate = useFormatDate();
+  const hasLargeText = useHasLargeText();
+  const { kickoffAt, stadium } = match;
+  const nameParts = [
+    formatFixture(match, t),
+    formatDate(kickoffAt, 'dateTime'),
+    stadium.name,
+    footerDescription,
+  ];
+  return (
+    <PressableCard
+      onPress={onPress}
+      accessibleName={nameParts.filter(Boolean).join(', ')}
+      className={`flex-row items-center gap-3 rounded-xl border bg-card p-3.5 ${isSelected ? 'border-lime' : 'border-card'}`}
+    >
+      <View className="flex-1 gap-1.5">
+        {hasLargeText && (
+          <Text size="secondary" weight="bold" tone="lime">
+            {formatDate(kickoffAt, 'shortDateTime')}
+          </Text>
+        )}
+        <TeamLine name={match.homeTeam.name} tone="lime" />
+        <TeamLine name={match.awayTeam.name} tone="cyan" />
+        <Text size="caption" tone="faint" numberOfLines={hasLargeText ? 4 : 2}>
+          {formatCompetitionAndRound(match, t)} · {stadium.name}
+        </Text>
+        {footer && <View className="mt-0.5 flex-row flex-wrap items-center gap-2">{footer}</View>}
+      </View>
+      {!hasLargeText && <DateColumn kickoffAt={kickoffAt} />}
     </PressableCard>
   );
 }

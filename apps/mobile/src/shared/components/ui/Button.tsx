@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { getColor, type Tone } from '../../styles/theme';
+import { useHasLargeText } from '../layout/useHasLargeText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -44,6 +45,7 @@ export function Button({
   className = '',
 }: ButtonProps): ReactNode {
   const { className: variantClasses, tone } = VARIANTS[variant];
+  const hasLargeText = useHasLargeText();
   return (
     <Pressable
       role="button"
@@ -55,7 +57,7 @@ export function Button({
       className={`max-w-full flex-row items-center justify-center gap-2 py-2 active:opacity-70 ${SIZE_CLASSES[size]} ${variantClasses} ${isDisabled ? 'opacity-50' : ''} ${className}`}
     >
       {isBusy && <ActivityIndicator aria-hidden color={getColor(tone)} />}
-      {!isBusy && icon && <Icon name={icon} size={18} tone={tone} />}
+      {!isBusy && !hasLargeText && icon && <Icon name={icon} size={18} tone={tone} />}
       <Text
         size={size === 'pill' ? 'secondary' : 'body'}
         weight="bold"
