@@ -1,15 +1,24 @@
-import { fileURLToPath } from 'node:url';
+import { mkdir, writeFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import UPNG from 'upng-js';
 import { getButton, openTab } from '../support/actions';
 import { test, waitForScreen } from '../support/demo';
 import { DESK } from '../support/fixtures';
 
 const OUTPUT_DIRECTORY = new URL('../../docs/screenshots/', import.meta.url);
+const PALETTE_SIZE = 256;
+
+/** Converts `png` to indexed colour, which more than halves its size. */
+function compressPng(png: Buffer) {
+  const image = UPNG.decode(new Uint8Array(png).buffer);
+  return Buffer.from(UPNG.encode(UPNG.toRGBA8(image), image.width, image.height, PALETTE_SIZE));
+}
 
 async function saveScreenshot(page: Page, name: string) {
   await waitForScreen(page);
   await page.mouse.move(0, 0);
-  await page.screenshot({ path: fileURLToPath(new URL(`${name}.png`, OUTPUT_DIRECTORY)) });
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  await writeFile(new URL(`${name}.png`, OUTPUT_DIRECTORY), compressPng(await page.screenshot()));
 }
 
 test.describe('on a phone', () => {
