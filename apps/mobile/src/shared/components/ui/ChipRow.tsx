@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { useIsWideScreen } from '../layout/useIsWideScreen';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-/** Scrolls sideways from gutter to gutter on a phone. It wraps at a desk, where a mouse cannot. */
+/** The width of `max-w-2xl`. In a wider window, the content stops short of the edges. */
+const MAX_SCROLLING_WINDOW_WIDTH = 672;
+
+/** Scrolls sideways from gutter to gutter on a phone. It wraps on a tablet and at a desk. */
 export function ChipRow({ children }: { children: ReactNode }): ReactNode {
-  const isWideScreen = useIsWideScreen();
-  if (isWideScreen) return <View className="flex-row flex-wrap gap-x-2">{children}</View>;
+  const { width } = useWindowDimensions();
+  if (width > MAX_SCROLLING_WINDOW_WIDTH) {
+    return <View className="flex-row flex-wrap gap-x-2">{children}</View>;
+  }
   return (
     <ScrollView
       horizontal
