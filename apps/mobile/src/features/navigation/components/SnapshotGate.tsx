@@ -2,13 +2,13 @@ import { MINUTE_MS, SECOND_MS } from '@centrespot/domain/common/time';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useSignOut } from '@/features/auth/hooks/useSignOut';
 import { useRuntime } from '@/providers/runtime-context';
 import { getErrorMessage } from '@/shared/api/errors';
 import { EmptyState } from '@/shared/components/feedback/EmptyState';
+import { Spinner } from '@/shared/components/feedback/Spinner';
 import { Logo } from '@/shared/components/ui/Logo';
-import { getColor } from '@/shared/styles/theme';
 import { SnapshotContext } from '@/shared/sync/useSnapshot';
 import { useIsOnline } from '@/state/useIsOnline';
 
@@ -41,7 +41,7 @@ export function SnapshotGate({ children }: { children: ReactNode }): ReactNode {
           secondaryAction={{ label: t('auth.signOut'), onPress: signOut }}
         />
       ) : (
-        <ActivityIndicator aria-label={t('common.states.loading')} color={getColor('lime')} />
+        <Spinner />
       )}
     </View>
   );

@@ -1,13 +1,11 @@
 import { range } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
-import { getColor } from '../../styles/theme';
+import { View } from 'react-native';
 import { Motion } from '../ui/Motion';
+import { Spinner } from './Spinner';
 
 /** Card-shaped placeholders around a spinner. */
 export function Skeleton({ cardCount = 3 }: { cardCount?: number }): ReactNode {
-  const { t } = useTranslation();
   return (
     <View>
       <Motion animation="pulse" style={{ gap: 8 }}>
@@ -21,15 +19,7 @@ export function Skeleton({ cardCount = 3 }: { cardCount?: number }): ReactNode {
           </View>
         ))}
       </Motion>
-      {/* A phone's `ActivityIndicator` ignores `aria-label`. */}
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t('common.states.loading')}
-        className="absolute left-0 right-0 top-0 h-28 justify-center"
-      >
-        <ActivityIndicator aria-hidden color={getColor('lime')} />
-      </View>
+      <Spinner className="absolute left-0 right-0 top-0 h-28 justify-center" />
     </View>
   );
 }

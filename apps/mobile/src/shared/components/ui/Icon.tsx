@@ -12,5 +12,6 @@ interface IconProps {
 
 /** Decorative: the control or text beside it carries the name. */
 export function Icon({ name, size = 20, tone = 'grey' }: IconProps): ReactNode {
-  return <Ionicons name={name} size={size} color={getColor(tone)} aria-hidden />;
+  // iOS builds a parent's name from its children, and would use the glyph in place of a missing label.
+  return <Ionicons name={name} size={size} color={getColor(tone)} aria-hidden aria-label=" " />;
 }
