@@ -1,6 +1,7 @@
 const PLATFORMS = ['ios', 'android'];
 
 module.exports = {
+  maxWorkers: PLATFORMS.length,
   testTimeout: 120_000,
   projects: PLATFORMS.map((platform) => ({
     displayName: platform,

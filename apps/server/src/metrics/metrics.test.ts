@@ -6,6 +6,7 @@ import { deliverMail } from '../../test/mail';
 import { startTestServer, testLogger } from '../../test/test-server';
 import { openPostgresStore } from '../store/postgres/postgres-store';
 import { StoreUnavailableError } from '../store/store';
+import { deliveryLagHistogram } from './instruments';
 
 const METRICS_TOKEN = 'a-long-random-metrics-token';
 
@@ -77,6 +78,7 @@ describe('GET /metrics', () => {
   });
 
   test('reports the delivery lag of mail', async ({ department, server, scraper }) => {
+    deliveryLagHistogram.reset();
     await department.createReferee();
 
     await deliverMail(server, 7000);

@@ -1,6 +1,7 @@
 import { accountEndpoints } from '@centrespot/domain/account/endpoints';
 import { profileEndpoints } from '@centrespot/domain/users/endpoints';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { fillField, pressControl } from '../../../test/interactions';
 import { TestApp } from '../../../test/test-app';
 
@@ -44,12 +45,14 @@ test('choosing a lead time saves it', async () => {
 test('a preference that cannot be saved reverts with a message', async () => {
   app.server.isReachable = false;
 
-  fireEvent(screen.getByRole('switch', { name: 'Reminders by e-mail' }), 'valueChange', false);
+  fireEvent(screen.getByLabelText('Reminders by e-mail'), 'valueChange', false);
 
   expect(await screen.findByText(/server cannot be reached/)).toBeVisible();
-  expect(
-    await screen.findByRole('switch', { name: 'Reminders by e-mail', checked: true }),
-  ).toBeVisible();
+  // Testing Library does not know Android's native switch, which names its value `on`.
+  const valueProp = Platform.OS === 'android' ? 'on' : 'value';
+  await waitFor(() =>
+    expect(screen.getByLabelText('Reminders by e-mail')).toHaveProp(valueProp, true),
+  );
 });
 
 test("one's own data is handed to the device as a file", async () => {
