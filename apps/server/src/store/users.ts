@@ -8,6 +8,7 @@ export interface UserFilter extends PageFilter {
   licenceNos?: readonly string[];
   roles?: readonly UserRole[];
   active?: boolean;
+  isInvited?: boolean;
   category?: Category;
   calendarFeedTokenHash?: string;
   /** Each must be a substring of `getUserSearchText`. */

@@ -100,6 +100,13 @@ describeStoreContract('users', (test) => {
     ]);
   });
 
+  test('list filters by whether a user was invited', async ({ store }) => {
+    const uninvitedUser = await saveUser(store, { invitedAt: null });
+    await saveUser(store, { invitedAt: uninvitedUser.createdAt });
+
+    expect(await store.users.list({ isInvited: false })).toEqual([uninvitedUser]);
+  });
+
   test('lockForChange returns the records with their incremented versions', async ({ store }) => {
     const user = await saveUser(store, { syncVersion: 4 });
 

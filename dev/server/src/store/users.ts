@@ -14,6 +14,7 @@ export function createUserRepository({ users }: SharedTables): UserRepository {
         isOneOf(user.licenceNo && foldCase(user.licenceNo), filter.licenceNos?.map(foldCase)) &&
         isOneOf(user.role, filter.roles) &&
         isEqualTo(user.active, filter.active) &&
+        isEqualTo(user.invitedAt !== null, filter.isInvited) &&
         isEqualTo(user.category, filter.category) &&
         isEqualTo(user.calendarFeedTokenHash, filter.calendarFeedTokenHash) &&
         (filter.searchTerms ?? []).every((term) => getUserSearchText(user).includes(term)),

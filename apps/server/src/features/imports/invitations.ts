@@ -7,8 +7,8 @@ function isUninvited({ active, invitedAt }: UserRecord): boolean {
   return active && invitedAt === null;
 }
 
-export async function listUninvitedReferees({ store }: SystemContext): Promise<UserRecord[]> {
-  return (await store.users.list({ roles: ['referee'], active: true })).filter(isUninvited);
+export function listUninvitedReferees({ store }: SystemContext): Promise<UserRecord[]> {
+  return store.users.list({ roles: ['referee'], active: true, isInvited: false });
 }
 
 /** Returns the number of invitations. A repeated or concurrent call invites nobody twice. */

@@ -35,6 +35,9 @@ function buildListQuery(
         matchAny('licenceKey', filter.licenceNos?.map(foldCase)),
         matchAny('role', filter.roles),
         compareColumn('active', '=', filter.active),
+        filter.isInvited === undefined
+          ? undefined
+          : sql<SqlBool>`("invitedAt" is not null) = ${filter.isInvited}`,
         compareColumn('category', '=', filter.category),
         compareColumn('calendarFeedTokenHash', '=', filter.calendarFeedTokenHash),
         // A search term holds only letters and digits, so it cannot contain a wildcard.
