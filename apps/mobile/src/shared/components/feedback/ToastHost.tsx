@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 import { currentToast, type Toast } from './toast';
 
 const DISPLAY_DURATION_MS = 5 * SECOND_MS;
-/** A toast lies over the header, which is the one part of a screen that never holds news. */
+/** A toast covers the header's title, so that banners and the Back button stay visible. */
 const TOP_MARGIN = 6;
 
 const APPEARANCES = {
@@ -77,7 +77,7 @@ export function ToastHost(): ReactNode {
     <View
       role="status"
       pointerEvents="box-none"
-      className="absolute left-2 right-2 items-center"
+      className="absolute left-14 right-2 items-center"
       style={{ top: insets.top + TOP_MARGIN }}
     >
       {toast && <ToastCard {...toast} />}
