@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import type { Environment } from '../src/settings';
+import { START_FLAGS } from './start-flags';
 import { TEST_ENVIRONMENT } from './test-server';
 
 const ENTRY_PATH = fileURLToPath(new URL('../dist/main.js', import.meta.url));
@@ -17,7 +18,7 @@ export class ServerProcess {
 
   async start() {
     const PORT = new URL(this.url).port;
-    const child = spawn(process.execPath, [ENTRY_PATH], {
+    const child = spawn(process.execPath, [...START_FLAGS, ENTRY_PATH], {
       env: {
         ...process.env,
         ...TEST_ENVIRONMENT,
