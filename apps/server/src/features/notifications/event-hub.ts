@@ -1,6 +1,7 @@
 import { chunk, forEachAsync, groupBy, uniqBy } from 'es-toolkit/array';
 import { observeDeliveryLag, openStreamGauge } from '../../metrics/instruments';
 import type { Services } from '../../services';
+import type { NotificationCursor } from '../../store/notifications';
 import type { StoreEvent } from '../../store/store';
 import type { EventStream } from './event-stream';
 import { toPushMessages } from './push-messages';
@@ -9,7 +10,7 @@ import { resolveNotifications } from './resolve-notifications';
 const MAX_STREAMS_PER_USER = 20;
 /** In a broadcast, clients receive one batch while the next is being read. */
 const DELIVERY_BATCH_SIZE = 500;
-const DELIVERY_CONCURRENCY = 2;
+const DELIVERY_CONCURRENCY = 4;
 
 /**
  * Holds the event streams of this process and feeds them from the store. Whenever it may have
@@ -119,18 +120,21 @@ export class EventHub {
   }
 }
 
+/** One cursor per user, at the lowest `sequence` among their streams. */
+function listCursors(streams: readonly EventStream[]): NotificationCursor[] {
+  const sequenceByUserId = new Map<string, number>();
+  for (const { userId, sequence } of streams) {
+    sequenceByUserId.set(userId, Math.min(sequence, sequenceByUserId.get(userId) ?? sequence));
+  }
+  return [...sequenceByUserId].map(([userId, sequence]) => ({ userId, sequence }));
+}
+
 /** Sends each stream the notifications after its `sequence`, as one event. */
 async function deliverNotifications(
   { store, clock }: Services,
   streams: EventStream[],
 ): Promise<void> {
-  const cursors = Object.entries(groupBy(streams, ({ userId }) => userId)).map(
-    ([userId, userStreams]) => ({
-      userId,
-      sequence: Math.min(...userStreams.map(({ sequence }) => sequence)),
-    }),
-  );
-  const records = await store.notifications.listAfter(cursors);
+  const records = await store.notifications.listAfter(listCursors(streams));
   const notifications = await resolveNotifications({ store, now: clock.getNow() }, records);
   const notificationsByUserId = groupBy(notifications, ({ record }) => record.userId);
   const lastSequenceByUserId = new Map(records.map(({ userId, sequence }) => [userId, sequence]));

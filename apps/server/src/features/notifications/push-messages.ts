@@ -8,7 +8,7 @@ export function toPushMessages(notifications: readonly ResolvedNotification[]): 
     const { id, leadHours } = notification.record;
     if (notification.kind === 'invitation') return [];
     if (notification.kind === 'alert') {
-      return [{ id, kind: 'alert', alert: { ...notification.alert, readAt: null } }];
+      return [{ id, kind: 'alert', alert: { readAt: null, ...notification.alert } }];
     }
     const { id: assignmentId, match, role } = notification.assignment;
     return [
