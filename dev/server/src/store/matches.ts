@@ -34,7 +34,7 @@ function listCrewRows({ assignments, users }: SharedTables, match: Match): CrewR
       getSortKey: ({ creationIndex }) => creationIndex,
     })
     .map((record) => ({
-      ...pick(record, ['id', 'refereeId', 'role', 'status', 'respondBy']),
+      ...pick(record, ['refereeId', 'role', 'status', 'respondBy']),
       fullName: getReferencedRow(users, record.refereeId).fullName,
     }));
 }

@@ -30,7 +30,7 @@ export function summarizeCrew(crewRows: readonly CrewRow[], now: Timestamp): Cre
     const row = findLatestAssignment(crewRows, role);
     if (!row) return [];
     const status = getAssignmentStatus(row, now);
-    return { assignmentId: row.id, role, status, refereeId: row.refereeId, fullName: row.fullName };
+    return { role, status, refereeId: row.refereeId, fullName: row.fullName };
   });
 }
 

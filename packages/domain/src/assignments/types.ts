@@ -67,16 +67,13 @@ export interface RefereeAssignment extends Assignment {
 
 /** An assignment joined with its referee, reduced to the fields that crew lists need. */
 export interface CrewRow
-  extends
-    Pick<Assignment, 'id' | 'refereeId' | 'role' | 'status' | 'respondBy'>,
-    Pick<User, 'fullName'> {}
+  extends Pick<Assignment, 'refereeId' | 'role' | 'status' | 'respondBy'>, Pick<User, 'fullName'> {}
 
 /** An active assignment and its referee, reduced to the fields that decide a `CrewMember`. */
 export interface CrewmateRow
   extends Pick<Assignment, 'role' | 'status'>, Pick<User, 'fullName' | 'phone' | 'sharesPhone'> {}
 
 export interface CrewSlotSummary {
-  assignmentId: string;
   role: CrewRole;
   status: AssignmentStatus;
   refereeId: string;

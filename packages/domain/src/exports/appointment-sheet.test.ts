@@ -18,11 +18,11 @@ function listCrewTexts(fields: Partial<MatchListItem>) {
 }
 
 test('the sheet marks a pending official and never names one who declined', () => {
-  const ids = { assignmentId: 'assignment', refereeId: 'referee' };
+  const refereeId = 'referee';
   const crew: CrewSlotSummary[] = [
-    { ...ids, role: 'main', status: 'accepted', fullName: 'Łukasz Šimić' },
-    { ...ids, role: 'assistant1', status: 'pending', fullName: 'Ana Ruiz' },
-    { ...ids, role: 'assistant2', status: 'declined', fullName: 'Bo Lind' },
+    { refereeId, role: 'main', status: 'accepted', fullName: 'Łukasz Šimić' },
+    { refereeId, role: 'assistant1', status: 'pending', fullName: 'Ana Ruiz' },
+    { refereeId, role: 'assistant2', status: 'declined', fullName: 'Bo Lind' },
   ];
 
   expect(listCrewTexts({ crew })).toEqual([

@@ -129,7 +129,6 @@ test("a colleague's draft appears without a refresh", async () => {
 
 test('a declined slot names the referee who declined', async () => {
   const assignment = {
-    assignmentId: createTestId(),
     refereeId: createTestId(),
     role: 'main',
     status: 'declined',

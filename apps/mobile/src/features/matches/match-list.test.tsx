@@ -38,7 +38,7 @@ async function openMatches(items: AttentionItem[] = []) {
 describe('the match list', () => {
   test("names each slot's status in words", async () => {
     const app = await openMatches();
-    const slot = { assignmentId: offer.id, refereeId: user.id, fullName: user.fullName };
+    const slot = { refereeId: user.id, fullName: user.fullName };
     const crew = [{ ...slot, role: 'main', status: 'declined' } as const];
 
     app.server.setResult(listMatches, buildPage([{ ...MATCH, crew }]));

@@ -68,7 +68,7 @@ describe('the list of matches', () => {
     const page = await department.admin.api.call(listMatches);
 
     expect(page.items).toMatchObject([
-      { crew: [{ assignmentId: replacement.id, status: 'pending' }] },
+      { crew: [{ refereeId: replacement.refereeId, status: 'pending' }] },
     ]);
   });
 });

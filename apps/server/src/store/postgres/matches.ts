@@ -28,7 +28,7 @@ export const CATALOG_COLUMNS = [
 
 const CREW_COLUMN = sql<CrewRow[]>`(
   select coalesce(json_agg(slot), '[]') from (
-    select assignments.id, "refereeId", assignments.role, status, ${selectTimestamp('respondBy')},
+    select "refereeId", assignments.role, status, ${selectTimestamp('respondBy')},
       "fullName"
     from assignments join users on users.id = "refereeId"
     where "matchId" = matches.id order by "creationIndex") slot)`.as('crew');
