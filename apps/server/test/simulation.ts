@@ -162,6 +162,8 @@ export async function performStep(simulation: Simulation, step: Step): Promise<n
       server.clock.advanceBy(hours * HOUR_MS);
       break;
     case 'runJobs':
+      // No sequence lasts as long as a history cache's lifetime.
+      await server.store.historyCaches.deleteCreatedBefore(server.clock.getNow());
       await server.runDueJobs();
       break;
     case 'syncDevice':

@@ -28,9 +28,12 @@ export interface HttpExchange {
   reply: FastifyReply;
 }
 
-type AddRoute<Context> = <Path extends string, Query, Body, Result>(
+type AddRoute<Context, SerialisedResult = never> = <Path extends string, Query, Body, Result>(
   endpoint: Endpoint<Path, Query, Body, Result>,
-  handler: (context: Context, input: RouteInput<Path, Query, Body>) => Promise<NoInfer<Result>>,
+  handler: (
+    context: Context,
+    input: RouteInput<Path, Query, Body>,
+  ) => Promise<NoInfer<Result> | SerialisedResult>,
   options?: RouteShorthandOptions,
 ) => void;
 
@@ -41,8 +44,8 @@ export interface Router {
   addQuery: AddRoute<UseCaseContext>;
   /** A write by a signed-in user, in one transaction. */
   addCommand: AddRoute<UseCaseContext>;
-  /** A route that is public, streams, or manages its own transactions. */
-  addRoute: AddRoute<HttpExchange>;
+  /** A route that is public, streams, serialises its result, or manages its own transactions. */
+  addRoute: AddRoute<HttpExchange, Buffer>;
 }
 
 function parseRequest<Path extends string, Query, Body>(

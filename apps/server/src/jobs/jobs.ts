@@ -3,6 +3,7 @@ import { sendDueCodeMail } from '../features/auth/code-mail';
 import { applyDueTransitions } from '../features/crew/due-transitions';
 import { sendDueNotificationMail } from '../features/mail/notification-mail';
 import { sendDueReminders } from '../features/reminders/send-due-reminders';
+import { buildMissingHistoryCaches } from '../features/sync/history-cache';
 import { pruneExpiredRecords } from './prune';
 import type { Job } from './scheduler';
 
@@ -19,4 +20,5 @@ export const JOBS: readonly Job[] = [
   { name: 'reminders', intervalMs: POLL_INTERVAL_MS, runBatch: sendDueReminders },
   { name: 'notification-mail', intervalMs: SECOND_MS, runBatch: sendDueNotificationMail },
   { name: 'prune', intervalMs: 10 * MINUTE_MS, runBatch: pruneExpiredRecords },
+  { name: 'history-caches', intervalMs: MINUTE_MS, runBatch: buildMissingHistoryCaches },
 ];

@@ -5,6 +5,7 @@ import type { AttentionRepository } from './attention';
 import type { AuditRepository } from './audit';
 import type { CatalogRepositories } from './catalog';
 import type { CodeRepository } from './codes';
+import type { HistoryCacheRepository } from './history-caches';
 import type { IdempotencyKeyRepository } from './idempotency-keys';
 import type { ImportRepositories } from './imports';
 import type { MatchRepository } from './matches';
@@ -36,6 +37,7 @@ export interface Repositories extends ImportRepositories, RoundRepositories {
   catalog: CatalogRepositories;
   matches: MatchRepository;
   assignments: AssignmentRepository;
+  historyCaches: HistoryCacheRepository;
   reminders: ReminderRepository;
   alerts: AlertRepository;
   notifications: NotificationRepository;

@@ -6,6 +6,7 @@ import { createAttentionRepository } from './attention';
 import { createAuditRepository } from './audit';
 import { createCatalogRepositories } from './catalog';
 import { createCodeRepository } from './codes';
+import { createHistoryCacheRepository } from './history-caches';
 import { createIdempotencyKeyRepository } from './idempotency-keys';
 import { createImportRepositories } from './imports';
 import { createMatchRepository } from './matches';
@@ -26,6 +27,7 @@ function createRepositories(database: MemoryDatabase): Omit<Repositories, 'publi
     catalog: createCatalogRepositories(tables),
     matches: createMatchRepository(tables),
     assignments: createAssignmentRepository(tables),
+    historyCaches: createHistoryCacheRepository(database, tables),
     reminders: createReminderRepository(database),
     alerts: createAlertRepository(database),
     notifications: createNotificationRepository(database),

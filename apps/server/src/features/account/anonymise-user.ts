@@ -8,6 +8,7 @@ import type { UseCaseContext } from '../../services';
 import type { Repositories } from '../../store/store';
 import { commitCrewChanges } from '../crew/commit-crew-changes';
 import { lockCrews } from '../crew/lock-crews';
+import { pruneHistoryCaches } from '../sync/history-cache';
 import { appendUserAuditEntries } from '../timeline/audit-log';
 import { saveUserPatch } from '../users/save-user-patch';
 import { updateUser } from '../users/update-user';
@@ -43,6 +44,8 @@ export async function anonymiseUser(
   await store.notifications.delete({ userIds: [userId] });
   await store.idempotencyKeys.deleteMentioning(userId);
   await store.codes.deleteByUser(userId);
+  // Every cache that holds the name or a reason is stale by now.
+  await pruneHistoryCaches(context);
   await appendUserAuditEntries(context, 'user_anonymised', [user]);
   return anonymousUser;
 }

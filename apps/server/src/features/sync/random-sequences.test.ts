@@ -1,4 +1,5 @@
 import { getDurationMs, HOUR_MS } from '@centrespot/domain/common/time';
+import { partitionAssignments } from '@centrespot/domain/sync/assignment-lists';
 import { applySyncResponse } from '@centrespot/domain/sync/merge';
 import fc from 'fast-check';
 import { expect } from 'vitest';
@@ -12,6 +13,7 @@ import {
   type Simulation,
 } from '../../../test/simulation';
 import { getSync } from '../../../test/user-actions';
+import { listRefereeAssignments } from '../assignments/referee-assignments';
 import { applyDueTransitions } from '../crew/due-transitions';
 
 async function isClashOverridden({ server }: Simulation, userId: string, matchIds: string[]) {
@@ -47,10 +49,17 @@ async function assertCrewLimits(simulation: Simulation) {
 }
 
 async function assertCachesEqualFullSync(simulation: Simulation) {
-  await applyDueTransitions(simulation.server.services);
+  const { services, store, clock } = simulation.server;
+  await applyDueTransitions(services);
   for (const referee of simulation.referees) {
     const cache = await syncDevice(simulation, referee);
-    expect(cache).toEqual(applySyncResponse(undefined, await getSync(referee)));
+    const fullSync = await getSync(referee);
+    const uncachedAssignments = await listRefereeAssignments(
+      { store, now: clock.getNow() },
+      { refereeIds: [referee.id] },
+    );
+    expect(cache).toEqual(applySyncResponse(undefined, fullSync));
+    expect(fullSync).toMatchObject(partitionAssignments(uncachedAssignments));
   }
 }
 

@@ -3,9 +3,13 @@ import { getCaller } from '../../http/authentication';
 import type { Router } from '../../http/router';
 import type { Services } from '../../services';
 import { getSync } from './get-sync';
+import { serialiseSyncResponse } from './sync-json';
 
 export function registerSyncRoutes(router: Router, services: Services): void {
-  router.addRoute(syncEndpoints.getSync, ({ request }, { query }) =>
-    getSync(services, getCaller(request), query.since),
-  );
+  router.addRoute(syncEndpoints.getSync, async ({ request, reply }, { query }) => {
+    const { response, historyCache } = await getSync(services, getCaller(request), query.since);
+    if (!historyCache) return response;
+    reply.type('application/json; charset=utf-8');
+    return serialiseSyncResponse(response, historyCache.deflatedItems);
+  });
 }

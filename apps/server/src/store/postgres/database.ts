@@ -8,6 +8,7 @@ import type { NotificationRecord } from '@centrespot/domain/notifications/types'
 import type { ReminderRecord } from '@centrespot/domain/reminders/types';
 import type { UserRecord } from '@centrespot/domain/users/types';
 import type { Kysely } from 'kysely';
+import type { HistoryCacheRecord } from '../history-caches';
 import type { IdempotencyRecord } from '../idempotency-keys';
 import type { ImportTables } from './imports';
 import type { RoundTables } from './rounds';
@@ -20,6 +21,7 @@ export interface Tables extends CatalogRecordByKind, ImportTables, RoundTables {
   idempotency_keys: IdempotencyRecord;
   matches: Match;
   assignments: AssignmentRecord;
+  history_caches: HistoryCacheRecord;
   reminders: ReminderRecord;
   alerts: Alert;
   alert_recipients: AlertRecipientRecord;

@@ -6,6 +6,7 @@ import { appointmentsMigration } from './migrations/001-appointments';
 import { importsMigration } from './migrations/002-imports';
 import { roundsMigration } from './migrations/003-rounds';
 import { deliveryMigration } from './migrations/004-delivery';
+import { historyCachesMigration } from './migrations/005-history-caches';
 import { resyncAfterRestore } from './restore-detection';
 
 /** Append only: a released migration is never edited, renamed or removed. */
@@ -14,6 +15,7 @@ const MIGRATION_SCRIPTS: Record<string, string> = {
   '002-imports': importsMigration,
   '003-rounds': roundsMigration,
   '004-delivery': deliveryMigration,
+  '005-history-caches': historyCachesMigration,
 };
 
 function toMigration(script: string): Migration {

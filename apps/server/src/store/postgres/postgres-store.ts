@@ -9,6 +9,7 @@ import { createCatalogRepositories } from './catalog';
 import { createCodeRepository } from './codes';
 import type { Database } from './database';
 import { buildNotifySql, listenForEvents } from './events';
+import { createHistoryCacheRepository } from './history-caches';
 import { createIdempotencyKeyRepository } from './idempotency-keys';
 import { createImportRepositories } from './imports';
 import { createMatchRepository } from './matches';
@@ -29,6 +30,7 @@ function createRepositories(database: Database, publish: Repositories['publish']
     catalog: createCatalogRepositories(database),
     matches: createMatchRepository(database),
     assignments: createAssignmentRepository(database),
+    historyCaches: createHistoryCacheRepository(database),
     reminders: createReminderRepository(database),
     alerts: createAlertRepository(database),
     notifications: createNotificationRepository(database),

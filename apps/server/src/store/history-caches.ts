@@ -1,0 +1,33 @@
+import type { Timestamp } from '@centrespot/domain/common/time';
+
+/** The past part of a referee's `history` list, serialised. It can be rebuilt at any time. */
+export interface HistoryCache {
+  /** Exclusive. The cache holds every assignment of the referee with an earlier kick-off. */
+  kickoffBefore: Timestamp;
+  /** The JSON array of those assignments, latest kick-off first, without its brackets. */
+  deflatedItems: Uint8Array;
+}
+
+export interface HistoryCacheRecord extends HistoryCache {
+  refereeId: string;
+  /** The release that wrote `deflatedItems`. Another one may serialise an assignment differently. */
+  serverVersion: string;
+  /** The referee's `syncVersion`, read before the assignments. */
+  syncVersion: number;
+  assignmentIds: string[];
+  createdAt: Timestamp;
+}
+
+/**
+ * A cache is stale if it has another `serverVersion`, or if an assignment that it holds, or whose
+ * kick-off it covers, has a greater `syncVersion` than the cache.
+ */
+export interface HistoryCacheRepository {
+  /** Returns the referee's cache unless it is stale. */
+  findFresh(refereeId: string, serverVersion: string): Promise<HistoryCache | undefined>;
+  /** Lists the active referees who have no cache, in no particular order. */
+  listUncachedRefereeIds(limit: number): Promise<string[]>;
+  save(record: HistoryCacheRecord): Promise<void>;
+  deleteStale(serverVersion: string): Promise<void>;
+  deleteCreatedBefore(cutoff: Timestamp): Promise<void>;
+}
