@@ -67,16 +67,14 @@ describeStoreContract('assignments', (test) => {
 
   test("a crew row joins the referee's name, and holds no reason", async ({ store }) => {
     await saveAssignment(store);
-    const { id, matchId, refereeId, role, status, respondBy } = await saveAssignment(store, {
+    const { matchId, refereeId, role, status, respondBy } = await saveAssignment(store, {
       status: 'declined',
       declineReason: 'Away that weekend',
     });
 
     const [match] = await store.matches.listWithCrews({ ids: [matchId] });
 
-    expect(match?.crew).toEqual([
-      { id, refereeId, role, status, respondBy, fullName: 'Robin Marsh' },
-    ]);
+    expect(match?.crew).toEqual([{ refereeId, role, status, respondBy, fullName: 'Robin Marsh' }]);
   });
 
   test("crewOfAssignmentId selects the assignments of that assignment's match", async ({
