@@ -4,13 +4,13 @@ import type { Timestamp } from '@centrespot/domain/common/time';
 export interface HistoryCache {
   /** Exclusive. The cache holds every assignment of the referee with an earlier kick-off. */
   kickoffBefore: Timestamp;
-  /** The JSON array of those assignments, latest kick-off first, without its brackets. */
-  deflatedItems: Uint8Array;
+  /** The JSON of those assignments, latest kick-off first, separated by commas. */
+  compressedItems: Uint8Array;
 }
 
 export interface HistoryCacheRecord extends HistoryCache {
   refereeId: string;
-  /** The release that wrote `deflatedItems`. Another one may serialise an assignment differently. */
+  /** The release that wrote `compressedItems`. Another one may serialise an assignment differently. */
   serverVersion: string;
   /** The referee's `syncVersion`, read before the assignments. */
   syncVersion: number;

@@ -15,7 +15,7 @@ async function saveCache(store: Repositories, fields: Partial<HistoryCacheRecord
     syncVersion: SYNC_VERSION,
     kickoffBefore: KICKOFF,
     assignmentIds: [],
-    deflatedItems: Buffer.from([1]),
+    compressedItems: Buffer.from([1]),
     createdAt: NOW,
     ...fields,
     refereeId: fields.refereeId ?? (await saveUser(store)).id,
@@ -28,10 +28,10 @@ describeStoreContract('history caches', (test) => {
   test("save replaces the referee's cache", async ({ store }) => {
     const { refereeId } = await saveCache(store);
 
-    await saveCache(store, { refereeId, deflatedItems: Buffer.from([0, 255]) });
+    await saveCache(store, { refereeId, compressedItems: Buffer.from([0, 255]) });
 
     const cache = await store.historyCaches.findFresh(refereeId, SERVER_VERSION);
-    expect([...cache!.deflatedItems]).toEqual([0, 255]);
+    expect([...cache!.compressedItems]).toEqual([0, 255]);
   });
 
   test('the cache of another server version is stale', async ({ store }) => {

@@ -26,7 +26,7 @@ export function createHistoryCacheRepository(
     async findFresh(refereeId, serverVersion) {
       const cache = caches.get(refereeId);
       if (!cache || isStale(cache, serverVersion)) return undefined;
-      return pick(cache, ['kickoffBefore', 'deflatedItems']);
+      return pick(cache, ['kickoffBefore', 'compressedItems']);
     },
 
     listUncachedRefereeIds: async (limit) =>

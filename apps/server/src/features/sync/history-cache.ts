@@ -7,7 +7,7 @@ import type { Services, SystemContext } from '../../services';
 import type { HistoryCache } from '../../store/history-caches';
 import type { Repositories } from '../../store/store';
 import { listRefereeAssignments } from '../assignments/referee-assignments';
-import { deflateHistoryItems } from './sync-json';
+import { compressHistoryItems } from './sync-json';
 
 /** A fresh cache is rebuilt after this time, to include the matches played since. */
 export const HISTORY_CACHE_LIFETIME_MS = 7 * DAY_MS;
@@ -37,7 +37,7 @@ async function buildHistoryCache(context: SystemContext, referee: UserRecord): P
     syncVersion: referee.syncVersion,
     kickoffBefore,
     assignmentIds: assignments.map(({ id }) => id),
-    deflatedItems: await deflateHistoryItems(assignments),
+    compressedItems: await compressHistoryItems(assignments),
     createdAt: now,
   });
 }

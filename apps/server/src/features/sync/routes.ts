@@ -10,6 +10,6 @@ export function registerSyncRoutes(router: Router, services: Services): void {
     const { response, historyCache } = await getSync(services, getCaller(request), query.since);
     if (!historyCache) return response;
     reply.type('application/json; charset=utf-8');
-    return serialiseSyncResponse(response, historyCache.deflatedItems);
+    return serialiseSyncResponse(response, historyCache.compressedItems);
   });
 }

@@ -1,22 +1,28 @@
 import { promisify } from 'node:util';
-import { deflate, inflate } from 'node:zlib';
+import { brotliCompress, brotliDecompress, constants } from 'node:zlib';
 import type { RefereeAssignment } from '@centrespot/domain/assignments/types';
 import type { SyncResponse } from '@centrespot/domain/sync/types';
 
-/** Holds a usual history. zlib makes one trip to the thread pool for each chunk. */
-const INFLATE_CHUNK_BYTES = 320 * 1024;
+/** A higher quality takes several times as long and saves a few percent. */
+const COMPRESS_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } };
+/** One chunk holds a usual history. Each chunk costs a round trip to the thread pool. */
+const DECOMPRESS_OPTIONS = { chunkSize: 320 * 1024 };
 const CLOSING_BRACKETS = ']}';
 
-export function deflateHistoryItems(assignments: readonly RefereeAssignment[]): Promise<Buffer> {
-  return promisify(deflate)(assignments.map((assignment) => JSON.stringify(assignment)).join(','));
+const compressBytes = promisify(brotliCompress);
+const decompressBytes = promisify(brotliDecompress);
+
+export function compressHistoryItems(assignments: readonly RefereeAssignment[]): Promise<Buffer> {
+  const items = assignments.map((assignment) => JSON.stringify(assignment)).join(',');
+  return compressBytes(items, COMPRESS_OPTIONS);
 }
 
-/** Returns the JSON of `response`, with `deflatedItems` appended to `history` without parsing. */
+/** Returns the JSON of `response`, with `compressedItems` appended to `history` without parsing. */
 export async function serialiseSyncResponse(
   { history, ...otherFields }: SyncResponse,
-  deflatedItems: Uint8Array,
+  compressedItems: Uint8Array,
 ): Promise<Buffer> {
-  const items = await promisify(inflate)(deflatedItems, { chunkSize: INFLATE_CHUNK_BYTES });
+  const items = await decompressBytes(compressedItems, DECOMPRESS_OPTIONS);
   const openJson = JSON.stringify({ ...otherFields, history }).slice(0, -CLOSING_BRACKETS.length);
   const separator = history.length > 0 && items.length > 0 ? ',' : '';
   return Buffer.concat([Buffer.from(openJson + separator), items, Buffer.from(CLOSING_BRACKETS)]);

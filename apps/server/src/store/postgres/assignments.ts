@@ -5,7 +5,14 @@ import type { AssignmentFilter, AssignmentRepository, AssignmentWithMatch } from
 import type { Database } from './database';
 import { CATALOG_COLUMNS } from './matches';
 import { matchActiveAssignments } from './roster';
-import { compareColumn, matchAll, matchAny, matchVersionsAfter, writeRows } from './sql-helpers';
+import {
+  compareColumn,
+  hideFromPlanner,
+  matchAll,
+  matchAny,
+  matchVersionsAfter,
+  writeRows,
+} from './sql-helpers';
 import { selectTimestamp } from './timestamps';
 
 const MATCH_COLUMN = sql`(
@@ -24,15 +31,18 @@ function selectCrewRows(now: Timestamp): Expression<unknown> {
 }
 
 function buildCondition(filter: AssignmentFilter): Expression<SqlBool> {
+  const { refereeIds, kickoffFrom } = filter;
   return matchAll([
     matchAny('id', filter.ids),
     matchAny('matchId', filter.matchIds),
     filter.crewOfAssignmentId === undefined
       ? undefined
       : sql<SqlBool>`"matchId" = (select "matchId" from assignments where id = ${filter.crewOfAssignmentId})`,
-    matchAny('refereeId', filter.refereeIds),
+    refereeIds?.length === 1
+      ? compareColumn('refereeId', '=', hideFromPlanner(refereeIds[0], 'uuid'))
+      : matchAny('refereeId', refereeIds),
     matchAny('status', filter.statuses),
-    compareColumn('kickoffAt', '>=', filter.kickoffFrom),
+    compareColumn('kickoffAt', '>=', kickoffFrom && hideFromPlanner(kickoffFrom, 'timestamptz')),
     compareColumn('kickoffAt', '<=', filter.kickoffUntil),
     matchVersionsAfter(filter.syncVersionAfter),
     filter.dueAt === undefined

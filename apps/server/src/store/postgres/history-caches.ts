@@ -13,7 +13,7 @@ export function createHistoryCacheRepository(database: Database): HistoryCacheRe
   return {
     async findFresh(refereeId, serverVersion) {
       const { rows } = await sql<HistoryCache>`
-        select "kickoffBefore", "deflatedItems" from history_caches
+        select "kickoffBefore", "compressedItems" from history_caches
         where "refereeId" = ${refereeId} and not ${matchStaleCaches(serverVersion)}`.execute(
         database,
       );

@@ -40,7 +40,7 @@ export function matchAny(
 /** Wraps `value` in a subquery, so that one plan serves every value, whatever the statistics say of it. */
 export function hideFromPlanner<Value>(
   value: Value,
-  type: 'integer' | 'text' | 'timestamptz',
+  type: 'integer' | 'text' | 'timestamptz' | 'uuid',
 ): Expression<Value> {
   return sql`(select ${value}::${sql.raw(type)})`;
 }

@@ -5,7 +5,7 @@ create table history_caches (
   "syncVersion" integer not null,
   "kickoffBefore" timestamptz not null,
   "assignmentIds" uuid[] not null,
-  "deflatedItems" bytea not null,
+  "compressedItems" bytea not null,
   "createdAt" timestamptz not null
 );
 `;
