@@ -84,6 +84,21 @@ test('offers that arrive together are one notification', async () => {
   expect(presentedRequests).toMatchObject([{ content: { title: '2 new assignments' } }]);
 });
 
+test('a summary of updates names the match of each', async () => {
+  await receiveMessages([
+    offerMessage,
+    { ...offerMessage, id: 'message-2', kind: 'cancelled', homeTeam: 'Dunton' },
+  ]);
+
+  const expectedLines = [
+    'New assignment · Harwick Town v Eastmoor Rovers',
+    'Match cancelled · Dunton v Eastmoor Rovers',
+  ];
+  expect(presentedRequests).toMatchObject([
+    { content: { title: '2 updates', body: expectedLines.join('\n') } },
+  ]);
+});
+
 test("the server's reminder is not displayed beside the local one", async () => {
   await receiveMessages([{ ...offerMessage, kind: 'reminder' }]);
 

@@ -28,18 +28,29 @@ function describeMessage(message: PushMessage): NotificationContent {
   return { id: message.id, title: message.alert.title, body: message.alert.body, path: '/alerts' };
 }
 
+function formatSummaryLine(message: PushMessage, areAllOffers: boolean): string {
+  const { title, body } = describeMessage(message);
+  if (areAllOffers) return body;
+  if (message.kind === 'alert') return title;
+  const { homeTeam, awayTeam } = message;
+  return i18n.t('push.updateLine', { title, homeTeam, awayTeam });
+}
+
 /** Formats messages that arrived together as one notification. Returns null if there are none. */
 export function describeMessages(messages: readonly PushMessage[]): NotificationContent | null {
-  const contents = messages.slice(0, MAX_SUMMARY_LINES).map(describeMessage);
-  const [firstContent] = contents;
-  if (!firstContent || messages.length === 1) return firstContent ?? null;
+  const [firstMessage] = messages;
+  if (!firstMessage) return null;
+  if (messages.length === 1) return describeMessage(firstMessage);
   const areAllOffers = messages.every(({ kind }) => kind === 'offer');
   return {
-    id: firstContent.id,
+    id: firstMessage.id,
     title: i18n.t(areAllOffers ? 'push.offerSummary' : 'push.updateSummary', {
       count: messages.length,
     }),
-    body: contents.map(({ title, body }) => (areAllOffers ? body : title)).join('\n'),
+    body: messages
+      .slice(0, MAX_SUMMARY_LINES)
+      .map((message) => formatSummaryLine(message, areAllOffers))
+      .join('\n'),
     path: '/',
   };
 }

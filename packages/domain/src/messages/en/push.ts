@@ -19,6 +19,7 @@ export const push = {
   body: '{{homeTeam}} v {{awayTeam}} · {{kickoff}} · {{stadium}} · {{role}}',
   offerSummary: '{{count}} new assignments',
   updateSummary: '{{count}} updates',
+  updateLine: '{{title}} · {{homeTeam}} v {{awayTeam}}',
   channels: { appointments: 'Assignments and alerts', reminders: 'Match reminders' },
   permission: {
     title: 'Notifications are off',

@@ -21,6 +21,7 @@ export const push: TranslatedCatalog['push'] = {
   body: '{{homeTeam}} vs. {{awayTeam}} · {{kickoff}} · {{stadium}} · {{role}}',
   offerSummary: '{{count}} nuevas designaciones',
   updateSummary: '{{count}} novedades',
+  updateLine: '{{title}} · {{homeTeam}} vs. {{awayTeam}}',
   channels: { appointments: 'Designaciones y avisos', reminders: 'Recordatorios de partidos' },
   permission: {
     title: 'Notificaciones desactivadas',
