@@ -13,6 +13,8 @@ import { currentToast, type Toast } from './toast';
 const DISPLAY_DURATION_MS = 5 * SECOND_MS;
 /** A toast covers the header's title, so that banners and the Back button stay visible. */
 const TOP_MARGIN = 6;
+/** A summary lists three notifications, and each can wrap once on a phone. */
+const MAX_MESSAGE_LINES = 6;
 
 const APPEARANCES = {
   success: { tone: 'green', icon: 'checkmark-circle-outline' },
@@ -47,7 +49,7 @@ function ToastCard({ title, message, kind = 'success', onPress }: Toast): ReactN
                 {title}
               </Text>
               {message !== undefined && (
-                <Text size="secondary" numberOfLines={3}>
+                <Text size="secondary" numberOfLines={MAX_MESSAGE_LINES}>
                   {message}
                 </Text>
               )}
