@@ -1,9 +1,4 @@
-import type {
-  Alert,
-  AlertRecipientRecord,
-  ReceivedAlert,
-  SentAlert,
-} from '@centrespot/domain/alerts/types';
+import type { Alert, AlertRecipientRecord, SentAlert } from '@centrespot/domain/alerts/types';
 import type { PageFilter } from './filters';
 
 export interface AlertFilter extends PageFilter {
@@ -20,8 +15,6 @@ export interface AlertRepository {
   list(filter: AlertFilter): Promise<Alert[]>;
   /** Newest first. */
   listWithCounts(filter: AlertFilter): Promise<SentAlert[]>;
-  /** Newest first. */
-  listReceived(userId: string, syncVersionAfter?: number): Promise<ReceivedAlert[]>;
   insert(alert: Alert): Promise<void>;
   /** In no particular order. */
   listRecipients(filter: AlertRecipientFilter): Promise<AlertRecipientRecord[]>;

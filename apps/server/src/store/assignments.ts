@@ -19,7 +19,6 @@ export interface AssignmentFilter {
   kickoffFrom?: Timestamp;
   /** Inclusive. */
   kickoffUntil?: Timestamp;
-  syncVersionAfter?: number;
   /** Matches the pending assignments whose `respondBy` or `nudgeAt` is at or before this. */
   dueAt?: Timestamp;
   limit?: number;

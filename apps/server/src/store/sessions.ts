@@ -4,7 +4,7 @@ import type { UserRecord } from '@centrespot/domain/users/types';
 
 /** All that authentication and an unchanged sync need, so that together they cost one query. */
 export interface Caller {
-  session: Pick<SessionRecord, 'id' | 'lastUsedAt'>;
+  session: Pick<SessionRecord, 'id' | 'lastUsedAt' | 'tokenHash'>;
   user: UserRecord;
   /** The earliest `respondBy` among the user's assignments that are stored as pending. */
   earliestDeadline: Timestamp | null;

@@ -13,6 +13,7 @@ import type { NotificationRepository } from './notifications';
 import type { ReminderRepository } from './reminders';
 import type { RoundRepositories } from './rounds';
 import type { SessionRepository } from './sessions';
+import type { SyncRepository } from './sync';
 import type { UserRepository } from './users';
 
 /** A signal to every server process. It only says where to look: rows are the source of truth. */
@@ -37,6 +38,7 @@ export interface Repositories extends ImportRepositories, RoundRepositories {
   catalog: CatalogRepositories;
   matches: MatchRepository;
   assignments: AssignmentRepository;
+  sync: SyncRepository;
   historyCaches: HistoryCacheRepository;
   reminders: ReminderRepository;
   alerts: AlertRepository;

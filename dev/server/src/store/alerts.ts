@@ -1,6 +1,6 @@
 import type { Alert, AlertRecipientRecord, SentAlert } from '@centrespot/domain/alerts/types';
 import type { AlertFilter, AlertRepository } from '@centrespot/server/store/alerts';
-import { isEqualTo, isGreaterThan, isOneOf } from './conditions';
+import { isEqualTo, isOneOf } from './conditions';
 import type { MemoryDatabase } from './memory-database';
 import { getId } from './tables';
 
@@ -27,12 +27,6 @@ export function createAlertRepository(database: MemoryDatabase): AlertRepository
   return {
     list: async (filter) => selectAlerts(filter),
     listWithCounts: async (filter) => selectAlerts(filter).map(toSentAlert),
-    listReceived: async (userId, syncVersionAfter) =>
-      selectAlerts({}).flatMap((alert) => {
-        const record = recipients.get(`${alert.id}:${userId}`);
-        const isSelected = record && isGreaterThan(record.syncVersion, syncVersionAfter);
-        return isSelected ? { ...alert, readAt: record.readAt } : [];
-      }),
     insert: async (alert) => alerts.save([alert]),
     listRecipients: async (filter) =>
       recipients.select(

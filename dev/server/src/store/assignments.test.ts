@@ -21,15 +21,10 @@ describeStoreContract('assignments', (test) => {
     ['matchIds', ({ matchId }) => [matchId]],
     ['refereeIds', ({ refereeId }) => [refereeId]],
     ['statuses', () => ['accepted', 'declined']],
-    ['syncVersionAfter', () => 1],
   ])('list selects by %s', async ([field, getValue], { store }) => {
     const releaseRequest = { reason: 'Pulled a hamstring', requestedAt: NOW, refusedAt: null };
-    await saveAssignment(store, { syncVersion: 1 });
-    const record = await saveAssignment(store, {
-      status: 'accepted',
-      syncVersion: 2,
-      releaseRequest,
-    });
+    await saveAssignment(store);
+    const record = await saveAssignment(store, { status: 'accepted', releaseRequest });
 
     expect(await store.assignments.list({ [field]: getValue(record) })).toEqual([record]);
   });

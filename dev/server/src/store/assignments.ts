@@ -4,7 +4,7 @@ import type { AssignmentRecord } from '@centrespot/domain/assignments/types';
 import type { Timestamp } from '@centrespot/domain/common/time';
 import type { AssignmentFilter, AssignmentRepository } from '@centrespot/server/store/assignments';
 import { pick } from 'es-toolkit/object';
-import { isAtLeast, isAtMost, isGreaterThan, isOneOf } from './conditions';
+import { isAtLeast, isAtMost, isOneOf } from './conditions';
 import { toMatchView } from './matches';
 import { getReferencedRow, type SharedTables } from './tables';
 
@@ -27,7 +27,6 @@ export function createAssignmentRepository(tables: SharedTables): AssignmentRepo
         isOneOf(record.status, filter.statuses) &&
         isAtLeast(record.kickoffAt, filter.kickoffFrom) &&
         isAtMost(record.kickoffAt, filter.kickoffUntil) &&
-        isGreaterThan(record.syncVersion, filter.syncVersionAfter) &&
         (filter.dueAt === undefined || isDue(record, filter.dueAt)),
       { limit: filter.limit, getSortKey: ({ creationIndex }) => creationIndex },
     );

@@ -38,7 +38,7 @@ describeStoreContract('sessions', (test) => {
 
     expect(await store.sessions.findCaller(tokenHash)).toEqual({
       user,
-      session: { id, lastUsedAt: NOW },
+      session: { id, lastUsedAt: NOW, tokenHash },
       earliestDeadline: NOW,
     });
   });

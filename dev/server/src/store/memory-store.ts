@@ -15,21 +15,26 @@ import { createNotificationRepository } from './notifications';
 import { createReminderRepository } from './reminders';
 import { createRoundRepositories } from './rounds';
 import { createSessionRepository } from './sessions';
+import { createSyncRepository } from './sync';
 import { createSharedTables } from './tables';
 import { createUserRepository } from './users';
 
 function createRepositories(database: MemoryDatabase): Omit<Repositories, 'publish'> {
   const tables = createSharedTables(database);
+  const assignments = createAssignmentRepository(tables);
+  const reminders = createReminderRepository(database);
+  const alerts = createAlertRepository(database);
   return {
     users: createUserRepository(tables),
     sessions: createSessionRepository(database, tables),
     codes: createCodeRepository(database),
     catalog: createCatalogRepositories(tables),
     matches: createMatchRepository(tables),
-    assignments: createAssignmentRepository(tables),
+    assignments,
+    sync: createSyncRepository({ assignments, alerts, reminders }),
     historyCaches: createHistoryCacheRepository(database, tables),
-    reminders: createReminderRepository(database),
-    alerts: createAlertRepository(database),
+    reminders,
+    alerts,
     notifications: createNotificationRepository(database),
     attention: createAttentionRepository(tables),
     audit: createAuditRepository(database),

@@ -26,7 +26,7 @@ export function createSessionRepository(
         { getSortKey: ({ respondBy }) => respondBy },
       );
       return {
-        session: { id: session.id, lastUsedAt: session.lastUsedAt },
+        session: { id: session.id, lastUsedAt: session.lastUsedAt, tokenHash },
         user: getReferencedRow(tables.users, session.userId),
         earliestDeadline: earliestOffer?.respondBy ?? null,
       };

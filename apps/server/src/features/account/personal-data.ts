@@ -2,7 +2,7 @@ import type { PersonalData } from '@centrespot/domain/account/types';
 import { sortByKickoff } from '@centrespot/domain/sync/assignment-lists';
 import { toUser } from '@centrespot/domain/users/user-record';
 import type { UseCaseContext } from '../../services';
-import { listRefereeAssignments } from '../assignments/referee-assignments';
+import { toRefereeAssignments } from '../assignments/referee-assignments';
 import { listDeviceSessions } from './device-sessions';
 
 export async function exportPersonalData(
@@ -11,8 +11,8 @@ export async function exportPersonalData(
 ): Promise<PersonalData> {
   const { store, actor, now } = context;
   const userIds = [actor.id];
-  const assignments = sortByKickoff(await listRefereeAssignments(context, { refereeIds: userIds }));
-  const reminders = await store.reminders.list({ refereeIds: userIds });
+  const syncRows = await store.sync.read({ userId: actor.id, includesReminders: true }, now);
+  const assignments = sortByKickoff(toRefereeAssignments(syncRows.assignments, now));
   const auditEntries = await store.audit.list({ userId: actor.id });
   return {
     exportedAt: now,
@@ -20,10 +20,10 @@ export async function exportPersonalData(
     hasCalendarFeed: actor.calendarFeedTokenHash !== null,
     sessions: await listDeviceSessions(context, actor.id, currentSessionId),
     assignments: assignments.map(({ crew, ...assignment }) => assignment),
-    reminders: reminders.map(({ refereeId, ...reminder }) => reminder),
+    reminders: syncRows.reminders,
     availability: await store.availability.list({ refereeIds: userIds }),
     importHistory: await store.imports.listHistories(userIds),
-    alerts: await store.alerts.listReceived(actor.id),
+    alerts: syncRows.alerts,
     notifications: await store.notifications.list({ userIds }),
     timeline: auditEntries.map(({ actorId, ...entry }) => entry),
   };

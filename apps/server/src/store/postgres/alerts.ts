@@ -1,15 +1,8 @@
-import type { Alert, ReceivedAlert } from '@centrespot/domain/alerts/types';
+import type { Alert } from '@centrespot/domain/alerts/types';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { AlertFilter, AlertRepository } from '../alerts';
 import type { Database, Tables } from './database';
-import {
-  compareColumn,
-  matchAll,
-  matchAny,
-  matchRowsAfter,
-  matchVersionsAfter,
-  writeRows,
-} from './sql-helpers';
+import { compareColumn, matchAll, matchAny, matchRowsAfter, writeRows } from './sql-helpers';
 
 const COUNT_COLUMNS = [
   sql<number>`(select count(*)::int from alert_recipients where "alertId" = alerts.id)`.as(
@@ -43,18 +36,6 @@ export function createAlertRepository(database: Database): AlertRepository {
     list: (filter) => buildListQuery(database, filter).execute(),
 
     listWithCounts: (filter) => buildListQuery(database, filter).select(COUNT_COLUMNS).execute(),
-
-    async listReceived(userId, syncVersionAfter) {
-      const condition = matchAll([
-        compareColumn('userId', '=', userId),
-        matchVersionsAfter(syncVersionAfter),
-      ]);
-      const { rows } = await sql<ReceivedAlert>`
-        select alerts.*, "readAt" from alert_recipients join alerts on id = "alertId"
-        where ${condition}
-        order by "sentAt" desc, id desc`.execute(database);
-      return rows;
-    },
 
     insert: (alert) => writeRows(database, 'alerts', [alert]),
 

@@ -1,33 +1,38 @@
-import type { AssignmentRecord } from '@centrespot/domain/assignments/types';
 import type { Timestamp } from '@centrespot/domain/common/time';
-import { sql, type Expression, type SqlBool } from 'kysely';
-import type { AssignmentFilter, AssignmentRepository, AssignmentWithMatch } from '../assignments';
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import type { AssignmentFilter, AssignmentRepository } from '../assignments';
 import type { Database } from './database';
-import { CATALOG_COLUMNS } from './matches';
+import { nestRow, nestRows, readJsonRows } from './json-rows';
+import { MATCH_VIEW_COLUMNS } from './matches';
 import { matchActiveAssignments } from './roster';
-import {
-  compareColumn,
-  hideFromPlanner,
-  matchAll,
-  matchAny,
-  matchVersionsAfter,
-  writeRows,
-} from './sql-helpers';
+import { compareColumn, hideFromPlanner, matchAll, matchAny, writeRows } from './sql-helpers';
 import { selectTimestamp } from './timestamps';
 
-const MATCH_COLUMN = sql`(
-  select row_to_json(match) from (
-    select id, "competitionId", "homeTeamId", "awayTeamId", "stadiumId",
-      ${selectTimestamp('kickoffAt')}, status, "cancelReason", "postponeReason", round, "fixtureNo",
-      notes, ${selectTimestamp('updatedAt')}, version, ${sql.join(CATALOG_COLUMNS)}
-    from matches where id = own."matchId") match) as match`;
+const ASSIGNMENT_COLUMNS = `
+  id, "matchId", "refereeId", role, status, ${selectTimestamp('respondBy')},
+  ${selectTimestamp('respondedAt')}, "declineReason", "seenMatchVersion", "seenMatchSnapshot",
+  "createdBy", ${selectTimestamp('createdAt')}, ${selectTimestamp('openedAt')},
+  "withdrawalCause", "releaseRequest"`;
 
-function selectCrewRows(now: Timestamp): Expression<unknown> {
-  return sql`(
-    select coalesce(json_agg(crewmate), '[]') from (
-      select assignments.role, status, "fullName", phone, "sharesPhone"
-      from assignments join users on users.id = "refereeId"
-      where "matchId" = own."matchId" and ${matchActiveAssignments(now)}) crewmate) as "crewRows"`;
+const RECORD_COLUMNS = sql.raw(`${ASSIGNMENT_COLUMNS},
+  "creationIndex", ${selectTimestamp('kickoffAt')}, "hasManualDeadline",
+  ${selectTimestamp('nudgeAt')}, "syncVersion"`);
+
+const COLUMNS_WITH_MATCH = sql.raw(`${ASSIGNMENT_COLUMNS},
+  ${nestRow(`select ${MATCH_VIEW_COLUMNS} from matches where id = own."matchId"`)} as match`);
+
+/** Selects the assignments that meet `condition` as rows of type `AssignmentWithMatch`. */
+export function selectAssignmentsWithMatches(
+  condition: Expression<SqlBool>,
+  now: Timestamp | Expression<Timestamp>,
+): RawBuilder<unknown> {
+  const crewRows = nestRows(sql`
+    select assignments.role, status, "fullName", phone, "sharesPhone"
+    from assignments join users on users.id = "refereeId"
+    where "matchId" = own."matchId" and ${matchActiveAssignments(now)}`);
+  return sql`
+    select ${COLUMNS_WITH_MATCH}, ${crewRows} as "crewRows"
+    from assignments own where ${condition}`;
 }
 
 function buildCondition(filter: AssignmentFilter): Expression<SqlBool> {
@@ -44,7 +49,6 @@ function buildCondition(filter: AssignmentFilter): Expression<SqlBool> {
     matchAny('status', filter.statuses),
     compareColumn('kickoffAt', '>=', kickoffFrom && hideFromPlanner(kickoffFrom, 'timestamptz')),
     compareColumn('kickoffAt', '<=', filter.kickoffUntil),
-    matchVersionsAfter(filter.syncVersionAfter),
     filter.dueAt === undefined
       ? undefined
       : sql<SqlBool>`status = 'pending' and least("nudgeAt", "respondBy") <= ${filter.dueAt}`,
@@ -53,21 +57,16 @@ function buildCondition(filter: AssignmentFilter): Expression<SqlBool> {
 
 export function createAssignmentRepository(database: Database): AssignmentRepository {
   return {
-    async list(filter) {
-      const { rows } = await sql<AssignmentRecord>`
-        select * from assignments where ${buildCondition(filter)}
-        order by "creationIndex" limit ${filter.limit ?? null}`.execute(database);
-      return rows;
-    },
+    list: (filter) =>
+      readJsonRows(
+        database,
+        sql`
+          select ${RECORD_COLUMNS} from assignments where ${buildCondition(filter)}
+          order by "creationIndex" limit ${filter.limit ?? null}`,
+      ),
 
-    async listWithMatches(filter, now) {
-      const { rows } = await sql<AssignmentWithMatch>`
-        select id, "matchId", "refereeId", role, status, "respondBy", "respondedAt",
-          "declineReason", "seenMatchVersion", "seenMatchSnapshot", "createdBy", "createdAt",
-          "openedAt", "withdrawalCause", "releaseRequest", ${MATCH_COLUMN}, ${selectCrewRows(now)}
-        from assignments own where ${buildCondition(filter)}`.execute(database);
-      return rows;
-    },
+    listWithMatches: (filter, now) =>
+      readJsonRows(database, selectAssignmentsWithMatches(buildCondition(filter), now)),
 
     save: (assignments) => writeRows(database, 'assignments', assignments, ['id']),
   };

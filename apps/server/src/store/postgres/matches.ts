@@ -1,89 +1,85 @@
-import type { CrewRow } from '@centrespot/domain/assignments/types';
-import type { MatchView } from '@centrespot/domain/matches/types';
-import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Match } from '@centrespot/domain/matches/types';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { MatchFilter, MatchRepository } from '../matches';
-import type { Database, Tables } from './database';
-import { compareColumn, matchAll, matchAny, matchRowsAfter, writeRows } from './sql-helpers';
+import type { Database } from './database';
+import { nestRow, nestRows, readJsonRows } from './json-rows';
+import {
+  buildLockClauses,
+  compareColumn,
+  hideFromPlanner,
+  matchAll,
+  matchAny,
+  matchRowsAfter,
+  writeRows,
+} from './sql-helpers';
 import { selectTimestamp } from './timestamps';
 
-/** The columns that make a row of `matches` a `MatchView`. */
-export const CATALOG_COLUMNS = [
-  sql<MatchView['competition']>`(
-    select row_to_json(competition) from (
-      select name, season, roles from competitions where id = "competitionId") competition)`.as(
-    'competition',
-  ),
-  sql<MatchView['homeTeam']>`(
-    select row_to_json(team) from (
-      select name, "shortName" from teams where id = "homeTeamId") team)`.as('homeTeam'),
-  sql<MatchView['awayTeam']>`(
-    select row_to_json(team) from (
-      select name, "shortName" from teams where id = "awayTeamId") team)`.as('awayTeam'),
-  sql<MatchView['stadium']>`(
-    select row_to_json(stadium) from (
-      select name, city, address, lat, lng from stadiums where id = "stadiumId") stadium)`.as(
-    'stadium',
-  ),
-];
+const MATCH_COLUMNS = `
+  id, "competitionId", "homeTeamId", "awayTeamId", "stadiumId", ${selectTimestamp('kickoffAt')},
+  status, "cancelReason", "postponeReason", round, "fixtureNo", notes,
+  ${selectTimestamp('updatedAt')}, version`;
 
-const CREW_COLUMN = sql<CrewRow[]>`(
-  select coalesce(json_agg(slot), '[]') from (
-    select "refereeId", assignments.role, status, ${selectTimestamp('respondBy')},
-      "fullName"
-    from assignments join users on users.id = "refereeId"
-    where "matchId" = matches.id order by "creationIndex") slot)`.as('crew');
+export const MATCH_VIEW_COLUMNS = `${MATCH_COLUMNS},
+  ${nestRow('select name, season, roles from competitions where id = "competitionId"')} as competition,
+  ${nestRow('select name, "shortName" from teams where id = "homeTeamId"')} as "homeTeam",
+  ${nestRow('select name, "shortName" from teams where id = "awayTeamId"')} as "awayTeam",
+  ${nestRow('select name, city, address, lat, lng from stadiums where id = "stadiumId"')} as stadium`;
 
-function buildListQuery(
-  database: Database,
-  filter: MatchFilter,
-): SelectQueryBuilder<Tables, 'matches', Tables['matches']> {
+const CREW_ROWS = nestRows(
+  sql.raw(`
+    select "refereeId", role, status, ${selectTimestamp('respondBy')},
+      (select "fullName" from users where id = "refereeId")
+    from assignments where "matchId" = matches.id order by "creationIndex"`),
+);
+
+function buildListQuery(columns: RawBuilder<unknown>, filter: MatchFilter): RawBuilder<unknown> {
   const { order = 'asc', teamIds } = filter;
-  return database
-    .selectFrom('matches')
-    .selectAll()
-    .where(
-      matchAll([
-        matchAny('id', filter.ids),
-        matchAny('status', filter.statuses),
-        compareColumn('kickoffAt', '>=', filter.kickoffFrom),
-        compareColumn('kickoffAt', '<', filter.kickoffBefore),
-        compareColumn('competitionId', '=', filter.competitionId),
-        compareColumn('stadiumId', '=', filter.stadiumId),
-        compareColumn('round', '=', filter.round),
-        teamIds && sql<SqlBool>`("homeTeamId" = any(${teamIds}) or "awayTeamId" = any(${teamIds}))`,
-        matchRowsAfter('matches', 'kickoffAt', order, filter.afterId),
-      ]),
-    )
-    .orderBy('kickoffAt', order)
-    .orderBy('id', order)
-    .limit(filter.limit ?? null);
+  const condition = matchAll([
+    matchAny('id', filter.ids),
+    matchAny('status', filter.statuses),
+    compareColumn('kickoffAt', '>=', filter.kickoffFrom),
+    compareColumn('kickoffAt', '<', filter.kickoffBefore),
+    compareColumn('competitionId', '=', filter.competitionId),
+    compareColumn('stadiumId', '=', filter.stadiumId),
+    compareColumn('round', '=', filter.round),
+    teamIds && sql<SqlBool>`("homeTeamId" = any(${teamIds}) or "awayTeamId" = any(${teamIds}))`,
+    matchRowsAfter('matches', 'kickoffAt', order, filter.afterId),
+  ]);
+  // With a visible limit, the statement would be planned again for each page.
+  const limit = filter.limit === undefined ? sql`all` : hideFromPlanner(filter.limit, 'integer');
+  const direction = order === 'asc' ? sql`asc` : sql`desc`;
+  return sql`
+    select ${columns} from matches where ${condition}
+    order by matches."kickoffAt" ${direction}, id ${direction} limit ${limit}`;
 }
 
 export function createMatchRepository(database: Database): MatchRepository {
   return {
-    list: (filter) => buildListQuery(database, filter).execute(),
+    list: (filter) => readJsonRows(database, buildListQuery(sql.raw(MATCH_COLUMNS), filter)),
 
-    listViews: (filter) => buildListQuery(database, filter).select(CATALOG_COLUMNS).execute(),
+    listViews: (filter) =>
+      readJsonRows(database, buildListQuery(sql.raw(MATCH_VIEW_COLUMNS), filter)),
 
-    listWithCrews: (filter) =>
-      buildListQuery(database, filter).select(CATALOG_COLUMNS).select(CREW_COLUMN).execute(),
+    listWithCrews(filter) {
+      const columns = sql`${sql.raw(MATCH_VIEW_COLUMNS)}, ${CREW_ROWS} as crew`;
+      return readJsonRows(database, buildListQuery(columns, filter));
+    },
 
-    lock: (ids, { skipLocked = false } = {}) =>
-      database
-        .selectFrom('matches')
-        .selectAll()
-        .where(matchAll([matchAny('id', ids)]))
-        .orderBy('id')
-        .forNoKeyUpdate()
-        .$if(skipLocked, (query) => query.skipLocked())
-        .execute(),
+    lock: (ids, options) =>
+      readJsonRows(
+        database,
+        sql`select ${sql.raw(MATCH_COLUMNS)} from matches ${buildLockClauses(ids, options)}`,
+      ),
 
     async lockByAssignment(assignmentId) {
-      const { rows } = await sql<Tables['matches']>`
-        select * from matches
-        where id = (select "matchId" from assignments where id = ${assignmentId})
-        for no key update`.execute(database);
-      return rows[0];
+      const [match] = await readJsonRows<Match>(
+        database,
+        sql`
+          select ${sql.raw(MATCH_COLUMNS)} from matches
+          where id = (select "matchId" from assignments where id = ${assignmentId})
+          for no key update`,
+      );
+      return match;
     },
 
     save: (matches) => writeRows(database, 'matches', matches, ['id']),

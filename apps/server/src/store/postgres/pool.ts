@@ -11,8 +11,15 @@ const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 /** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
 const OUTAGE_CODE_PATTERN = /^(08|53|57)/;
-/** `parseTimestamp` needs the first two. JIT compilation takes longer than any query here. */
-const SESSION_SETTINGS_SQL = `set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off`;
+const SESSION_SETTINGS_SQL = [
+  // `parseTimestamp` and `selectTimestamp` need these two.
+  `set timezone = 'UTC'`,
+  `set datestyle = 'ISO'`,
+  // JIT compilation takes longer than any query here.
+  'set jit = off',
+  // The default of 4 describes a spinning disk. With it, each lookup in a small table scans it.
+  'set random_page_cost = 1.1',
+].join(';');
 
 // As libpq does, default to the operating system's user, also where `USER` is not set.
 pg.defaults.user ??= userInfo().username;

@@ -19,6 +19,7 @@ import { createDatabase, createPool } from './pool';
 import { createReminderRepository } from './reminders';
 import { createRoundRepositories } from './rounds';
 import { createSessionRepository } from './sessions';
+import { createSyncRepository } from './sync';
 import { runTransaction } from './transaction';
 import { createUserRepository } from './users';
 
@@ -30,6 +31,7 @@ function createRepositories(database: Database, publish: Repositories['publish']
     catalog: createCatalogRepositories(database),
     matches: createMatchRepository(database),
     assignments: createAssignmentRepository(database),
+    sync: createSyncRepository(database),
     historyCaches: createHistoryCacheRepository(database),
     reminders: createReminderRepository(database),
     alerts: createAlertRepository(database),

@@ -7,7 +7,9 @@ import type { Database } from './database';
 import { compareColumn, hideFromPlanner, matchAll, matchAny } from './sql-helpers';
 
 /** The condition of `isAssignmentActive`, in the form that the partial indexes have. */
-export function matchActiveAssignments(now: Timestamp): Expression<SqlBool> {
+export function matchActiveAssignments(
+  now: Timestamp | Expression<Timestamp>,
+): Expression<SqlBool> {
   return sql`assignments.status in ('pending', 'accepted')
     and (assignments.status = 'accepted' or assignments."respondBy" > ${now})`;
 }

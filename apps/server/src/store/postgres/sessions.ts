@@ -1,17 +1,18 @@
-import type { Timestamp } from '@centrespot/domain/common/time';
 import DataLoader from 'dataloader';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Caller, SessionFilter, SessionRepository } from '../sessions';
-import type { Database, Tables } from './database';
+import type { Database } from './database';
+import { nestRow, readJsonRows } from './json-rows';
 import { compareColumn, matchAll, padArray, writeRows } from './sql-helpers';
-import { toUserRecord } from './users';
+import { selectTimestamp } from './timestamps';
+import { USER_COLUMNS } from './users';
 
-type CallerRow = Tables['users'] & {
-  tokenHash: string;
-  sessionId: string;
-  lastUsedAt: Timestamp;
-  earliestDeadline: Timestamp | null;
-};
+const CALLER_COLUMNS = sql.raw(`
+  ${nestRow(`select id, ${selectTimestamp('lastUsedAt')}, "tokenHash"`)} as session,
+  ${nestRow(`select ${USER_COLUMNS} from users where id = "userId"`)} as user,
+  (select ${selectTimestamp('respondBy')} from assignments
+   where "refereeId" = "userId" and status = 'pending'
+   order by assignments."respondBy" limit 1) as "earliestDeadline"`);
 
 function buildCondition(filter: SessionFilter): Expression<SqlBool> {
   return matchAll([
@@ -25,18 +26,11 @@ async function findCallers(
   database: Database,
   tokenHashes: readonly string[],
 ): Promise<(Caller | undefined)[]> {
-  const { rows } = await sql<CallerRow>`
-    select users.*, sessions.id as "sessionId", "tokenHash", "lastUsedAt",
-      (select min("respondBy") from assignments
-       where "refereeId" = users.id and status = 'pending') as "earliestDeadline"
-    from sessions join users on users.id = sessions."userId"
-    where "tokenHash" = any(${padArray(tokenHashes)})`.execute(database);
-  const callerByTokenHash = new Map(
-    rows.map(({ tokenHash, sessionId, lastUsedAt, earliestDeadline, ...user }) => [
-      tokenHash,
-      { session: { id: sessionId, lastUsedAt }, user: toUserRecord(user), earliestDeadline },
-    ]),
+  const callers = await readJsonRows<Caller>(
+    database,
+    sql`select ${CALLER_COLUMNS} from sessions where "tokenHash" = any(${padArray(tokenHashes)})`,
   );
+  const callerByTokenHash = new Map(callers.map((caller) => [caller.session.tokenHash, caller]));
   return tokenHashes.map((tokenHash) => callerByTokenHash.get(tokenHash));
 }
 

@@ -1,5 +1,6 @@
 import { difference } from 'es-toolkit/array';
 import { CompiledQuery, sql, type Expression, type SqlBool } from 'kysely';
+import type { LockOptions } from '../filters';
 import type { Database, Tables } from './database';
 
 type Condition = Expression<SqlBool>;
@@ -45,10 +46,13 @@ export function hideFromPlanner<Value>(
   return sql`(select ${value}::${sql.raw(type)})`;
 }
 
-export function matchVersionsAfter(version: number | undefined): Condition | undefined {
-  return version === undefined
-    ? undefined
-    : sql`"syncVersion" > ${hideFromPlanner(version, 'integer')}`;
+/** The clauses that lock the rows with `ids` in id order, until the transaction ends. */
+export function buildLockClauses(
+  ids: readonly string[],
+  { skipLocked = false }: LockOptions = {},
+): Expression<unknown> {
+  const waitPolicy = sql.raw(skipLocked ? 'skip locked' : '');
+  return sql`where ${matchAny('id', ids)} order by id for no key update ${waitPolicy}`;
 }
 
 /** Keyset pagination: the rows whose (`column`, id) sorts after that of the row `afterId`. */

@@ -1,5 +1,4 @@
 import type { Timestamp } from '@centrespot/domain/common/time';
-import { sql, type RawBuilder } from 'kysely';
 
 /**
  * Converts PostgreSQL's text for an instant in UTC, such as `2030-03-04 09:00:00.5+00`.
@@ -10,7 +9,7 @@ export function parseTimestamp(text: string): Timestamp {
   return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
 }
 
-/** Selects `column` as a `Timestamp`, for a row that is nested as JSON. */
-export function selectTimestamp(column: string): RawBuilder<Timestamp> {
-  return sql.raw(`to_char("${column}", 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "${column}"`);
+/** Returns the SQL that selects `column` as a `Timestamp`, for a row that is read as JSON. */
+export function selectTimestamp(column: string): string {
+  return `to_char("${column}", 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "${column}"`;
 }

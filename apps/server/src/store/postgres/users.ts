@@ -1,10 +1,12 @@
 import { foldCase } from '@centrespot/domain/common/text';
 import type { UserRecord } from '@centrespot/domain/users/types';
 import { getUserSearchText } from '@centrespot/domain/users/user-record';
-import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { UserFilter, UserRepository } from '../users';
 import type { Database, Tables } from './database';
+import { readJsonRows } from './json-rows';
 import {
+  buildLockClauses,
   compareColumn,
   matchAll,
   matchAny,
@@ -12,43 +14,40 @@ import {
   padArray,
   writeRows,
 } from './sql-helpers';
+import { selectTimestamp } from './timestamps';
 
-export function toUserRecord({ licenceKey, searchText, ...user }: Tables['users']): UserRecord {
-  return user;
-}
+export const USER_COLUMNS = `
+  id, "authId", role, "fullName", email, phone, "licenceNo", category, active,
+  "reminderLeadHours", "pushToken", ${selectTimestamp('createdAt')}, language,
+  "receivesReminderMail", "sharesPhone", duties, "homeLat", "homeLng", "excludedTeamIds",
+  ${selectTimestamp('invitedAt')}, ${selectTimestamp('anonymisedAt')}, "syncVersion",
+  "reminderSyncVersion", "minSyncCursor", "calendarFeedTokenHash"`;
 
 function toUserRow(user: UserRecord): Tables['users'] {
   const licenceKey = user.licenceNo === null ? null : foldCase(user.licenceNo);
   return { ...user, licenceKey, searchText: getUserSearchText(user) };
 }
 
-function buildListQuery(
-  database: Database,
-  filter: UserFilter,
-): SelectQueryBuilder<Tables, 'users', object> {
-  return database
-    .selectFrom('users')
-    .where(
-      matchAll([
-        matchAny('id', filter.ids),
-        matchAny('email', filter.emails),
-        matchAny('licenceKey', filter.licenceNos?.map(foldCase)),
-        matchAny('role', filter.roles),
-        compareColumn('active', '=', filter.active),
-        filter.isInvited === undefined
-          ? undefined
-          : sql<SqlBool>`("invitedAt" is not null) = ${filter.isInvited}`,
-        compareColumn('category', '=', filter.category),
-        compareColumn('calendarFeedTokenHash', '=', filter.calendarFeedTokenHash),
-        // A search term holds only letters and digits, so it cannot contain a wildcard.
-        filter.searchTerms &&
-          sql<SqlBool>`"searchText" like all(${filter.searchTerms.map((term) => `%${term}%`)})`,
-        matchRowsAfter('users', 'searchText', 'asc', filter.afterId),
-      ]),
-    )
-    .orderBy('searchText')
-    .orderBy('id')
-    .limit(filter.limit ?? null);
+function buildListQuery(columns: string, filter: UserFilter): RawBuilder<unknown> {
+  const condition = matchAll([
+    matchAny('id', filter.ids),
+    matchAny('email', filter.emails),
+    matchAny('licenceKey', filter.licenceNos?.map(foldCase)),
+    matchAny('role', filter.roles),
+    compareColumn('active', '=', filter.active),
+    filter.isInvited === undefined
+      ? undefined
+      : sql<SqlBool>`("invitedAt" is not null) = ${filter.isInvited}`,
+    compareColumn('category', '=', filter.category),
+    compareColumn('calendarFeedTokenHash', '=', filter.calendarFeedTokenHash),
+    // A search term holds only letters and digits, so it cannot contain a wildcard.
+    filter.searchTerms &&
+      sql<SqlBool>`"searchText" like all(${filter.searchTerms.map((term) => `%${term}%`)})`,
+    matchRowsAfter('users', 'searchText', 'asc', filter.afterId),
+  ]);
+  return sql`
+    select ${sql.raw(columns)} from users where ${condition}
+    order by "searchText", id limit ${filter.limit ?? null}`;
 }
 
 function buildVersionIncrement(
@@ -66,24 +65,15 @@ function buildVersionIncrement(
 
 export function createUserRepository(database: Database): UserRepository {
   return {
-    async list(filter) {
-      const rows = await buildListQuery(database, filter).selectAll().execute();
-      return rows.map(toUserRecord);
-    },
+    list: (filter) => readJsonRows(database, buildListQuery(USER_COLUMNS, filter)),
 
-    listNames: (filter) => buildListQuery(database, filter).select(['id', 'fullName']).execute(),
+    listNames: (filter) => readJsonRows(database, buildListQuery('id, "fullName"', filter)),
 
-    async lock(ids, { skipLocked = false } = {}) {
-      const rows = await database
-        .selectFrom('users')
-        .selectAll()
-        .where(matchAll([matchAny('id', ids)]))
-        .orderBy('id')
-        .forNoKeyUpdate()
-        .$if(skipLocked, (query) => query.skipLocked())
-        .execute();
-      return rows.map(toUserRecord);
-    },
+    lock: (ids, options) =>
+      readJsonRows(
+        database,
+        sql`select ${sql.raw(USER_COLUMNS)} from users ${buildLockClauses(ids, options)}`,
+      ),
 
     save: (users) => writeRows(database, 'users', users.map(toUserRow), ['id']),
 
@@ -95,10 +85,10 @@ export function createUserRepository(database: Database): UserRepository {
       return new Map(rows.map(({ id, syncVersion }) => [id, syncVersion]));
     },
 
-    async lockForChange(ids, reminderUserIds) {
-      const { rows } = await sql<Tables['users']>`
-        ${buildVersionIncrement(ids, reminderUserIds)} returning *`.execute(database);
-      return rows.map(toUserRecord);
-    },
+    lockForChange: (ids, reminderUserIds) =>
+      readJsonRows(
+        database,
+        sql`${buildVersionIncrement(ids, reminderUserIds)} returning ${sql.raw(USER_COLUMNS)}`,
+      ),
   };
 }

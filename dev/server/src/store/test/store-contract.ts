@@ -6,6 +6,7 @@ import {
   buildTestMatch,
   buildTestUserRecord,
   createTestId,
+  NOW,
 } from '@centrespot/domain/test/builders';
 import type { UserRecord } from '@centrespot/domain/users/types';
 import { openPostgresStore } from '@centrespot/server/store/postgres/postgres-store';
@@ -86,4 +87,18 @@ export async function saveAssignment(store: Repositories, fields: Partial<Assign
   });
   await store.assignments.save([assignment]);
   return assignment;
+}
+
+export async function saveAlert(store: Repositories, sentAt = NOW) {
+  const { id: sentBy } = await saveUser(store, { role: 'assigner' });
+  const alert = {
+    id: createTestId(),
+    title: 'Fitness test',
+    body: 'Saturday',
+    audienceCategory: null,
+    sentBy,
+    sentAt,
+  };
+  await store.alerts.insert(alert);
+  return alert;
 }
