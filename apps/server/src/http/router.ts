@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { Endpoint, PathParams } from '@centrespot/domain/common/endpoint';
 import { DomainError } from '@centrespot/domain/common/errors';
 import { isUuid } from '@centrespot/domain/common/fields';
@@ -45,7 +46,7 @@ export interface Router {
   /** A write by a signed-in user, in one transaction. */
   addCommand: AddRoute<UseCaseContext>;
   /** A route that is public, streams, serialises its result, or manages its own transactions. */
-  addRoute: AddRoute<HttpExchange, Buffer>;
+  addRoute: AddRoute<HttpExchange, Readable>;
 }
 
 function parseRequest<Path extends string, Query, Body>(

@@ -1,15 +1,12 @@
 import type { Timestamp } from '@centrespot/domain/common/time';
 
 /** The past part of a referee's `history` list, serialised. It can be rebuilt at any time. */
-export interface HistoryCache {
+export interface HistoryCacheRecord {
+  refereeId: string;
   /** Exclusive. The cache holds every assignment of the referee with an earlier kick-off. */
   kickoffBefore: Timestamp;
   /** The JSON of those assignments, latest kick-off first, separated by commas. */
   compressedItems: Uint8Array;
-}
-
-export interface HistoryCacheRecord extends HistoryCache {
-  refereeId: string;
   /** The release that wrote `compressedItems`. Another one may serialise an assignment differently. */
   serverVersion: string;
   /** The referee's `syncVersion`, read before the assignments. */
@@ -23,8 +20,6 @@ export interface HistoryCacheRecord extends HistoryCache {
  * kick-off it covers, has a greater `syncVersion` than the cache.
  */
 export interface HistoryCacheRepository {
-  /** Returns the referee's cache unless it is stale. */
-  findFresh(refereeId: string, serverVersion: string): Promise<HistoryCache | undefined>;
   /** Lists the active referees who have no cache, in no particular order. */
   listUncachedRefereeIds(limit: number): Promise<string[]>;
   save(record: HistoryCacheRecord): Promise<void>;

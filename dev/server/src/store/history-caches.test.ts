@@ -24,20 +24,23 @@ async function saveCache(store: Repositories, fields: Partial<HistoryCacheRecord
   return record;
 }
 
+async function findFreshItems(store: Repositories, refereeId: string, version = SERVER_VERSION) {
+  return (await store.sync.readComplete(refereeId, version, NOW)).compressedHistory;
+}
+
 describeStoreContract('history caches', (test) => {
   test("save replaces the referee's cache", async ({ store }) => {
     const { refereeId } = await saveCache(store);
 
     await saveCache(store, { refereeId, compressedItems: Buffer.from([0, 255]) });
 
-    const cache = await store.historyCaches.findFresh(refereeId, SERVER_VERSION);
-    expect([...cache!.compressedItems]).toEqual([0, 255]);
+    expect([...(await findFreshItems(store, refereeId))!]).toEqual([0, 255]);
   });
 
   test('the cache of another server version is stale', async ({ store }) => {
     const { refereeId } = await saveCache(store);
 
-    expect(await store.historyCaches.findFresh(refereeId, '1.0.1')).toBeUndefined();
+    expect(await findFreshItems(store, refereeId, '1.0.1')).toBeNull();
   });
 
   test.for([
@@ -49,10 +52,24 @@ describeStoreContract('history caches', (test) => {
     const { id, refereeId } = await saveAssignment(store, fields);
     await saveCache(store, { refereeId, assignmentIds: isCached ? [id] : [] });
 
-    const cache = await store.historyCaches.findFresh(refereeId, SERVER_VERSION);
-
-    expect(cache !== undefined).toBe(isFresh);
+    expect((await findFreshItems(store, refereeId)) !== null).toBe(isFresh);
   });
+
+  test.for([
+    { serverVersion: SERVER_VERSION, kickoffAt: COVERED_KICKOFF, rowCount: 0 },
+    { serverVersion: SERVER_VERSION, kickoffAt: KICKOFF, rowCount: 1 },
+    { serverVersion: '1.0.1', kickoffAt: COVERED_KICKOFF, rowCount: 1 },
+  ])(
+    'a complete sync reads what no fresh cache covers: %o',
+    async ({ serverVersion, kickoffAt, rowCount }, { store }) => {
+      const { refereeId } = await saveAssignment(store, { syncVersion: SYNC_VERSION, kickoffAt });
+      await saveCache(store, { refereeId });
+
+      const { assignments } = await store.sync.readComplete(refereeId, serverVersion, NOW);
+
+      expect(assignments).toHaveLength(rowCount);
+    },
+  );
 
   test('only active referees are listed as uncached', async ({ store }) => {
     const referee = await saveUser(store);

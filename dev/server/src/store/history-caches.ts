@@ -2,14 +2,17 @@ import type {
   HistoryCacheRecord,
   HistoryCacheRepository,
 } from '@centrespot/server/store/history-caches';
-import { pick } from 'es-toolkit/object';
 import type { MemoryDatabase } from './memory-database';
 import { getId, type SharedTables } from './tables';
+
+export interface MemoryHistoryCacheRepository extends HistoryCacheRepository {
+  findFresh(refereeId: string, serverVersion: string): HistoryCacheRecord | undefined;
+}
 
 export function createHistoryCacheRepository(
   database: MemoryDatabase,
   { assignments, users }: SharedTables,
-): HistoryCacheRepository {
+): MemoryHistoryCacheRepository {
   const caches = database.createTable<HistoryCacheRecord>(({ refereeId }) => refereeId);
 
   function isStale(cache: HistoryCacheRecord, serverVersion: string): boolean {
@@ -23,10 +26,9 @@ export function createHistoryCacheRepository(
   }
 
   return {
-    async findFresh(refereeId, serverVersion) {
+    findFresh(refereeId, serverVersion) {
       const cache = caches.get(refereeId);
-      if (!cache || isStale(cache, serverVersion)) return undefined;
-      return pick(cache, ['kickoffBefore', 'compressedItems']);
+      return cache && !isStale(cache, serverVersion) ? cache : undefined;
     },
 
     listUncachedRefereeIds: async (limit) =>

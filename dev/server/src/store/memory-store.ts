@@ -22,6 +22,7 @@ import { createUserRepository } from './users';
 function createRepositories(database: MemoryDatabase): Omit<Repositories, 'publish'> {
   const tables = createSharedTables(database);
   const assignments = createAssignmentRepository(tables);
+  const historyCaches = createHistoryCacheRepository(database, tables);
   const reminders = createReminderRepository(database);
   const alerts = createAlertRepository(database);
   return {
@@ -31,8 +32,8 @@ function createRepositories(database: MemoryDatabase): Omit<Repositories, 'publi
     catalog: createCatalogRepositories(tables),
     matches: createMatchRepository(tables),
     assignments,
-    sync: createSyncRepository({ assignments, alerts, reminders }),
-    historyCaches: createHistoryCacheRepository(database, tables),
+    sync: createSyncRepository({ assignments, alerts, reminders }, historyCaches),
+    historyCaches,
     reminders,
     alerts,
     notifications: createNotificationRepository(database),

@@ -11,7 +11,12 @@ export async function exportPersonalData(
 ): Promise<PersonalData> {
   const { store, actor, now } = context;
   const userIds = [actor.id];
-  const syncRows = await store.sync.read({ userId: actor.id, includesReminders: true }, now);
+  const syncRows = await store.sync.readDelta({
+    userId: actor.id,
+    syncVersionAfter: -1,
+    includesReminders: true,
+    now,
+  });
   const assignments = sortByKickoff(toRefereeAssignments(syncRows.assignments, now));
   const auditEntries = await store.audit.list({ userId: actor.id });
   return {

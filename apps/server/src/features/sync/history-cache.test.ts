@@ -10,8 +10,8 @@ import type { TestServer } from '../../../test/test-server';
 import { declineOffer, getSync } from '../../../test/user-actions';
 import {
   buildMissingHistoryCaches,
-  findHistoryCache,
   HISTORY_CACHE_LIFETIME_MS,
+  readCompleteSyncRows,
 } from './history-cache';
 
 /** Moves the clock past the default kick-offs of a test's matches, and builds the caches. */
@@ -26,6 +26,10 @@ async function createCachedAssignment(department: Department, server: TestServer
   return result;
 }
 
+function readSyncRows({ store, clock }: TestServer, referee: TestUser) {
+  return readCompleteSyncRows({ store, now: clock.getNow() }, referee.id);
+}
+
 async function getUncachedSync(server: TestServer, referee: TestUser) {
   await server.store.historyCaches.deleteCreatedBefore(addDuration(server.clock.getNow(), 1));
   return getSync(referee);
@@ -37,7 +41,7 @@ describe('a full sync from the history cache', () => {
     await department.appointReferee(await department.createMatch(), referee);
     await cachePastMatches(server);
 
-    expect(await findHistoryCache(server.store, referee.id)).toBeDefined();
+    expect((await readSyncRows(server, referee)).compressedHistory).not.toBeNull();
     expect(await getSync(referee)).toEqual(await getUncachedSync(server, referee));
   });
 
@@ -113,7 +117,7 @@ describe('a history cache', () => {
 
     await department.appointReferee(await department.createMatch(), referee);
 
-    expect(await findHistoryCache(server.store, referee.id)).toBeDefined();
+    expect((await readSyncRows(server, referee)).compressedHistory).not.toBeNull();
   });
 
   test('is rebuilt after it became stale', async ({ department, server }) => {
@@ -122,18 +126,18 @@ describe('a history cache', () => {
 
     await server.runDueJobs();
 
-    expect(await findHistoryCache(server.store, referee.id)).toBeDefined();
+    expect((await readSyncRows(server, referee)).compressedHistory).not.toBeNull();
   });
 
   test('covers later kick-offs after its lifetime', async ({ department, server }) => {
     const { referee } = await createCachedAssignment(department, server);
-    const firstBuildTime = server.clock.getNow();
+    const kickoffAt = addDuration(server.clock.getNow(), DAY_MS);
+    await department.appointReferee(await department.createMatch({ kickoffAt }), referee);
 
     server.clock.advanceBy(HISTORY_CACHE_LIFETIME_MS + 1);
     await server.runDueJobs();
 
-    const cache = await findHistoryCache(server.store, referee.id);
-    expect(Date.parse(cache!.kickoffBefore)).toBeGreaterThan(Date.parse(firstBuildTime));
+    expect((await readSyncRows(server, referee)).assignments).toEqual([]);
   });
 
   test('is deleted when a crewmate is anonymised', async ({ department, server }) => {

@@ -4,8 +4,7 @@ import { partitionAssignments } from '@centrespot/domain/sync/assignment-lists';
 import type { UserRecord } from '@centrespot/domain/users/types';
 import manifest from '../../../package.json' with { type: 'json' };
 import type { Services, SystemContext } from '../../services';
-import type { HistoryCache } from '../../store/history-caches';
-import type { Repositories } from '../../store/store';
+import type { CompleteSyncRows } from '../../store/sync';
 import { listRefereeAssignments } from '../assignments/referee-assignments';
 import { compressHistoryItems } from './sync-json';
 
@@ -13,11 +12,11 @@ import { compressHistoryItems } from './sync-json';
 export const HISTORY_CACHE_LIFETIME_MS = 7 * DAY_MS;
 const BATCH_SIZE = 50;
 
-export function findHistoryCache(
-  store: Repositories,
-  refereeId: string,
-): Promise<HistoryCache | undefined> {
-  return store.historyCaches.findFresh(refereeId, manifest.version);
+export function readCompleteSyncRows(
+  { store, now }: SystemContext,
+  userId: string,
+): Promise<CompleteSyncRows> {
+  return store.sync.readComplete(userId, manifest.version, now);
 }
 
 /** Takes no lock: a concurrent change exceeds `referee.syncVersion`, which makes the cache stale. */

@@ -7,9 +7,13 @@ import { serialiseSyncResponse } from './sync-json';
 
 export function registerSyncRoutes(router: Router, services: Services): void {
   router.addRoute(syncEndpoints.getSync, async ({ request, reply }, { query }) => {
-    const { response, historyCache } = await getSync(services, getCaller(request), query.since);
-    if (!historyCache) return response;
+    const { response, compressedHistory } = await getSync(
+      services,
+      getCaller(request),
+      query.since,
+    );
+    if (!compressedHistory) return response;
     reply.type('application/json; charset=utf-8');
-    return serialiseSyncResponse(response, historyCache.compressedItems);
+    return serialiseSyncResponse(response, compressedHistory);
   });
 }

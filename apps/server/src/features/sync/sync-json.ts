@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { brotliCompress, brotliDecompress, constants } from 'node:zlib';
 import type { RefereeAssignment } from '@centrespot/domain/assignments/types';
@@ -12,8 +13,16 @@ const CLOSING_BRACKETS = ']}';
 const compressBytes = promisify(brotliCompress);
 const decompressBytes = promisify(brotliDecompress);
 
+/** Escapes every character outside ASCII, which a JavaScript client decodes several times faster. */
+function toAsciiJson(value: unknown): string {
+  return JSON.stringify(value).replace(
+    /[\u0080-\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 export function compressHistoryItems(assignments: readonly RefereeAssignment[]): Promise<Buffer> {
-  const items = assignments.map((assignment) => JSON.stringify(assignment)).join(',');
+  const items = assignments.map(toAsciiJson).join(',');
   return compressBytes(items, COMPRESS_OPTIONS);
 }
 
@@ -21,9 +30,9 @@ export function compressHistoryItems(assignments: readonly RefereeAssignment[]):
 export async function serialiseSyncResponse(
   { history, ...otherFields }: SyncResponse,
   compressedItems: Uint8Array,
-): Promise<Buffer> {
+): Promise<Readable> {
   const items = await decompressBytes(compressedItems, DECOMPRESS_OPTIONS);
-  const openJson = JSON.stringify({ ...otherFields, history }).slice(0, -CLOSING_BRACKETS.length);
+  const openJson = toAsciiJson({ ...otherFields, history }).slice(0, -CLOSING_BRACKETS.length);
   const separator = history.length > 0 && items.length > 0 ? ',' : '';
-  return Buffer.concat([Buffer.from(openJson + separator), items, Buffer.from(CLOSING_BRACKETS)]);
+  return Readable.from([openJson + separator, items, CLOSING_BRACKETS]);
 }

@@ -1,8 +1,8 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
-import type { HistoryCache, HistoryCacheRepository } from '../history-caches';
+import type { HistoryCacheRepository } from '../history-caches';
 import type { Database } from './database';
 
-function matchStaleCaches(serverVersion: string): Expression<SqlBool> {
+export function matchStaleCaches(serverVersion: string | Expression<string>): Expression<SqlBool> {
   return sql`("serverVersion" <> ${serverVersion} or exists (
     select from assignments
     where "refereeId" = history_caches."refereeId" and "syncVersion" > history_caches."syncVersion"
@@ -11,15 +11,6 @@ function matchStaleCaches(serverVersion: string): Expression<SqlBool> {
 
 export function createHistoryCacheRepository(database: Database): HistoryCacheRepository {
   return {
-    async findFresh(refereeId, serverVersion) {
-      const { rows } = await sql<HistoryCache>`
-        select "kickoffBefore", "compressedItems" from history_caches
-        where "refereeId" = ${refereeId} and not ${matchStaleCaches(serverVersion)}`.execute(
-        database,
-      );
-      return rows[0];
-    },
-
     async listUncachedRefereeIds(limit) {
       const { rows } = await sql<{ id: string }>`
         select id from users

@@ -33,11 +33,11 @@ const CREW_ROWS = nestRows(
 );
 
 function buildListQuery(columns: RawBuilder<unknown>, filter: MatchFilter): RawBuilder<unknown> {
-  const { order = 'asc', teamIds } = filter;
+  const { order = 'asc', kickoffFrom, teamIds } = filter;
   const condition = matchAll([
     matchAny('id', filter.ids),
     matchAny('status', filter.statuses),
-    compareColumn('kickoffAt', '>=', filter.kickoffFrom),
+    compareColumn('kickoffAt', '>=', kickoffFrom && hideFromPlanner(kickoffFrom, 'timestamptz')),
     compareColumn('kickoffAt', '<', filter.kickoffBefore),
     compareColumn('competitionId', '=', filter.competitionId),
     compareColumn('stadiumId', '=', filter.stadiumId),
@@ -45,7 +45,6 @@ function buildListQuery(columns: RawBuilder<unknown>, filter: MatchFilter): RawB
     teamIds && sql<SqlBool>`("homeTeamId" = any(${teamIds}) or "awayTeamId" = any(${teamIds}))`,
     matchRowsAfter('matches', 'kickoffAt', order, filter.afterId),
   ]);
-  // With a visible limit, the statement would be planned again for each page.
   const limit = filter.limit === undefined ? sql`all` : hideFromPlanner(filter.limit, 'integer');
   const direction = order === 'asc' ? sql`asc` : sql`desc`;
   return sql`

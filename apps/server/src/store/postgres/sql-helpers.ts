@@ -1,5 +1,5 @@
 import { difference } from 'es-toolkit/array';
-import { CompiledQuery, sql, type Expression, type SqlBool } from 'kysely';
+import { CompiledQuery, sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { LockOptions } from '../filters';
 import type { Database, Tables } from './database';
 
@@ -73,6 +73,18 @@ export function matchAll(conditions: readonly (Condition | undefined)[]): Condit
   return definedConditions.length === 0
     ? sql`true`
     : sql.join<SqlBool>(definedConditions, sql` and `);
+}
+
+/** Compiles `query` at its first use only. It refers to its parameters as `$1`, `$2` and so on. */
+export function precompileQuery<Row, Values extends unknown[]>(
+  query: RawBuilder<unknown>,
+): (database: Database, ...values: Values) => Promise<Row[]> {
+  let text: string | undefined;
+  return async (database, ...values) => {
+    text ??= query.compile(database).sql;
+    const { rows } = await database.executeQuery<Row>(CompiledQuery.raw(text, values));
+    return rows;
+  };
 }
 
 /** Column names come from record types in the source, never from a request. */

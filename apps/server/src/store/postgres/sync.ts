@@ -1,78 +1,64 @@
 import { requireFirst } from '@centrespot/domain/common/errors';
-import type { Timestamp } from '@centrespot/domain/common/time';
 import DataLoader from 'dataloader';
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
-import type { SyncFilter, SyncRepository, SyncRows } from '../sync';
+import type { CompleteSyncRows, DeltaRequest, SyncRepository, SyncRows } from '../sync';
 import { selectAssignmentsWithMatches } from './assignments';
 import type { Database } from './database';
-import { nestRows, readJsonRows } from './json-rows';
+import { matchStaleCaches } from './history-caches';
+import { nestRows } from './json-rows';
+import { precompileQuery } from './sql-helpers';
 import { selectTimestamp } from './timestamps';
 
 /** A larger burst of requests is spread over the pool's connections. */
 const MAX_BATCH_SIZE = 20;
 
-/** A row of the table `request`, to which the subqueries below refer. */
-interface SyncRequest extends SyncFilter {
-  now: Timestamp;
-}
-
-const ALERT_ROWS = nestRows(
-  sql.raw(`
-    select id, title, body, "audienceCategory", "sentBy", ${selectTimestamp('sentAt')},
-      ${selectTimestamp('readAt')}
-    from alert_recipients join alerts on id = "alertId"
-    where "userId" = request."userId" and "syncVersion" > coalesce("syncVersionAfter", -1)
-    order by alerts."sentAt" desc, id desc`),
-);
-
-const REMINDER_ROWS = nestRows(
-  sql.raw(`
-    select "assignmentId", "leadHours", ${selectTimestamp('sendAt')}, sent from reminders
-    where "includesReminders" and "refereeId" = request."userId"
-    order by reminders."sendAt", "assignmentId"`),
-);
-
-function buildColumns(assignmentCondition: Expression<SqlBool>): RawBuilder<unknown> {
+/** The columns of `SyncRows`, for a query with a `DeltaRequest` row that is named `request`. */
+function selectSyncColumns(assignmentCondition: Expression<SqlBool>): RawBuilder<unknown> {
   const assignments = selectAssignmentsWithMatches(
     sql`"refereeId" = request."userId" and ${assignmentCondition}`,
     sql`request.now`,
   );
+  const alerts = sql.raw(`
+    select id, title, body, "audienceCategory", "sentBy", ${selectTimestamp('sentAt')},
+      ${selectTimestamp('readAt')}
+    from alert_recipients join alerts on id = "alertId"
+    where "userId" = request."userId" and "syncVersion" > request."syncVersionAfter"
+    order by alerts."sentAt" desc, id desc`);
+  const reminders = sql.raw(`
+    select "assignmentId", "leadHours", ${selectTimestamp('sendAt')}, sent from reminders
+    where "refereeId" = request."userId" and request."includesReminders"
+    order by reminders."sendAt", "assignmentId"`);
   return sql`
-    ${nestRows(assignments)} as assignments, ${ALERT_ROWS} as alerts, ${REMINDER_ROWS} as reminders`;
+    ${nestRows(assignments)} as assignments, ${nestRows(alerts)} as alerts,
+    ${nestRows(reminders)} as reminders`;
 }
 
-// Two statements, because each condition has its own index.
-const DELTA_COLUMNS = buildColumns(sql`"syncVersion" > "syncVersionAfter"`);
-const COMPLETE_COLUMNS = buildColumns(sql`"kickoffAt" >= coalesce("kickoffFrom", '-infinity')`);
+const readDeltas = precompileQuery<SyncRows, [requestsJson: string]>(sql`
+  select ${selectSyncColumns(sql`"syncVersion" > request."syncVersionAfter"`)}
+  from rows from (json_to_recordset($1) as (
+    "userId" uuid, "syncVersionAfter" integer, "includesReminders" boolean, now timestamptz
+  )) with ordinality as request
+  order by ordinality`);
 
-/** Returns one result for each of `requests`, in their order. */
-function readSyncRows(
-  database: Database,
-  columns: RawBuilder<unknown>,
-  requests: readonly SyncRequest[],
-): Promise<SyncRows[]> {
-  return readJsonRows(
-    database,
-    sql`
-      select ${columns}
-      from rows from (json_to_recordset(${JSON.stringify(requests)}) as (
-        "userId" uuid, "syncVersionAfter" integer, "kickoffFrom" timestamptz,
-        "includesReminders" boolean, now timestamptz)) with ordinality as request
-      order by ordinality`,
-  );
-}
+const readComplete = precompileQuery<
+  CompleteSyncRows,
+  Parameters<SyncRepository['readComplete']>
+>(sql`
+  select ${selectSyncColumns(sql`"kickoffAt" >= coalesce("kickoffBefore", '-infinity')`)},
+    "compressedItems" as "compressedHistory"
+  from (values ($1::uuid, -1, true, $3::timestamptz))
+    as request ("userId", "syncVersionAfter", "includesReminders", now)
+  left join history_caches on "refereeId" = request."userId" and not ${matchStaleCaches(sql`$2`)}`);
 
 export function createSyncRepository(database: Database): SyncRepository {
   // One change makes many devices ask for a delta at once. Those of one tick share a query.
   const deltaLoader = new DataLoader(
-    (requests: readonly SyncRequest[]) => readSyncRows(database, DELTA_COLUMNS, requests),
+    (requests: readonly DeltaRequest[]) => readDeltas(database, JSON.stringify(requests)),
     { cache: false, maxBatchSize: MAX_BATCH_SIZE },
   );
   return {
-    async read(filter, now) {
-      const request = { now, ...filter };
-      if (filter.syncVersionAfter !== undefined) return deltaLoader.load(request);
-      return requireFirst(await readSyncRows(database, COMPLETE_COLUMNS, [request]));
-    },
+    readDelta: (request) => deltaLoader.load(request),
+    readComplete: async (...parameters) =>
+      requireFirst(await readComplete(database, ...parameters)),
   };
 }
