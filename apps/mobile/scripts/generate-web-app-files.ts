@@ -1,9 +1,11 @@
-// Adds the web app manifest and the service worker to the exported web build.
-import { writeFile } from 'node:fs/promises';
+// Adds the web app manifest, the service worker and compressed copies to the exported web build.
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { gzipSync } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import config from '../app.config';
 
 const OUTPUT_DIRECTORY = 'dist/web';
+const COMPRESSIBLE_PATH_PATTERN = /\.(js|css|ttf)$/;
 
 const manifest = {
   name: config.name,
@@ -18,6 +20,15 @@ const manifest = {
     purpose: 'any maskable',
   })),
 };
+
+/** The server sends these copies, instead of compressing 5 MB for each new browser. */
+async function writeCompressedCopies(): Promise<void> {
+  const paths = await readdir(OUTPUT_DIRECTORY, { recursive: true });
+  for (const path of paths.filter((name) => COMPRESSIBLE_PATH_PATTERN.test(name))) {
+    const content = await readFile(`${OUTPUT_DIRECTORY}/${path}`);
+    await writeFile(`${OUTPUT_DIRECTORY}/${path}.gz`, gzipSync(content, { level: 9 }));
+  }
+}
 
 async function generateWebAppFiles(): Promise<void> {
   await writeFile(`${OUTPUT_DIRECTORY}/manifest.webmanifest`, JSON.stringify(manifest));
@@ -37,6 +48,7 @@ async function generateWebAppFiles(): Promise<void> {
     sourcemap: false,
   });
   if (warnings.length > 0) throw new Error(`Service worker is incomplete: ${warnings.join('; ')}`);
+  await writeCompressedCopies();
 }
 
 void generateWebAppFiles();

@@ -1,6 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { describe, expect, vi } from 'vitest';
 import { ApiClient } from '../../test/api-client';
 import { test as baseTest } from '../../test/fixtures';
@@ -12,6 +13,8 @@ const test = baseTest.extend<{ webServer: TestServer }>({
   webServer: async ({ startPeerServer }, provide) => {
     const webDirectory = await mkdtemp(join(tmpdir(), 'centrespot-web-'));
     await writeFile(join(webDirectory, 'index.html'), '<title>Centrespot</title>');
+    await writeFile(join(webDirectory, 'app.js'), 'original');
+    await writeFile(join(webDirectory, 'app.js.gz'), gzipSync('compressed copy'));
     await provide(await startPeerServer({ webDirectory }));
     await rm(webDirectory, { recursive: true });
   },
@@ -71,6 +74,20 @@ describe('the web app', () => {
 
     expect(await response.text()).toBe('<title>Centrespot</title>');
   });
+
+  test.for([
+    { encoding: 'br, gzip', expected: 'compressed copy' },
+    { encoding: 'identity', expected: 'original' },
+  ])(
+    'sends the $expected to a client that accepts $encoding',
+    async ({ encoding, expected }, { webServer }) => {
+      const headers = { 'Accept-Encoding': encoding };
+
+      const response = await webServer.anonymousApi.fetchPath('/app/app.js', { headers });
+
+      expect(await response.text()).toBe(expected);
+    },
+  );
 
   test('has a content security policy that admits no outside host or inline script', async ({
     webServer,
