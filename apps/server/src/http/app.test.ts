@@ -68,6 +68,32 @@ test.for([
   },
 );
 
+test.for(['/health', '/sync', '/unknown'])(
+  'a browser may not run the response of %s',
+  async (path, { server }) => {
+    const { headers } = await server.anonymousApi.fetchPath(path);
+
+    expect(Object.fromEntries(headers)).toMatchObject({
+      'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+      'x-content-type-options': 'nosniff',
+    });
+  },
+);
+
+test.for([
+  { publicUrl: 'https://referees.example.org', expected: 'max-age=31536000' },
+  { publicUrl: 'http://referees.example.org', expected: null },
+])(
+  'a server at $publicUrl sends Strict-Transport-Security: $expected',
+  async ({ publicUrl, expected }, { startPeerServer }) => {
+    const { anonymousApi } = await startPeerServer({ environment: { PUBLIC_URL: publicUrl } });
+
+    const { headers } = await anonymousApi.fetchPath('/health');
+
+    expect(headers.get('Strict-Transport-Security')).toBe(expected);
+  },
+);
+
 describe('the web app', () => {
   test.for(['/', '/app', '/app/assignments/42'])('is served at %s', async (path, { webServer }) => {
     const response = await webServer.anonymousApi.fetchPath(path);

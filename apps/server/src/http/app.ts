@@ -6,7 +6,6 @@ import { DomainError } from '@centrespot/domain/common/errors';
 import { MINUTE_MS } from '@centrespot/domain/common/time';
 import { HEARTBEAT_INTERVAL_MS } from '@centrespot/domain/notifications/endpoints';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import helmet from 'helmet';
 import { registerFeatureRoutes } from '../features/routes';
 import { registerMetrics } from '../metrics/register-metrics';
 import type { Services } from '../services';
@@ -14,36 +13,12 @@ import type { ServerSettings } from '../settings';
 import { sendErrorResponse } from './error-response';
 import { registerOpenApi } from './openapi';
 import { createRouter } from './router';
+import { registerSecurityHeaders } from './security-headers';
 import { registerWebApp } from './web-app';
 
 const MAX_JSON_BODY_BYTES = 256 * 1024;
 
-async function registerSecurityHeaders(
-  app: FastifyInstance,
-  settings: ServerSettings,
-): Promise<void> {
-  // @fastify/helmet would parse this configuration again for each request.
-  const setSecurityHeaders = helmet({
-    strictTransportSecurity: settings.publicUrl.startsWith('https:') && {
-      includeSubDomains: false,
-    },
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        // react-native-web writes its style sheet at run time.
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'data:'],
-        objectSrc: ["'none'"],
-        baseUri: ["'none'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'none'"],
-      },
-    },
-  });
-  app.addHook('onRequest', (request, reply, done) => {
-    setSecurityHeaders(request.raw, reply.raw, () => done());
-  });
+async function registerCors(app: FastifyInstance, settings: ServerSettings): Promise<void> {
   if (settings.corsOrigins.length === 0) return;
   await app.register(cors, {
     origin: settings.corsOrigins,
@@ -100,10 +75,16 @@ export async function createHttpApp(services: Services): Promise<FastifyInstance
   registerJsonParser(app);
   registerRequestLog(app);
 
-  await registerSecurityHeaders(app, settings);
+  registerSecurityHeaders(app, settings);
+  await registerCors(app, settings);
   await app.register(rateLimit, {
     max: settings.rateLimitPerMinute,
     timeWindow: MINUTE_MS,
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     keyGenerator: (request) => request.caller?.session.id ?? request.ip,
     errorResponseBuilder: (_request, { ttl }) =>
       new DomainError('rate_limited', { retryAfterMs: ttl }),

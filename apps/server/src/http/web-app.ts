@@ -8,7 +8,7 @@ const IMMUTABLE_PATH_PATTERN = /^(_expo\/static|assets)\//;
 /** Serves the single-page web build under `/app/`. A path without an extension is an app route. */
 export async function registerWebApp(app: FastifyInstance, webDirectory: string): Promise<void> {
   await app.register(fastifyStatic, { root: webDirectory, serve: false, preCompressed: true });
-  const options = { config: { rateLimit: false as const } };
+  const options = { config: { rateLimit: false as const, isWebContent: true } };
 
   for (const path of ['/', '/app'])
     app.get(path, options, (_request, reply) => reply.redirect('/app/'));

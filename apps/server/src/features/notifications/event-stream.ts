@@ -22,8 +22,6 @@ export function createEventStream(
   sequence: number,
 ): EventStream {
   reply.sse.keepAlive();
-  // Helmet's headers protect documents. An open response would keep 3 kB of memory for them.
-  for (const name of reply.raw.getHeaderNames()) reply.raw.removeHeader(name);
   // Each buffered event adds a `drain` listener. `MAX_BUFFERED_BYTES` bounds their number.
   reply.raw.setMaxListeners(0);
   const stream: EventStream = {

@@ -1,18 +1,25 @@
+import { requireFirst } from '@centrespot/domain/common/errors';
 import DataLoader from 'dataloader';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Caller, SessionFilter, SessionRepository } from '../sessions';
 import type { Database } from './database';
-import { nestRow, readJsonRows } from './json-rows';
-import { compareColumn, matchAll, padArray, writeRows } from './sql-helpers';
+import { nestRow, nestRows } from './json-rows';
+import { compareColumn, matchAll, precompileQuery, writeRows } from './sql-helpers';
 import { selectTimestamp } from './timestamps';
 import { USER_COLUMNS } from './users';
 
-const CALLER_COLUMNS = sql.raw(`
-  ${nestRow(`select id, ${selectTimestamp('lastUsedAt')}, "tokenHash"`)} as session,
-  ${nestRow(`select ${USER_COLUMNS} from users where id = "userId"`)} as user,
-  (select ${selectTimestamp('respondBy')} from assignments
-   where "refereeId" = "userId" and status = 'pending'
-   order by assignments."respondBy" limit 1) as "earliestDeadline"`);
+/** The subquery around `$1` hides its length from the planner, so one plan serves every batch. */
+const readCallers = precompileQuery<{ callers: Caller[] }, [tokenHashes: readonly string[]]>(
+  sql`select ${nestRows(
+    sql.raw(`
+      select ${nestRow(`select id, ${selectTimestamp('lastUsedAt')}, "tokenHash"`)} as session,
+        ${nestRow(`select ${USER_COLUMNS} from users where id = "userId"`)} as user,
+        (select ${selectTimestamp('respondBy')} from assignments
+         where "refereeId" = "userId" and status = 'pending'
+         order by assignments."respondBy" limit 1) as "earliestDeadline"
+      from sessions where "tokenHash" = any((select $1::text[])::text[])`),
+  )} as callers`,
+);
 
 function buildCondition(filter: SessionFilter): Expression<SqlBool> {
   return matchAll([
@@ -26,10 +33,7 @@ async function findCallers(
   database: Database,
   tokenHashes: readonly string[],
 ): Promise<(Caller | undefined)[]> {
-  const callers = await readJsonRows<Caller>(
-    database,
-    sql`select ${CALLER_COLUMNS} from sessions where "tokenHash" = any(${padArray(tokenHashes)})`,
-  );
+  const { callers } = requireFirst(await readCallers(database, tokenHashes));
   const callerByTokenHash = new Map(callers.map((caller) => [caller.session.tokenHash, caller]));
   return tokenHashes.map((tokenHash) => callerByTokenHash.get(tokenHash));
 }
