@@ -1,4 +1,3 @@
-import type { Readable } from 'node:stream';
 import type { Endpoint, PathParams } from '@centrespot/domain/common/endpoint';
 import { DomainError } from '@centrespot/domain/common/errors';
 import { isUuid } from '@centrespot/domain/common/fields';
@@ -46,7 +45,7 @@ export interface Router {
   /** A write by a signed-in user, in one transaction. */
   addCommand: AddRoute<UseCaseContext>;
   /** A route that is public, streams, serialises its result, or manages its own transactions. */
-  addRoute: AddRoute<HttpExchange, Readable>;
+  addRoute: AddRoute<HttpExchange, Buffer>;
 }
 
 function parseRequest<Path extends string, Query, Body>(

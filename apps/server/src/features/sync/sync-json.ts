@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { brotliCompress, brotliDecompress, constants } from 'node:zlib';
 import type { RefereeAssignment } from '@centrespot/domain/assignments/types';
@@ -30,9 +29,9 @@ export function compressHistoryItems(assignments: readonly RefereeAssignment[]):
 export async function serialiseSyncResponse(
   { history, ...otherFields }: SyncResponse,
   compressedItems: Uint8Array,
-): Promise<Readable> {
+): Promise<Buffer> {
   const items = await decompressBytes(compressedItems, DECOMPRESS_OPTIONS);
   const openJson = toAsciiJson({ ...otherFields, history }).slice(0, -CLOSING_BRACKETS.length);
   const separator = history.length > 0 && items.length > 0 ? ',' : '';
-  return Readable.from([openJson + separator, items, CLOSING_BRACKETS]);
+  return Buffer.concat([Buffer.from(openJson + separator), items, Buffer.from(CLOSING_BRACKETS)]);
 }

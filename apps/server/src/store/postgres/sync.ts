@@ -40,14 +40,16 @@ const readDeltas = precompileQuery<SyncRows, [requestsJson: string]>(sql`
   )) with ordinality as request
   order by ordinality`);
 
+/** `materialized` hides the parameters from the planner, so one plan serves every user. */
 const readComplete = precompileQuery<
   CompleteSyncRows,
   Parameters<SyncRepository['readComplete']>
 >(sql`
+  with request ("userId", "syncVersionAfter", "includesReminders", now) as materialized (
+    values ($1::uuid, -1, true, $3::timestamptz))
   select ${selectSyncColumns(sql`"kickoffAt" >= coalesce("kickoffBefore", '-infinity')`)},
     "compressedItems" as "compressedHistory"
-  from (values ($1::uuid, -1, true, $3::timestamptz))
-    as request ("userId", "syncVersionAfter", "includesReminders", now)
+  from request
   left join history_caches on "refereeId" = request."userId" and not ${matchStaleCaches(sql`$2`)}`);
 
 export function createSyncRepository(database: Database): SyncRepository {
