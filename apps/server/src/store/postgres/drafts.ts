@@ -63,11 +63,8 @@ export function createDraftRepository(database: Database): DraftRepository {
     save: (drafts) => writeRows(database, 'drafts', drafts, ['matchId', 'role']),
 
     async delete(filter) {
-      const result = await database
-        .deleteFrom('drafts')
-        .where(matchDrafts(filter))
-        .executeTakeFirst();
-      return Number(result.numDeletedRows);
+      const result = await sql`delete from drafts where ${matchDrafts(filter)}`.execute(database);
+      return Number(result.numAffectedRows);
     },
   };
 }

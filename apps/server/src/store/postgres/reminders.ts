@@ -24,10 +24,9 @@ export function createReminderRepository(database: Database): ReminderRepository
 
     async deleteByAssignment(assignmentIds) {
       if (assignmentIds.length === 0) return;
-      await database
-        .deleteFrom('reminders')
-        .where(matchAll([matchAny('assignmentId', assignmentIds)]))
-        .execute();
+      await sql`delete from reminders where ${matchAny('assignmentId', assignmentIds)}`.execute(
+        database,
+      );
     },
   };
 }
