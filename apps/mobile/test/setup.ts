@@ -6,11 +6,13 @@ configure({ asyncUtilTimeout: 5000 });
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 // Reanimated's mock has no `useReducedMotion`, and animations need the native UI thread.
 jest.mock('@/shared/components/ui/Motion', () => ({
   Motion: jest.requireActual('react-native').View,
 }));
+// Only `Motion` uses Reanimated, but Expo Router's test library would load its 300 modules.
+jest.mock('react-native-reanimated', () => ({}));
+jest.mock('react-native-reanimated/mock', () => ({ default: {} }));
 
 // Jest has no layout, so FlashList needs to be told how large its container and rows are.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
