@@ -1,3 +1,4 @@
+import type { AvailabilityBlock } from '@centrespot/domain/availability/types';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { AvailabilityFilter, AvailabilityRepository } from '../rounds';
 import type { Database } from './database';
@@ -17,14 +18,12 @@ function matchBlocks(filter: AvailabilityFilter): Expression<SqlBool> {
 
 export function createAvailabilityRepository(database: Database): AvailabilityRepository {
   return {
-    list: (filter) =>
-      database
-        .selectFrom('availability_blocks')
-        .selectAll()
-        .where(matchBlocks(filter))
-        .orderBy('startDate')
-        .orderBy('id')
-        .execute(),
+    async list(filter) {
+      const { rows } = await sql<AvailabilityBlock>`
+        select * from availability_blocks where ${matchBlocks(filter)}
+        order by "startDate", id`.execute(database);
+      return rows;
+    },
 
     save: (blocks) => writeRows(database, 'availability_blocks', blocks, ['id']),
 

@@ -31,8 +31,9 @@ async function runAttempt<Result>(connection: Connection, work: Work<Result>): P
     });
   }
 
+  const sharedConnection = Promise.resolve({ query: runQuery, release: noop });
   const database = createDatabase({
-    connect: () => Promise.resolve({ query: runQuery, release: noop }),
+    connect: () => sharedConnection,
     end: () => Promise.resolve(),
   });
   let isConnectionBroken = false;
