@@ -7,14 +7,18 @@ function isUninvited({ active, invitedAt }: UserRecord): boolean {
   return active && invitedAt === null;
 }
 
-export function listUninvitedReferees({ store }: SystemContext): Promise<UserRecord[]> {
-  return store.users.list({ roles: ['referee'], active: true, isInvited: false });
+export async function listUninvitedRefereeIds({ store }: SystemContext): Promise<string[]> {
+  const referees = await store.users.listNames({
+    roles: ['referee'],
+    active: true,
+    isInvited: false,
+  });
+  return referees.map(({ id }) => id);
 }
 
 /** Returns the number of invitations. A repeated or concurrent call invites nobody twice. */
 export async function inviteUninvitedReferees(context: SystemContext): Promise<number> {
-  const candidates = await listUninvitedReferees(context);
-  const lockedUsers = await context.store.users.lock(candidates.map(({ id }) => id));
+  const lockedUsers = await context.store.users.lock(await listUninvitedRefereeIds(context));
   const referees = lockedUsers.filter(isUninvited);
   await runInBatches(referees, (batch) => sendInvitations(context, batch));
   return referees.length;

@@ -14,7 +14,7 @@ import { sendErrorResponse } from '../../http/error-response';
 import { getRequestLanguage } from '../../http/request-language';
 import { createRouter, type Router } from '../../http/router';
 import type { Services } from '../../services';
-import { inviteUninvitedReferees, listUninvitedReferees } from './invitations';
+import { inviteUninvitedReferees, listUninvitedRefereeIds } from './invitations';
 import { runImport, type ImportRequest } from './run-import';
 
 /** Bounds the memory, threads and database connections that imports take from other requests. */
@@ -83,7 +83,7 @@ export function registerImportRoutes(router: Router, services: Services): void {
     }),
   );
   router.addQuery(importEndpoints.countUninvitedReferees, async (context) => ({
-    uninvitedCount: (await listUninvitedReferees(context)).length,
+    uninvitedCount: (await listUninvitedRefereeIds(context)).length,
   }));
   router.addCommand(importEndpoints.inviteReferees, async (context) => ({
     invitedCount: await inviteUninvitedReferees(context),

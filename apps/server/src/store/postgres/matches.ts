@@ -1,5 +1,7 @@
 import type { Match } from '@centrespot/domain/matches/types';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { compact } from 'es-toolkit/array';
+import { identity } from 'es-toolkit/function';
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { MatchFilter, MatchRepository } from '../matches';
 import type { Database } from './database';
 import { nestRow, nestRows, readJsonRows } from './json-rows';
@@ -32,24 +34,34 @@ const CREW_ROWS = nestRows(
     from assignments where "matchId" = matches.id order by "creationIndex"`),
 );
 
-function buildListQuery(columns: RawBuilder<unknown>, filter: MatchFilter): RawBuilder<unknown> {
-  const { order = 'asc', kickoffFrom, teamIds } = filter;
-  const condition = matchAll([
+function listAttributeConditions(filter: MatchFilter): Expression<SqlBool>[] {
+  const { teamIds } = filter;
+  return compact([
     matchAny('id', filter.ids),
     matchAny('status', filter.statuses),
-    compareColumn('kickoffAt', '>=', kickoffFrom && hideFromPlanner(kickoffFrom, 'timestamptz')),
-    compareColumn('kickoffAt', '<', filter.kickoffBefore),
     compareColumn('competitionId', '=', filter.competitionId),
     compareColumn('stadiumId', '=', filter.stadiumId),
     compareColumn('round', '=', filter.round),
     teamIds && sql<SqlBool>`("homeTeamId" = any(${teamIds}) or "awayTeamId" = any(${teamIds}))`,
+  ]);
+}
+
+function buildListQuery(columns: RawBuilder<unknown>, filter: MatchFilter): RawBuilder<unknown> {
+  const { order = 'asc', kickoffFrom, limit = null } = filter;
+  const attributeConditions = listAttributeConditions(filter);
+  // Without an attribute's index to choose from, one plan serves every page.
+  const toOperand: (value: unknown, type: 'integer' | 'timestamptz') => unknown =
+    attributeConditions.length === 0 ? hideFromPlanner : identity;
+  const condition = matchAll([
+    ...attributeConditions,
+    compareColumn('kickoffAt', '>=', kickoffFrom && toOperand(kickoffFrom, 'timestamptz')),
+    compareColumn('kickoffAt', '<', filter.kickoffBefore),
     matchRowsAfter('matches', 'kickoffAt', order, filter.afterId),
   ]);
-  const limit = filter.limit === undefined ? sql`all` : hideFromPlanner(filter.limit, 'integer');
   const direction = order === 'asc' ? sql`asc` : sql`desc`;
   return sql`
     select ${columns} from matches where ${condition}
-    order by matches."kickoffAt" ${direction}, id ${direction} limit ${limit}`;
+    order by matches."kickoffAt" ${direction}, id ${direction} limit ${toOperand(limit, 'integer')}`;
 }
 
 export function createMatchRepository(database: Database): MatchRepository {
