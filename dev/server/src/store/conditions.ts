@@ -15,13 +15,6 @@ export function isLessThan<Value extends string | number>(
   return bound === undefined || value < bound;
 }
 
-export function isGreaterThan<Value extends string | number>(
-  value: Value,
-  bound: Value | undefined,
-): boolean {
-  return bound === undefined || value > bound;
-}
-
 export function isAtMost<Value extends string | number>(
   value: Value,
   bound: Value | undefined,
