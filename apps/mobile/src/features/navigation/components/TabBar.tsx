@@ -1,25 +1,46 @@
-import { router } from 'expo-router';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentUser } from '@/state/useCurrentUser';
-import { listDestinations } from '../destinations';
+import { listDestinations, type Destination } from '../destinations';
 import { CreateButton } from './CreateButton';
 import { NavigationItem } from './NavigationItem';
 
-export function TabBar({ activeName }: { activeName: string | undefined }): ReactNode {
+interface TabBarProps extends Pick<BottomTabBarProps, 'navigation'> {
+  activeName: string | undefined;
+}
+
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  destination: Destination;
+  isActive: boolean;
+}
+
+function TabButton({ destination, isActive, navigation }: TabButtonProps): ReactNode {
+  const { name, icon } = destination;
   const { t } = useTranslation();
-  const { role } = useCurrentUser();
-  const insets = useSafeAreaInsets();
-  const items = listDestinations(role).map(({ name, icon }) => (
+  return (
     <NavigationItem
-      key={name}
       icon={icon}
       label={t(`navigation.tabs.${name}`)}
-      isActive={name === activeName}
-      onPress={() => router.navigate(`/${name}`)}
+      isActive={isActive}
+      // `router.navigate` would match a URL against every route, and render the tab with new params.
+      onPress={() => navigation.navigate(name)}
       className="flex-1"
+    />
+  );
+}
+
+export function TabBar({ activeName, navigation }: TabBarProps): ReactNode {
+  const { role } = useCurrentUser();
+  const insets = useSafeAreaInsets();
+  const items = listDestinations(role).map((destination) => (
+    <TabButton
+      key={destination.name}
+      destination={destination}
+      isActive={destination.name === activeName}
+      navigation={navigation}
     />
   ));
   const middleIndex = items.length / 2;

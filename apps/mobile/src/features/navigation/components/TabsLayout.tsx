@@ -22,8 +22,10 @@ export function TabsLayout(): ReactNode {
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         backBehavior="history"
-        tabBar={({ state }) =>
-          !isWideScreen && <TabBar activeName={state.routes[state.index]?.name} />
+        tabBar={({ state, navigation }) =>
+          !isWideScreen && (
+            <TabBar activeName={state.routes[state.index]?.name} navigation={navigation} />
+          )
         }
       >
         {DESTINATIONS.map(({ name, access }) => (
