@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { RouteRestorer } from '@/features/auth/components/RouteRestorer';
 import { usePushEvents } from '@/features/push/hooks/usePushEvents';
@@ -10,6 +10,7 @@ import { SideRail } from './SideRail';
 
 export function SignedInLayout(): ReactNode {
   const isWideScreen = useIsWideScreen();
+  const hasMounted = useDeferredValue(true, false);
   usePushEvents();
   usePushTokenUpload();
   return (
@@ -18,6 +19,10 @@ export function SignedInLayout(): ReactNode {
       <View role="main" className="flex-1">
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
+          {/* Without `index`, a start at `/` renders the first tab at once instead of a redirect. */}
+          <Stack.Protected guard={hasMounted}>
+            <Stack.Screen name="index" />
+          </Stack.Protected>
         </Stack>
         <ToastHost />
         <RouteRestorer />
