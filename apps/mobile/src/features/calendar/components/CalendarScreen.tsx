@@ -1,44 +1,18 @@
 import { CALENDAR_VIEWS, type CalendarView } from '@centrespot/domain/calendar/period';
-import { sumBy } from 'es-toolkit/math';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AlertBell } from '@/features/alerts/components/AlertBell';
 import { AssignmentSplitView } from '@/features/assignment/components/AssignmentSplitView';
-import { DayGrid } from '@/shared/components/layout/DayGrid';
 import { HomeHeader } from '@/shared/components/layout/HomeHeader';
 import { Screen } from '@/shared/components/layout/Screen';
 import { ScrollArea } from '@/shared/components/layout/ScrollArea';
-import { useIsWideScreen } from '@/shared/components/layout/useIsWideScreen';
-import { Chip } from '@/shared/components/ui/Chip';
-import { PeriodStepper } from '@/shared/components/ui/PeriodStepper';
 import { UnderlineTabs } from '@/shared/components/ui/UnderlineTabs';
-import { useFormatDate } from '@/shared/i18n/useFormatDate';
-import { useCalendarPeriod } from '../hooks/useCalendarPeriod';
-import { DayAgenda } from './DayAgenda';
-import { HourGrid } from './HourGrid';
-import { MonthCell } from './MonthCell';
-import { RoleLegend } from './RoleLegend';
-import { SwipeArea } from './SwipeArea';
+import { PeriodView } from './PeriodView';
 
 export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
-  const formatDate = useFormatDate();
-  const isWideScreen = useIsWideScreen();
   const [view, setView] = useState<CalendarView>('month');
-  const { selectedDate, days, selectDay, selectToday, stepPeriod } = useCalendarPeriod(view);
-  const selectedDay = days.find(({ isSelected }) => isSelected);
-  const matchCount = sumBy(days, ({ isInPeriod, events }) => (isInPeriod ? events.length : 0));
-  const titles: Record<CalendarView, string> = {
-    month: formatDate(selectedDate, 'monthAndYear'),
-    week: t('calendar.weekTitle', {
-      first: formatDate(days[0]?.date ?? selectedDate, 'dayAndMonth'),
-      last: formatDate(days.at(-1)?.date ?? selectedDate, 'dayMonthAndYear'),
-    }),
-    day: formatDate(selectedDate, 'date'),
-  };
-
   return (
     <AssignmentSplitView>
       <Screen header={<HomeHeader title={t('navigation.tabs.calendar')} actions={<AlertBell />} />}>
@@ -48,41 +22,7 @@ export function CalendarScreen(): ReactNode {
           onChange={setView}
         />
         <ScrollArea width="wide">
-          <PeriodStepper
-            title={titles[view]}
-            caption={t('calendar.matchCount', { count: matchCount })}
-            previousLabel={t(`calendar.previous.${view}`)}
-            nextLabel={t(`calendar.next.${view}`)}
-            onStep={stepPeriod}
-          />
-          <View className="-my-1.5 flex-row flex-wrap justify-between gap-x-2">
-            <Chip label={t('calendar.today')} onPress={selectToday} />
-            <Chip
-              label={t('calendar.availability')}
-              trailingIcon="chevron-forward"
-              onPress={() => router.push('/availability')}
-            />
-          </View>
-          <SwipeArea onSwipe={stepPeriod}>
-            <View className="gap-2 rounded-2xl bg-card p-2">
-              {view === 'month' ? (
-                <DayGrid
-                  days={days}
-                  renderDay={(day) => (
-                    <MonthCell
-                      day={day}
-                      showsTitles={isWideScreen}
-                      onPress={() => selectDay(day.key)}
-                    />
-                  )}
-                />
-              ) : (
-                <HourGrid days={days} />
-              )}
-              <RoleLegend />
-            </View>
-          </SwipeArea>
-          {view === 'month' && selectedDay && <DayAgenda day={selectedDay} />}
+          <PeriodView view={view} />
         </ScrollArea>
       </Screen>
     </AssignmentSplitView>

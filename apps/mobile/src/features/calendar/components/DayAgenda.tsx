@@ -18,8 +18,9 @@ export function DayAgenda({ day }: { day: CalendarDay }): ReactNode {
           {t('calendar.emptyDay')}
         </Text>
       )}
-      {day.events.map((assignment) => (
-        <AssignmentRow key={assignment.id} assignment={assignment} />
+      {/* Rows are keyed by index, so that a change of day updates them without remounting. */}
+      {day.events.map((assignment, index) => (
+        <AssignmentRow key={index} assignment={assignment} />
       ))}
     </>
   );

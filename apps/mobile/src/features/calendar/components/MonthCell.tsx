@@ -53,15 +53,17 @@ export function MonthCell({ day, showsTitles, onPress }: MonthCellProps): ReactN
       >
         {date.getDate()}
       </Text>
-      <View className={showsTitles ? 'gap-0.5' : 'flex-row flex-wrap justify-center gap-0.5'}>
-        {events.map((event) =>
-          showsTitles ? (
-            <EventTitle key={event.id} assignment={event} />
-          ) : (
-            <Dot key={event.id} tone={ROLE_TONES[event.role]} size={7} />
-          ),
-        )}
-      </View>
+      {events.length > 0 && (
+        <View className={showsTitles ? 'gap-0.5' : 'flex-row flex-wrap justify-center gap-0.5'}>
+          {events.map((event, index) =>
+            showsTitles ? (
+              <EventTitle key={index} assignment={event} />
+            ) : (
+              <Dot key={index} tone={ROLE_TONES[event.role]} size={7} />
+            ),
+          )}
+        </View>
+      )}
     </Choice>
   );
 }
