@@ -1,6 +1,5 @@
 import type { RefereeAssignment } from '@centrespot/domain/assignments/types';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Choice } from '@/shared/components/ui/Choice';
 import { Dot } from '@/shared/components/ui/Dot';
@@ -11,9 +10,10 @@ import type { CalendarDay } from '../hooks/useCalendarPeriod';
 
 interface MonthCellProps {
   day: CalendarDay;
+  accessibleName: string;
   /** Replaces each event's dot by its time and home team. */
   showsTitles: boolean;
-  onPress: () => void;
+  onSelect: (dayKey: string) => void;
 }
 
 function EventTitle({ assignment: { match, role } }: { assignment: RefereeAssignment }): ReactNode {
@@ -30,18 +30,21 @@ function EventTitle({ assignment: { match, role } }: { assignment: RefereeAssign
   );
 }
 
-export function MonthCell({ day, showsTitles, onPress }: MonthCellProps): ReactNode {
-  const { t } = useTranslation();
-  const formatDate = useFormatDate();
-  const { date, events, isToday, isSelected, isInPeriod } = day;
+export function MonthCell({
+  day,
+  accessibleName,
+  showsTitles,
+  onSelect,
+}: MonthCellProps): ReactNode {
+  const { key, date, events, isToday, isSelected, isInPeriod } = day;
   const restingTone = isInPeriod ? 'white' : 'faint';
   return (
     <Choice
       role="radio"
       isSelected={isSelected}
       isTabStop={isSelected}
-      accessibleName={`${formatDate(date, 'longDate')}, ${t('calendar.matchCount', { count: events.length })}`}
-      onPress={onPress}
+      accessibleName={accessibleName}
+      onPress={() => onSelect(key)}
       className={`flex-1 gap-1 rounded-xl border p-1 ${showsTitles ? 'min-h-[68px]' : 'min-h-12'} ${isSelected ? 'border-lime' : 'border-transparent'}`}
     >
       <Text

@@ -9,7 +9,7 @@ import { useIsWideScreen } from '@/shared/components/layout/useIsWideScreen';
 import { Chip } from '@/shared/components/ui/Chip';
 import { PeriodStepper } from '@/shared/components/ui/PeriodStepper';
 import { useFormatDate } from '@/shared/i18n/useFormatDate';
-import { useCalendarPeriod } from '../hooks/useCalendarPeriod';
+import { useCalendarPeriod, type CalendarDay } from '../hooks/useCalendarPeriod';
 import { DayAgenda } from './DayAgenda';
 import { HourGrid } from './HourGrid';
 import { MonthCell } from './MonthCell';
@@ -32,6 +32,10 @@ export function PeriodView({ view }: { view: CalendarView }): ReactNode {
     }),
     day: formatDate(selectedDate, 'date'),
   };
+
+  function describeDay({ date, events }: CalendarDay): string {
+    return `${formatDate(date, 'longDate')}, ${t('calendar.matchCount', { count: events.length })}`;
+  }
 
   return (
     <>
@@ -58,8 +62,9 @@ export function PeriodView({ view }: { view: CalendarView }): ReactNode {
               renderDay={(day) => (
                 <MonthCell
                   day={day}
+                  accessibleName={describeDay(day)}
                   showsTitles={isWideScreen}
-                  onPress={() => selectDay(day.key)}
+                  onSelect={selectDay}
                 />
               )}
             />
