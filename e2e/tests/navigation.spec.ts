@@ -34,6 +34,41 @@ test("a mail's link opens its offer after sign-in on a device whose session has 
   await expect(getButton(page, 'Accept')).toBeVisible();
 });
 
+test("a start at the root has the first tab's address", async ({ department, openApp }) => {
+  const page = await openApp(await department.createReferee());
+  await expect(page).toHaveURL(/\/inbox$/);
+
+  // The second start has a cached snapshot, so the navigator is part of the first render.
+  await page.goto('/app/');
+
+  await expect(page).toHaveURL(/\/inbox$/);
+});
+
+test('the side rail marks the first tab after a start at the root', async ({
+  department,
+  openApp,
+}) => {
+  const page = await openApp(department.admin, { viewport: DESK });
+  const currentItem = page.getByRole('navigation').locator('[aria-current=page]');
+  await expect(currentItem).toHaveAccessibleName('Matches');
+
+  await page.goto('/app/');
+
+  await expect(currentItem).toHaveAccessibleName('Matches');
+});
+
+test("the browser's Back leaves the app from its first tab", async ({ department, openApp }) => {
+  const page = await openApp(await department.createReferee());
+  await openTab(page, 'History');
+  await expect(page).toHaveURL(/\/history$/);
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
+
+  await page.goBack();
+
+  await expect(page).toHaveURL('about:blank');
+});
+
 test("the browser's Back retraces a detail and a tab, after a reload too", async ({
   department,
   openApp,
