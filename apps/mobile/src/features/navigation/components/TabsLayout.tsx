@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { TabsFocusContext } from '@/shared/components/layout/FreezeWhileHidden';
 import { useIsWideScreen } from '@/shared/components/layout/useIsWideScreen';
 import { useCurrentUser } from '@/state/useCurrentUser';
-import { DESTINATIONS, listDestinations } from '../destinations';
-import { usePreloadedTabCount } from '../hooks/usePreloadedTabCount';
+import { DESTINATIONS } from '../destinations';
+import { usePreloadedTabNames } from '../hooks/usePreloadedTabNames';
 import { TabBar } from './TabBar';
 import { TabScene } from './TabScene';
 
@@ -13,9 +13,7 @@ export function TabsLayout(): ReactNode {
   const { role } = useCurrentUser();
   const isWideScreen = useIsWideScreen();
   const isFocused = useIsFocused();
-  const destinations = listDestinations(role);
-  const preloadedCount = usePreloadedTabCount(destinations.length);
-  const preloadedNames = destinations.slice(0, preloadedCount).map(({ name }) => name);
+  const preloadedNames = usePreloadedTabNames(role);
   return (
     <TabsFocusContext value={isFocused}>
       <Tabs

@@ -1,5 +1,7 @@
+import { toTimestamp } from '@centrespot/domain/common/time';
 import { computeStatistics } from '@centrespot/domain/statistics/statistics';
-import type { ReactNode } from 'react';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AlertBell } from '@/features/alerts/components/AlertBell';
 import { HomeHeader } from '@/shared/components/layout/HomeHeader';
@@ -15,7 +17,13 @@ import { TopStadiums } from './TopStadiums';
 
 export function StatisticsScreen(): ReactNode {
   const { t } = useTranslation();
-  const statistics = computeStatistics(useAssignments(), useServerNow());
+  const assignments = useAssignments();
+  // Rounded, so that the statistics are not computed again at every tick and sync.
+  const monthStart = toTimestamp(startOfMonth(useServerNow()));
+  const statistics = useMemo(
+    () => computeStatistics(assignments, monthStart),
+    [assignments, monthStart],
+  );
   return (
     <Screen header={<HomeHeader title={t('navigation.tabs.statistics')} actions={<AlertBell />} />}>
       <ScrollArea width="wide">
