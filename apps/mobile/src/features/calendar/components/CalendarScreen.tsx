@@ -1,7 +1,6 @@
 import { CALENDAR_VIEWS, type CalendarView } from '@centrespot/domain/calendar/period';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AlertBell } from '@/features/alerts/components/AlertBell';
 import { AssignmentSplitView } from '@/features/assignment/components/AssignmentSplitView';
 import { HomeHeader } from '@/shared/components/layout/HomeHeader';
