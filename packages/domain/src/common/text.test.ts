@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { foldCase, matchesSearchQuery } from './text';
+import { foldCase, createSearchPredicate } from './text';
 
 test.for([
   [' AB-12 ', 'ab-12'],
@@ -12,10 +12,10 @@ test.for([
 test.for(['munoz', 'oneill JOSE', "O'Neill", 'muñoz-o', ''])(
   'a search for %j finds the name',
   (query) => {
-    expect(matchesSearchQuery('José Muñoz-O’Neill', query)).toBe(true);
+    expect(createSearchPredicate(query)('José Muñoz-O’Neill')).toBe(true);
   },
 );
 
 test('a search needs every term', () => {
-  expect(matchesSearchQuery('José Muñoz', 'jose marsh')).toBe(false);
+  expect(createSearchPredicate('jose marsh')('José Muñoz')).toBe(false);
 });

@@ -23,8 +23,12 @@ export function splitSearchTerms(query: string): string[] {
   return normalizeSearchText(query).split(' ').filter(Boolean);
 }
 
-/** Returns true when every term of `query` is a substring of `text`, in any order. */
-export function matchesSearchQuery(text: string, query: string): boolean {
-  const normalizedText = normalizeSearchText(text);
-  return splitSearchTerms(query).every((term) => normalizedText.includes(term));
+/** The predicate is true when every term of `query` is a substring of `text`, in any order. */
+export function createSearchPredicate(query: string): (text: string) => boolean {
+  const terms = splitSearchTerms(query);
+  if (terms.length === 0) return () => true;
+  return (text) => {
+    const normalizedText = normalizeSearchText(text);
+    return terms.every((term) => normalizedText.includes(term));
+  };
 }

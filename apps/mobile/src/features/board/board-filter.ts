@@ -1,6 +1,6 @@
 import { ACTIVE_STATUSES } from '@centrespot/domain/assignments/types';
 import type { BoardMatch, BoardSlot } from '@centrespot/domain/board/types';
-import { matchesSearchQuery } from '@centrespot/domain/common/text';
+import { createSearchPredicate } from '@centrespot/domain/common/text';
 import { sumBy } from 'es-toolkit/math';
 
 export const BOARD_FILTERS = ['all', 'empty', 'drafts', 'warnings'] as const;
@@ -37,11 +37,12 @@ export function filterMatches(matches: BoardMatch[], filter: BoardFilter): Board
 
 export function searchMatches(matches: BoardMatch[], search: string): BoardMatch[] {
   if (search === '') return matches;
+  const matchesSearch = createSearchPredicate(search);
   return matches.filter(({ homeTeam, awayTeam, slots }) => {
     const refereeNames = slots.map(
       ({ draft, assignment }) => (draft ?? assignment)?.fullName ?? '',
     );
     const texts = [`${homeTeam.name} ${awayTeam.name}`, ...refereeNames];
-    return texts.some((text) => matchesSearchQuery(text, search));
+    return texts.some(matchesSearch);
   });
 }

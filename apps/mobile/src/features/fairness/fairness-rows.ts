@@ -1,4 +1,4 @@
-import { matchesSearchQuery } from '@centrespot/domain/common/text';
+import { createSearchPredicate } from '@centrespot/domain/common/text';
 import type { RoleGroup } from '@centrespot/domain/fairness/role-groups';
 import type { Fairness, RefereeFairness } from '@centrespot/domain/fairness/types';
 import { orderBy } from 'es-toolkit/array';
@@ -18,9 +18,9 @@ export function listRefereeRows(
   roleGroup: RoleGroup,
   search: string,
 ): RefereeFairness[] {
+  const matchesSearch = createSearchPredicate(search);
   const rows = referees.filter(
-    ({ roleGroups, fullName }) =>
-      roleGroups.includes(roleGroup) && matchesSearchQuery(fullName, search),
+    ({ roleGroups, fullName }) => roleGroups.includes(roleGroup) && matchesSearch(fullName),
   );
   return orderBy(rows, [({ load }) => load[roleGroup]], ['desc']);
 }

@@ -4,7 +4,7 @@ import { isAssignmentActive } from '@centrespot/domain/assignments/status';
 import { DomainError, requireFirst } from '@centrespot/domain/common/errors';
 import { getRequired, indexById } from '@centrespot/domain/common/lookup';
 import type { Page } from '@centrespot/domain/common/page';
-import { matchesSearchQuery } from '@centrespot/domain/common/text';
+import { createSearchPredicate } from '@centrespot/domain/common/text';
 import { getMatchStatus } from '@centrespot/domain/matches/lifecycle';
 import type { MatchQuery } from '@centrespot/domain/matches/schemas';
 import type { MatchDetail, MatchListItem } from '@centrespot/domain/matches/types';
@@ -20,8 +20,9 @@ async function resolveTeamIds(
   const ids = teamId === undefined ? undefined : [teamId];
   if (!search) return ids;
   const teams = await store.catalog.teams.list({ ids });
+  const matchesSearch = createSearchPredicate(search);
   return teams
-    .filter(({ name, shortName }) => matchesSearchQuery(`${name} ${shortName}`, search))
+    .filter(({ name, shortName }) => matchesSearch(`${name} ${shortName}`))
     .map(({ id }) => id);
 }
 

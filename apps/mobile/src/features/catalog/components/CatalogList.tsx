@@ -1,5 +1,5 @@
 import type { CatalogKind } from '@centrespot/domain/catalog/types';
-import { matchesSearchQuery } from '@centrespot/domain/common/text';
+import { createSearchPredicate } from '@centrespot/domain/common/text';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -36,8 +36,9 @@ export function CatalogList({ kind }: { kind: CatalogKind }): ReactNode {
   const filter = availableFilters.includes(chosenFilter)
     ? chosenFilter
     : (availableFilters[0] ?? 'current');
+  const matchesSearch = createSearchPredicate(deferredSearch);
   const results = entries.filter(({ name, description }) =>
-    matchesSearchQuery(`${name} ${description}`, deferredSearch),
+    matchesSearch(`${name} ${description}`),
   );
 
   const emptyState =

@@ -1,5 +1,5 @@
 import type { AlertRecipient } from '@centrespot/domain/alerts/types';
-import { matchesSearchQuery } from '@centrespot/domain/common/text';
+import { createSearchPredicate } from '@centrespot/domain/common/text';
 import { partition } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,8 +25,9 @@ export function RecipientList({ recipients, header }: RecipientListProps): React
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<(typeof FILTER_NAMES)[number]>('all');
   const search = useDebouncedValue(searchText.trim());
+  const matchesSearch = createSearchPredicate(search);
   const all = recipients
-    .filter(({ fullName }) => search === '' || matchesSearchQuery(fullName, search))
+    .filter(({ fullName }) => matchesSearch(fullName))
     .map((recipient) => ({ ...recipient, id: recipient.userId }));
   const [unread, read] = partition(all, ({ readAt }) => readAt === null);
   const resultsByFilter = { all, unread, read };

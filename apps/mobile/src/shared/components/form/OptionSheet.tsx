@@ -1,4 +1,4 @@
-import { matchesSearchQuery } from '@centrespot/domain/common/text';
+import { createSearchPredicate } from '@centrespot/domain/common/text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -67,8 +67,9 @@ export function OptionSheet<Value extends string>({
 }: OptionSheetProps<Value>): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
+  const matchesSearch = createSearchPredicate(search);
   const results = options.filter(({ label, description = '' }) =>
-    matchesSearchQuery(`${label} ${description}`, search),
+    matchesSearch(`${label} ${description}`),
   );
   const hiddenCount = results.length - MAX_VISIBLE_OPTIONS;
 
