@@ -1,6 +1,25 @@
 /* global __dirname */
 const colors = require('./src/shared/styles/colors.json');
 
+/** Even when unused, these make a browser resolve CSS variables or pseudo-elements on every element. */
+const DISABLED_PLUGINS = [
+  'backdropFilter',
+  'backgroundOpacity',
+  'borderOpacity',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'preflight',
+  'ringWidth',
+  'scrollSnapType',
+  'textOpacity',
+  'touchAction',
+  'transform',
+];
+
 /** Each weight is a font family of its own. Phones use only the first entry of a stack. */
 function getFontStack(name) {
   return [name, 'system-ui', 'sans-serif'];
@@ -11,6 +30,7 @@ module.exports = {
   content: [`${__dirname}/src/**/*.{ts,tsx}`],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  corePlugins: Object.fromEntries(DISABLED_PLUGINS.map((name) => [name, false])),
   // `Text` builds its colour class from a prop.
   safelist: Object.keys(colors).map((tone) => `text-${tone}`),
   theme: {

@@ -17,7 +17,7 @@ export function SwipeArea({ onSwipe, children }: SwipeAreaProps): ReactNode {
 
   return (
     <div
-      className="touch-pan-y touch-pinch-zoom select-none"
+      className="select-none [touch-action:pan-y_pinch-zoom]"
       onPointerDown={({ clientX }) => (startX.current = clientX)}
       onPointerMove={handlePointerMove}
       onPointerUp={handlePointerUp}

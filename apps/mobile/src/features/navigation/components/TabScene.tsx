@@ -6,8 +6,11 @@ import { View } from 'react-native';
 export function TabScene({ children }: { children: ReactNode }): ReactNode {
   const isFocused = useIsFocused();
   return (
-    <View className={`flex-1 ${isFocused ? '' : 'web:[content-visibility:hidden]'}`}>
-      {children}
+    <View
+      className={`flex-1 web:[contain:strict] ${isFocused ? '' : 'web:[content-visibility:hidden]'}`}
+    >
+      {/* Inheriting the navigator's `pointer-events` would restyle the whole tab on each change. */}
+      <View className="flex-1 web:pointer-events-auto">{children}</View>
     </View>
   );
 }

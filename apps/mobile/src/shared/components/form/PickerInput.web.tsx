@@ -18,7 +18,7 @@ export function PickerInput({
       max={mode === 'date' ? '2999-12-31' : undefined}
       value={value}
       onChange={(event) => onChange(event.target.value)}
-      className={`w-full font-regular text-input focus:border-lime ${value === '' ? 'text-faint focus:text-white' : 'text-white'} ${getFieldBoxClasses({ hasError })}`}
+      className={`box-border w-full border-solid py-0 font-regular leading-normal text-input focus:border-lime ${value === '' ? 'text-faint focus:text-white' : 'text-white'} ${getFieldBoxClasses({ hasError })}`}
     />
   );
 }

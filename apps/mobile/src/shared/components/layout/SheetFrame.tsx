@@ -67,7 +67,10 @@ export function SheetFrame({
                 {isWideScreen ? (
                   header
                 ) : (
-                  <View {...dragHandlers} className="min-h-6 web:touch-none web:select-none">
+                  <View
+                    {...dragHandlers}
+                    className="min-h-6 web:[touch-action:none] web:select-none"
+                  >
                     <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-edge" />
                     {header}
                   </View>
