@@ -1,6 +1,38 @@
 @tailwind base;
 @tailwind utilities;
 
+/* React Native's defaults for `Box` and `BaseText`. The layer lets utility classes override them. */
+@layer base {
+  .base-box {
+    display: flex;
+    flex-direction: column;
+    flex-shrink: 0;
+    align-content: flex-start;
+    box-sizing: border-box;
+    min-width: 0;
+    min-height: 0;
+    border: 0 solid;
+  }
+
+  .base-text {
+    box-sizing: border-box;
+    margin: 0;
+    border: 0 solid;
+    font-weight: normal;
+    text-align: start;
+    white-space: pre-wrap;
+    overflow-wrap: break-word;
+  }
+
+  .clamped-text {
+    display: -webkit-box;
+    -webkit-box-orient: vertical;
+    max-width: 100%;
+    overflow: clip;
+    text-overflow: ellipsis;
+  }
+}
+
 html,
 body,
 #root {

@@ -3,9 +3,9 @@ import type { RefereeAssignment } from '@centrespot/domain/assignments/types';
 import { getOutcome } from '@centrespot/domain/history/history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { FeatureCard } from '@/shared/components/match/FeatureCard';
 import { StatusPill } from '@/shared/components/match/StatusPill';
+import { Box } from '@/shared/components/ui/Box';
 import { Dot } from '@/shared/components/ui/Dot';
 import { Text } from '@/shared/components/ui/Text';
 import { useFormatDate } from '@/shared/i18n/useFormatDate';
@@ -42,7 +42,7 @@ export function AssignmentCard({
       onPress={onPress}
       accessibleName={describeAssignment(assignment, t, formatDate)}
       leading={
-        <View className="shrink flex-row items-center gap-2">
+        <Box className="shrink flex-row items-center gap-2">
           {isPending ? <Motion animation="pulse">{roleDot}</Motion> : roleDot}
           <Text
             size="caption"
@@ -52,7 +52,7 @@ export function AssignmentCard({
           >
             {t(`common.roles.${role}`)}
           </Text>
-        </View>
+        </Box>
       }
       trailing={
         isPending ? (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useIsWideScreen } from '@/shared/components/layout/useIsWideScreen';
+import { Box } from '@/shared/components/ui/Box';
 import { Choice } from '@/shared/components/ui/Choice';
 import { Dot } from '@/shared/components/ui/Dot';
 import { Icon } from '@/shared/components/ui/Icon';
@@ -49,7 +49,7 @@ export function AvailabilityCell({ day, isSelected, onPress }: AvailabilityCellP
       onPress={onPress}
       className="flex-1 rounded-xl p-px"
     >
-      <View
+      <Box
         className={`items-center justify-center gap-0.5 rounded-xl border ${isWideScreen ? 'min-h-16' : 'min-h-12'} ${isSelected ? 'border-lime' : 'border-transparent'} ${STATE_CLASSES[state]}`}
       >
         <Text
@@ -60,11 +60,11 @@ export function AvailabilityCell({ day, isSelected, onPress }: AvailabilityCellP
         >
           {date.getDate()}
         </Text>
-        <View className="h-3.5 flex-row items-center gap-0.5">
+        <Box className="h-3.5 flex-row items-center gap-0.5">
           <DayStateIcon state={state} />
           {matchCount > 0 && <Dot tone="lime" size={7} />}
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Choice>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/shared/components/ui/Box';
 import { Text } from '@/shared/components/ui/Text';
 import { TEAM_COLUMN_WIDTH } from '../hooks/useTableLayout';
 
@@ -18,7 +18,7 @@ export function HeatCell({ count, maxCount }: { count: number; maxCount: number 
   const levelIndex = Math.ceil((count / Math.max(maxCount, MAX_LEVEL)) * MAX_LEVEL);
   const { className, tone } = HEAT_LEVELS[levelIndex] ?? HEAT_LEVELS[0];
   return (
-    <View
+    <Box
       className={`h-11 items-center justify-center rounded-lg border border-page ${className}`}
       style={{ width: TEAM_COLUMN_WIDTH }}
     >
@@ -27,6 +27,6 @@ export function HeatCell({ count, maxCount }: { count: number; maxCount: number 
           {count}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }

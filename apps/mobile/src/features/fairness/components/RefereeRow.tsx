@@ -2,7 +2,8 @@ import type { LoadSpread, RefereeFairness } from '@centrespot/domain/fairness/ty
 import { formatList } from '@centrespot/domain/messages/list-format';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
+import { Box } from '@/shared/components/ui/Box';
 import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { Text } from '@/shared/components/ui/Text';
 import {
@@ -53,7 +54,7 @@ export function RefereeRow(props: RefereeRowProps): ReactNode {
         {referee.fullName}
       </Text>
       {showsLoad && (
-        <View className="flex-1 flex-row items-center gap-2">
+        <Box className="flex-1 flex-row items-center gap-2">
           <Text
             size="secondary"
             weight="bold"
@@ -62,16 +63,16 @@ export function RefereeRow(props: RefereeRowProps): ReactNode {
           >
             {matchCount}
           </Text>
-          <View className="flex-1">
+          <Box className="flex-1">
             <ProgressBar
               fraction={matchCount / Math.max(max, 1)}
               tone={ROLE_GROUP_TONES[roleGroup]}
             />
-          </View>
-        </View>
+          </Box>
+        </Box>
       )}
       {visibleTeams.length > 0 && (
-        <View className="flex-row">
+        <Box className="flex-row">
           {visibleTeams.map(({ id }) => (
             <HeatCell
               key={id}
@@ -79,7 +80,7 @@ export function RefereeRow(props: RefereeRowProps): ReactNode {
               maxCount={maxTeamCount}
             />
           ))}
-        </View>
+        </Box>
       )}
     </Pressable>
   );

@@ -7,9 +7,9 @@ import {
 import type { MatchListItem } from '@centrespot/domain/matches/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { FixtureRow } from '@/shared/components/match/FixtureRow';
 import { StatusPill } from '@/shared/components/match/StatusPill';
+import { Box } from '@/shared/components/ui/Box';
 import { Icon, type IconName } from '@/shared/components/ui/Icon';
 import { Pill } from '@/shared/components/ui/Pill';
 import { Text } from '@/shared/components/ui/Text';
@@ -41,12 +41,12 @@ function listSlotStatuses({ crew, competition }: MatchListItem): SlotStatus[] {
 function SlotDot({ role, status }: SlotStatus): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-0.5">
+    <Box className="flex-row items-center gap-0.5">
       <Icon name={STATUS_ICONS[status]} size={18} tone={STATUS_TONES[status]} />
       <Text size="caption" weight="semibold" tone="grey">
         {t(`common.roleAbbreviations.${role}`)}
       </Text>
-    </View>
+    </Box>
   );
 }
 

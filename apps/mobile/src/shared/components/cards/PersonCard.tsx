@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Tone } from '../../styles/theme';
+import { Box } from '../ui/Box';
 import { InitialsDisc } from '../ui/InitialsDisc';
 import { Text } from '../ui/Text';
 import { PressableCard } from './PressableCard';
@@ -31,9 +31,9 @@ export function PersonCard({
       onPress={onPress}
       className={`grow gap-3 rounded-3xl border bg-card p-4 ${isSelected ? 'border-lime' : 'border-raised'}`}
     >
-      <View className="flex-row items-center gap-3">
+      <Box className="flex-row items-center gap-3">
         <InitialsDisc name={name} tone={tone} />
-        <View className="flex-1">
+        <Box className="flex-1">
           <Text weight="extrabold" numberOfLines={2}>
             {name}
           </Text>
@@ -41,9 +41,9 @@ export function PersonCard({
           <Text size="secondary" tone="grey" numberOfLines={subtitle.includes(' ') ? 2 : 1}>
             {subtitle}
           </Text>
-        </View>
-      </View>
-      <View className="grow flex-row flex-wrap content-start items-center gap-2">{badges}</View>
+        </Box>
+      </Box>
+      <Box className="grow flex-row flex-wrap content-start items-center gap-2">{badges}</Box>
       {children}
     </PressableCard>
   );

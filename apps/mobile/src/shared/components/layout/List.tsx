@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { Box } from '../ui/Box';
 import { FreezeWhileHidden } from './FreezeWhileHidden';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -31,14 +32,14 @@ export function List<Item extends { id: string }>({
       <FlashList
         data={items}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <View className={`pb-2 ${columnClasses}`}>{renderItem(item)}</View>
-        )}
+        renderItem={({ item }) => <Box className={`pb-2 ${columnClasses}`}>{renderItem(item)}</Box>}
         ListHeaderComponent={
           <View className={`gap-3 ${header ? 'py-3' : 'pt-3'} ${columnClasses}`}>{header}</View>
         }
         ListFooterComponent={<View className={`pb-6 ${columnClasses}`}>{footer}</View>}
         ListEmptyComponent={<View className={columnClasses}>{emptyState}</View>}
+        // The default of phones. The web's is twice as far, which renders two screens of rows.
+        drawDistance={250}
         onEndReached={onEndReached}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"

@@ -2,9 +2,9 @@ import type { MatchView } from '@centrespot/domain/matches/types';
 import { formatCompetitionAndRound } from '@centrespot/domain/messages/match-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useFormatDate } from '../../i18n/useFormatDate';
 import { PressableCard } from '../cards/PressableCard';
+import { Box } from '../ui/Box';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { TeamPair } from './TeamPair';
@@ -35,10 +35,10 @@ export function FeatureCard(props: FeatureCardProps): ReactNode {
       accessibleName={accessibleName}
       className={`gap-4 rounded-3xl border bg-card p-[18px] ${getBorderClass(props)}`}
     >
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
+      <Box className="flex-row flex-wrap items-center justify-between gap-2">
         {leading}
         {trailing}
-      </View>
+      </Box>
       <TeamPair match={match}>
         <Text size="figure" weight="extrabold" tone="lime" maxFontSizeMultiplier={1.2}>
           {formatDate(match.kickoffAt, 'time')}
@@ -47,17 +47,17 @@ export function FeatureCard(props: FeatureCardProps): ReactNode {
           {formatDate(match.kickoffAt, 'date')}
         </Text>
       </TeamPair>
-      <View className="items-center gap-1">
-        <View className="max-w-full flex-row flex-wrap items-center justify-center gap-1">
+      <Box className="items-center gap-1">
+        <Box className="max-w-full flex-row flex-wrap items-center justify-center gap-1">
           <Icon name="location-outline" size={14} />
           <Text size="secondary" tone="grey" className="shrink text-center">
             {match.stadium.name}
           </Text>
-        </View>
+        </Box>
         <Text size="caption" tone="faint" className="text-center">
           {formatCompetitionAndRound(match, t)}
         </Text>
-      </View>
+      </Box>
     </PressableCard>
   );
 }

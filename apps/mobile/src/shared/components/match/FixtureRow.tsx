@@ -2,11 +2,11 @@ import type { MatchView } from '@centrespot/domain/matches/types';
 import { formatCompetitionAndRound, formatFixture } from '@centrespot/domain/messages/match-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useFormatDate } from '../../i18n/useFormatDate';
 import type { Tone } from '../../styles/theme';
 import { PressableCard } from '../cards/PressableCard';
 import { useHasLargeText } from '../layout/useHasLargeText';
+import { Box } from '../ui/Box';
 import { InitialsDisc } from '../ui/InitialsDisc';
 import { Text } from '../ui/Text';
 
@@ -22,12 +22,12 @@ interface FixtureRowProps {
 
 function TeamLine({ name, tone }: { name: string; tone: Tone }): ReactNode {
   return (
-    <View className="flex-row items-center gap-2.5">
+    <Box className="flex-row items-center gap-2.5">
       <InitialsDisc name={name} size={30} tone={tone} />
       <Text weight="medium" numberOfLines={2} className="flex-1">
         {name}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -35,8 +35,8 @@ function DateColumn({ kickoffAt }: Pick<MatchView, 'kickoffAt'>): ReactNode {
   const formatDate = useFormatDate();
   return (
     <>
-      <View className="h-14 w-px bg-raised" />
-      <View className="min-w-12 items-center">
+      <Box className="h-14 w-px bg-raised" />
+      <Box className="min-w-12 items-center">
         <Text size="caption" tone="grey" className="uppercase">
           {formatDate(kickoffAt, 'shortWeekday')}
         </Text>
@@ -49,7 +49,7 @@ function DateColumn({ kickoffAt }: Pick<MatchView, 'kickoffAt'>): ReactNode {
         <Text size="secondary" weight="bold" tone="lime" className="mt-1">
           {formatDate(kickoffAt, 'time')}
         </Text>
-      </View>
+      </Box>
     </>
   );
 }
@@ -77,7 +77,7 @@ export function FixtureRow({
       accessibleName={nameParts.filter(Boolean).join(', ')}
       className={`flex-row items-center gap-3 rounded-xl border bg-card p-3.5 ${isSelected ? 'border-lime' : 'border-card'}`}
     >
-      <View className="flex-1 gap-1.5">
+      <Box className="flex-1 gap-1.5">
         {hasLargeText && (
           <Text size="secondary" weight="bold" tone="lime">
             {formatDate(kickoffAt, 'shortDateTime')}
@@ -88,8 +88,8 @@ export function FixtureRow({
         <Text size="caption" tone="faint" numberOfLines={hasLargeText ? 4 : 2}>
           {formatCompetitionAndRound(match, t)} · {stadium.name}
         </Text>
-        {footer && <View className="mt-0.5 flex-row flex-wrap items-center gap-2">{footer}</View>}
-      </View>
+        {footer && <Box className="mt-0.5 flex-row flex-wrap items-center gap-2">{footer}</Box>}
+      </Box>
       {!hasLargeText && <DateColumn kickoffAt={kickoffAt} />}
     </PressableCard>
   );

@@ -1,6 +1,7 @@
 import type { MatchView } from '@centrespot/domain/matches/types';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+import { Box } from '../ui/Box';
 import { InitialsDisc } from '../ui/InitialsDisc';
 import { Text } from '../ui/Text';
 
@@ -53,22 +54,22 @@ export function TeamPair({
   const { homeTeam, awayTeam } = match;
   const classes = LAYOUT_CLASSES[useLayoutName(match)];
   return (
-    <View className="w-full max-w-md gap-2 self-center">
-      <View className={classes.discs}>
-        <View className={`flex-row items-center ${classes.discRow}`}>
+    <Box className="w-full max-w-md gap-2 self-center">
+      <Box className={classes.discs}>
+        <Box className={`flex-row items-center ${classes.discRow}`}>
           <InitialsDisc name={homeTeam.name} tone="lime" />
-          <View className="flex-1 items-center">{children}</View>
+          <Box className="flex-1 items-center">{children}</Box>
           <InitialsDisc name={awayTeam.name} tone="cyan" />
-        </View>
-      </View>
-      <View className={classes.names}>
+        </Box>
+      </Box>
+      <Box className={classes.names}>
         <Text weight="extrabold" className={classes.homeName}>
           {homeTeam.name}
         </Text>
         <Text weight="extrabold" className={classes.awayName}>
           {awayTeam.name}
         </Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { PressableCard } from '../cards/PressableCard';
+import { Box } from './Box';
 import { Choice } from './Choice';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -33,7 +33,7 @@ export function Chip({
     className: 'min-h-11 min-w-11 max-w-72 justify-center rounded-full py-[5px]',
   };
   const content = (
-    <View
+    <Box
       className={`min-h-[34px] flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${isSelected ? 'border-lime bg-lime' : 'border-edge/50 bg-card'}`}
     >
       <Text size="secondary" weight="semibold" tone={tone} numberOfLines={1} className="shrink">
@@ -50,7 +50,7 @@ export function Chip({
         </Text>
       )}
       {trailingIcon && <Icon name={trailingIcon} size={14} tone={tone} />}
-    </View>
+    </Box>
   );
 
   if (role === 'button') return <PressableCard {...targetProps}>{content}</PressableCard>;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { getColor, type Tone } from '../../styles/theme';
+import { Box } from './Box';
 
 export function Dot({ tone, size = 8 }: { tone: Tone; size?: number }): ReactNode {
   return (
-    <View
+    <Box
       className="rounded-full"
       style={{ width: size, height: size, backgroundColor: getColor(tone) }}
     />

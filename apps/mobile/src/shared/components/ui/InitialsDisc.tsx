@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { getColor, getTint, type Tone } from '../../styles/theme';
+import { Box } from './Box';
 import { Text } from './Text';
 
 const TEXT_SIZES = { 30: 'caption', 44: 'secondary', 96: 'figure' } as const;
@@ -20,7 +20,7 @@ function getInitials(name: string, count: 1 | 2): string {
 
 export function InitialsDisc({ name, size = 44, tone = 'lime' }: InitialsDiscProps): ReactNode {
   return (
-    <View
+    <Box
       aria-hidden
       className="items-center justify-center rounded-full border"
       style={{
@@ -33,6 +33,6 @@ export function InitialsDisc({ name, size = 44, tone = 'lime' }: InitialsDiscPro
       <Text size={TEXT_SIZES[size]} weight="extrabold" tone={tone} allowFontScaling={false}>
         {getInitials(name, size === 30 ? 1 : 2)}
       </Text>
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { getColor, getTint, type Tone } from '../../styles/theme';
+import { Box } from './Box';
 import { Dot } from './Dot';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -17,7 +17,7 @@ interface PillProps {
 export function Pill({ label, tone = 'lime', icon, hasDot, isSolid }: PillProps): ReactNode {
   const contentTone = isSolid ? 'page' : tone;
   return (
-    <View
+    <Box
       className="max-w-full shrink flex-row items-center gap-1.5 rounded-full px-2.5 py-1"
       style={{ backgroundColor: isSolid ? getColor(tone) : getTint(tone) }}
     >
@@ -26,6 +26,6 @@ export function Pill({ label, tone = 'lime', icon, hasDot, isSolid }: PillProps)
       <Text size="caption" weight="bold" tone={contentTone} className="shrink">
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { Tone } from '../../styles/theme';
+import { BaseText, type BaseTextProps } from './BaseText';
 
 const SIZE_CLASSES = {
   caption: 'text-xs',
@@ -31,7 +31,7 @@ const WEIGHT_CLASSES = {
   extrabold: 'font-extrabold',
 };
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends BaseTextProps {
   size?: keyof typeof SIZE_CLASSES;
   weight?: keyof typeof WEIGHT_CLASSES;
   tone?: Tone;
@@ -46,7 +46,7 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   return (
-    <NativeText
+    <BaseText
       maxFontSizeMultiplier={MAX_FONT_SCALES[size]}
       {...props}
       className={`min-w-0 ${SIZE_CLASSES[size]} ${WEIGHT_CLASSES[weight]} text-${tone} ${className}`}
