@@ -20,7 +20,15 @@ test('the month is one tab stop, in which arrow keys move and Space selects', as
   await pressKeys(page, 'Tab', 'ArrowDown', 'ArrowRight', 'Space');
 
   await expect(page.getByRole('radio', { name: 'Friday 12 March' })).toBeChecked();
-  await expect(page.locator('[role=radio][tabindex="0"]')).toHaveCount(1);
+  await expect(page.locator('[role=radio][tabindex="0"]:visible')).toHaveCount(1);
+});
+
+test('choosing a day of the next month keeps the focus in the calendar', async ({ openDemo }) => {
+  const page = await openDemo('referee', '/calendar');
+
+  await page.getByRole('radio', { name: 'Friday 2 April' }).press('Space');
+
+  await expect(page.getByRole('radio', { name: 'Friday 30 April' })).toBeFocused();
 });
 
 test('Space and Enter both select a tab', async ({ openDemo }) => {

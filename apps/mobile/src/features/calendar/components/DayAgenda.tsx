@@ -5,7 +5,7 @@ import { AssignmentRow } from '@/features/assignment/components/AssignmentRow';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { Text } from '@/shared/components/ui/Text';
 import { useFormatDate } from '@/shared/i18n/useFormatDate';
-import type { CalendarDay } from '../hooks/useCalendarPeriod';
+import type { CalendarDay } from '../calendar-days';
 
 export function DayAgenda({ day }: { day: CalendarDay }): ReactNode {
   const { t } = useTranslation();

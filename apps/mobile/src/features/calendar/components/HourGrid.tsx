@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { useIsWideScreen } from '@/shared/components/layout/useIsWideScreen';
 import { Text } from '@/shared/components/ui/Text';
 import { useFormatDate } from '@/shared/i18n/useFormatDate';
-import type { CalendarDay } from '../hooks/useCalendarPeriod';
+import type { CalendarDay } from '../calendar-days';
 import { EventBlock } from './EventBlock';
 
 const HOUR_HEIGHT = 36;

@@ -1,12 +1,12 @@
 import type { RefereeAssignment } from '@centrespot/domain/assignments/types';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/shared/components/ui/Box';
 import { Choice } from '@/shared/components/ui/Choice';
 import { Dot } from '@/shared/components/ui/Dot';
 import { Text } from '@/shared/components/ui/Text';
 import { useFormatDate } from '@/shared/i18n/useFormatDate';
 import { getTint, ROLE_TONES } from '@/shared/styles/theme';
-import type { CalendarDay } from '../hooks/useCalendarPeriod';
+import type { CalendarDay } from '../calendar-days';
 
 interface MonthCellProps {
   day: CalendarDay;
@@ -19,14 +19,14 @@ interface MonthCellProps {
 function EventTitle({ assignment: { match, role } }: { assignment: RefereeAssignment }): ReactNode {
   const formatDate = useFormatDate();
   return (
-    <View
+    <Box
       className="rounded-md px-1.5 py-0.5"
       style={{ backgroundColor: getTint(ROLE_TONES[role]) }}
     >
       <Text size="caption" weight="semibold" tone={ROLE_TONES[role]} numberOfLines={1}>
         {formatDate(match.kickoffAt, 'time')} {match.homeTeam.shortName}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -57,7 +57,7 @@ export function MonthCell({
         {date.getDate()}
       </Text>
       {events.length > 0 && (
-        <View className={showsTitles ? 'gap-0.5' : 'flex-row flex-wrap justify-center gap-0.5'}>
+        <Box className={showsTitles ? 'gap-0.5' : 'flex-row flex-wrap justify-center gap-0.5'}>
           {events.map((event, index) =>
             showsTitles ? (
               <EventTitle key={index} assignment={event} />
@@ -65,7 +65,7 @@ export function MonthCell({
               <Dot key={index} tone={ROLE_TONES[event.role]} size={7} />
             ),
           )}
-        </View>
+        </Box>
       )}
     </Choice>
   );

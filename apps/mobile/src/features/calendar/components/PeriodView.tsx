@@ -1,28 +1,31 @@
-import type { CalendarView } from '@centrespot/domain/calendar/period';
+import { getDayKey } from '@centrespot/domain/calendar/events';
+import { shiftPeriod, type CalendarView } from '@centrespot/domain/calendar/period';
+import { parseISO } from 'date-fns/parseISO';
 import { sumBy } from 'es-toolkit/math';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DayGrid } from '@/shared/components/layout/DayGrid';
-import { useIsWideScreen } from '@/shared/components/layout/useIsWideScreen';
 import { Chip } from '@/shared/components/ui/Chip';
 import { PeriodStepper } from '@/shared/components/ui/PeriodStepper';
 import { useFormatDate } from '@/shared/i18n/useFormatDate';
-import { useCalendarPeriod, type CalendarDay } from '../hooks/useCalendarPeriod';
-import { DayAgenda } from './DayAgenda';
-import { HourGrid } from './HourGrid';
-import { MonthCell } from './MonthCell';
-import { RoleLegend } from './RoleLegend';
+import { listCalendarDays } from '../calendar-days';
+import { useCalendar } from '../hooks/useCalendar';
+import { Pager, type PageOffset } from './Pager';
+import { PeriodPage } from './PeriodPage';
 import { SwipeArea } from './SwipeArea';
 
 /** One month, week or day, with the controls that change it. */
 export function PeriodView({ view }: { view: CalendarView }): ReactNode {
   const { t } = useTranslation();
   const formatDate = useFormatDate();
-  const isWideScreen = useIsWideScreen();
-  const { selectedDate, days, selectDay, selectToday, stepPeriod } = useCalendarPeriod(view);
-  const selectedDay = days.find(({ isSelected }) => isSelected);
+  const calendar = useCalendar(view);
+  const [pageIndex, setPageIndex] = useState(0);
+  // Until a day is chosen, the selection follows today past midnight.
+  const [chosenKey, setChosenKey] = useState<string | null>(null);
+  const selectedKey = chosenKey ?? calendar.todayKey;
+  const selectedDate = parseISO(selectedKey);
+  const days = listCalendarDays(calendar, selectedKey);
   const matchCount = sumBy(days, ({ isInPeriod, events }) => (isInPeriod ? events.length : 0));
   const titles: Record<CalendarView, string> = {
     month: formatDate(selectedDate, 'monthAndYear'),
@@ -33,8 +36,13 @@ export function PeriodView({ view }: { view: CalendarView }): ReactNode {
     day: formatDate(selectedDate, 'date'),
   };
 
-  function describeDay({ date, events }: CalendarDay): string {
-    return `${formatDate(date, 'longDate')}, ${t('calendar.matchCount', { count: events.length })}`;
+  function getSelectedKeyAt(offset: PageOffset): string {
+    return offset === 0 ? selectedKey : getDayKey(shiftPeriod(view, selectedDate, offset));
+  }
+
+  function stepPeriod(direction: -1 | 1): void {
+    setChosenKey(getSelectedKeyAt(direction));
+    setPageIndex(pageIndex + direction);
   }
 
   return (
@@ -47,7 +55,7 @@ export function PeriodView({ view }: { view: CalendarView }): ReactNode {
         onStep={stepPeriod}
       />
       <View className="-my-1.5 flex-row flex-wrap justify-between gap-x-2">
-        <Chip label={t('calendar.today')} onPress={selectToday} />
+        <Chip label={t('calendar.today')} onPress={() => setChosenKey(null)} />
         <Chip
           label={t('calendar.availability')}
           trailingIcon="chevron-forward"
@@ -55,26 +63,17 @@ export function PeriodView({ view }: { view: CalendarView }): ReactNode {
         />
       </View>
       <SwipeArea onSwipe={stepPeriod}>
-        <View className="gap-2 rounded-2xl bg-card p-2">
-          {view === 'month' ? (
-            <DayGrid
-              days={days}
-              renderDay={(day) => (
-                <MonthCell
-                  day={day}
-                  accessibleName={describeDay(day)}
-                  showsTitles={isWideScreen}
-                  onSelect={selectDay}
-                />
-              )}
+        <Pager
+          pageIndex={pageIndex}
+          renderPage={(offset) => (
+            <PeriodPage
+              calendar={calendar}
+              selectedKey={getSelectedKeyAt(offset)}
+              onSelectDay={setChosenKey}
             />
-          ) : (
-            <HourGrid days={days} />
           )}
-          <RoleLegend />
-        </View>
+        />
       </SwipeArea>
-      {view === 'month' && selectedDay && <DayAgenda day={selectedDay} />}
     </>
   );
 }
