@@ -1,5 +1,7 @@
 import '@expo/metro-runtime';
 import './shared/styles/global.css';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { noop } from 'es-toolkit/function';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
@@ -23,6 +25,8 @@ export function startApp(services: AppServices): Runtime {
   }
 
   void preventAutoHideAsync();
+  // Otherwise each icon of the first screen renders empty, requests the font and renders again.
+  Ionicons.loadFont().catch(noop);
   registerRootComponent(App);
   return runtime;
 }

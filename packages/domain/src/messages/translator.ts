@@ -42,6 +42,8 @@ export function createI18n(language: Language): i18n {
     fallbackLng: 'en',
     resources: RESOURCES,
     initAsync: false,
+    // There is one namespace, so no key needs to be searched for a prefix.
+    nsSeparator: false,
     // Output is plain text. React and the mail templates escape it where it enters markup.
     interpolation: { escapeValue: false },
   });
