@@ -45,7 +45,7 @@ export interface Router {
   /** A write by a signed-in user, in one transaction. */
   addCommand: AddRoute<UseCaseContext>;
   /** A route that is public, streams, serialises its result, or manages its own transactions. */
-  addRoute: AddRoute<HttpExchange, Buffer>;
+  addRoute: AddRoute<HttpExchange, Buffer | string>;
 }
 
 function parseRequest<Path extends string, Query, Body>(

@@ -10,8 +10,6 @@ import type { MatchView } from '@centrespot/domain/matches/types';
 export interface AssignmentFilter {
   ids?: readonly string[];
   matchIds?: readonly string[];
-  /** Matches every assignment of the match that this assignment belongs to. */
-  crewOfAssignmentId?: string;
   refereeIds?: readonly string[];
   /** Stored statuses. An overdue offer is stored as pending until its match is next written. */
   statuses?: readonly AssignmentStatus[];

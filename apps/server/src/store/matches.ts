@@ -1,7 +1,7 @@
 import type { CrewRow } from '@centrespot/domain/assignments/types';
 import type { Timestamp } from '@centrespot/domain/common/time';
 import type { Match, MatchStatus, MatchView } from '@centrespot/domain/matches/types';
-import type { LockOptions, PageFilter } from './filters';
+import type { PageFilter } from './filters';
 
 export interface MatchFilter extends PageFilter {
   ids?: readonly string[];
@@ -24,13 +24,19 @@ export interface MatchWithCrew extends MatchView {
   crew: CrewRow[];
 }
 
+export interface SerialisedMatchItem extends Pick<Match, 'id' | 'kickoffAt' | 'status'> {
+  /** The earliest `respondBy` among the assignments that are stored as pending. */
+  earliestDeadline: Timestamp | null;
+  /** The JSON of a `MatchListItem` with the stored statuses. */
+  json: string;
+}
+
 export interface MatchRepository {
   list(filter: MatchFilter): Promise<Match[]>;
   listViews(filter: MatchFilter): Promise<MatchView[]>;
   listWithCrews(filter: MatchFilter): Promise<MatchWithCrew[]>;
+  listSerialisedItems(filter: MatchFilter): Promise<SerialisedMatchItem[]>;
   /** Locks the matches in id order until the transaction ends, and returns them. */
-  lock(ids: readonly string[], options?: LockOptions): Promise<Match[]>;
-  /** Locks the match of an assignment until the transaction ends, and returns it. */
-  lockByAssignment(assignmentId: string): Promise<Match | undefined>;
+  lock(ids: readonly string[]): Promise<Match[]>;
   save(matches: readonly Match[]): Promise<void>;
 }

@@ -3,6 +3,7 @@ import type { AvailabilityBlock } from '@centrespot/domain/availability/types';
 import type { Draft, DraftKey } from '@centrespot/domain/board/types';
 import type { Timestamp } from '@centrespot/domain/common/time';
 import type { Booking } from '@centrespot/domain/eligibility/clash';
+import type { RefereePeriod } from '@centrespot/domain/eligibility/schedules';
 import type { Fixture, OpenDraft, RefereeProfile } from '@centrespot/domain/fairness/season';
 import type { ProposalRecord } from '@centrespot/domain/proposals/types';
 import type { UserRecord } from '@centrespot/domain/users/types';
@@ -10,8 +11,6 @@ import type { UserRecord } from '@centrespot/domain/users/types';
 export interface AvailabilityFilter {
   ids?: readonly string[];
   refereeIds?: readonly string[];
-  /** Inclusive. */
-  startDateUntil?: string;
   /** Inclusive. A block without an end matches. */
   endDateFrom?: string;
   /** Exclusive. A block without an end does not match. */
@@ -63,6 +62,23 @@ export interface LoadCount {
   earliestRespondBy: Timestamp | null;
 }
 
+/** Every bound is inclusive. */
+export interface ScheduleFilter {
+  refereeIds?: readonly string[];
+  kickoffFrom: Timestamp;
+  kickoffUntil: Timestamp;
+  /** With `dateUntil`, the range of dates that a block must overlap. */
+  dateFrom: string;
+  dateUntil: string;
+}
+
+export interface ScheduleRows {
+  /** Ordered by kick-off. */
+  bookings: Booking[];
+  /** Ordered by `startDate`. */
+  blocks: RefereePeriod[];
+}
+
 /** Narrow reads for views over a whole season. Only assignments active at `now` count. */
 export interface RosterRepository {
   /** Every referee, active or not, in the order of `UserRepository.list`. */
@@ -74,11 +90,7 @@ export interface RosterRepository {
     filter: { seasons: readonly number[]; refereeIds?: readonly string[] },
     now: Timestamp,
   ): Promise<LoadCount[]>;
-  /** Both bounds are inclusive. Ordered by kick-off. */
-  listBookings(
-    filter: { kickoffFrom: Timestamp; kickoffUntil: Timestamp; refereeIds?: readonly string[] },
-    now: Timestamp,
-  ): Promise<Booking[]>;
+  readSchedules(filter: ScheduleFilter, now: Timestamp): Promise<ScheduleRows>;
   /** Ordered by kick-off and id, each crew in creation order. */
   listFixtures(
     filter: { competitionId?: string; seasons?: readonly number[]; teamIds?: readonly string[] },

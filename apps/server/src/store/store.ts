@@ -5,6 +5,7 @@ import type { AttentionRepository } from './attention';
 import type { AuditRepository } from './audit';
 import type { CatalogRepositories } from './catalog';
 import type { CodeRepository } from './codes';
+import type { CrewRepository } from './crews';
 import type { HistoryCacheRepository } from './history-caches';
 import type { IdempotencyKeyRepository } from './idempotency-keys';
 import type { ImportRepositories } from './imports';
@@ -38,6 +39,7 @@ export interface Repositories extends ImportRepositories, RoundRepositories {
   catalog: CatalogRepositories;
   matches: MatchRepository;
   assignments: AssignmentRepository;
+  crews: CrewRepository;
   sync: SyncRepository;
   historyCaches: HistoryCacheRepository;
   reminders: ReminderRepository;

@@ -15,6 +15,20 @@ export interface UserFilter extends PageFilter {
   searchTerms?: readonly string[];
 }
 
+/** The fields of a user on which the checks and side effects of a crew change depend. */
+export const CREW_USER_FIELDS = [
+  'id',
+  'role',
+  'fullName',
+  'active',
+  'category',
+  'duties',
+  'excludedTeamIds',
+  'reminderLeadHours',
+  'syncVersion',
+] as const;
+export type CrewUser = Pick<UserRecord, (typeof CREW_USER_FIELDS)[number]>;
+
 export interface UserRepository {
   /** Ordered by `getUserSearchText`, which starts with the name. */
   list(filter: UserFilter): Promise<UserRecord[]>;
@@ -32,6 +46,6 @@ export interface UserRepository {
     ids: readonly string[],
     reminderUserIds?: readonly string[],
   ): Promise<Map<string, number>>;
-  /** As `incrementSyncVersions`, for a caller that needs the updated records. */
-  lockForChange(ids: readonly string[], reminderUserIds: readonly string[]): Promise<UserRecord[]>;
+  /** As `incrementSyncVersions`, and returns the updated users. */
+  lockForChange(ids: readonly string[], reminderUserIds: readonly string[]): Promise<CrewUser[]>;
 }

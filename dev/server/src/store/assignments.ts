@@ -16,13 +16,10 @@ export function createAssignmentRepository(tables: SharedTables): AssignmentRepo
   const { assignments, matches, users } = tables;
 
   function selectAssignments(filter: AssignmentFilter): AssignmentRecord[] {
-    const { crewOfAssignmentId } = filter;
-    const crewMatchId = crewOfAssignmentId && assignments.get(crewOfAssignmentId)?.matchId;
     return assignments.select(
       (record) =>
         isOneOf(record.id, filter.ids) &&
         isOneOf(record.matchId, filter.matchIds) &&
-        (crewOfAssignmentId === undefined || record.matchId === crewMatchId) &&
         isOneOf(record.refereeId, filter.refereeIds) &&
         isOneOf(record.status, filter.statuses) &&
         isAtLeast(record.kickoffAt, filter.kickoffFrom) &&

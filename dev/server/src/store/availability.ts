@@ -1,6 +1,6 @@
 import type { AvailabilityBlock } from '@centrespot/domain/availability/types';
 import type { AvailabilityFilter, AvailabilityRepository } from '@centrespot/server/store/rounds';
-import { isAtLeast, isAtMost, isLessThan, isOneOf } from './conditions';
+import { isAtLeast, isLessThan, isOneOf } from './conditions';
 import type { MemoryDatabase } from './memory-database';
 import { getId } from './tables';
 
@@ -11,7 +11,6 @@ function matchesFilter(block: AvailabilityBlock, filter: AvailabilityFilter): bo
   return (
     isOneOf(block.id, filter.ids) &&
     isOneOf(block.refereeId, filter.refereeIds) &&
-    isAtMost(block.startDate, filter.startDateUntil) &&
     isAtLeast(endDate, filter.endDateFrom) &&
     isLessThan(endDate, filter.endDateBefore)
   );

@@ -1,7 +1,13 @@
-import type { CrewRow } from '@centrespot/domain/assignments/types';
-import type { Match, MatchView } from '@centrespot/domain/matches/types';
-import type { MatchFilter, MatchRepository } from '@centrespot/server/store/matches';
-import { pick } from 'es-toolkit/object';
+import { findLatestAssignment } from '@centrespot/domain/assignments/staff-view';
+import { CREW_ROLES, type CrewRow } from '@centrespot/domain/assignments/types';
+import type { Match, MatchListItem, MatchView } from '@centrespot/domain/matches/types';
+import type {
+  MatchFilter,
+  MatchRepository,
+  SerialisedMatchItem,
+} from '@centrespot/server/store/matches';
+import { compact } from 'es-toolkit/array';
+import { omit, pick } from 'es-toolkit/object';
 import { isAtLeast, isEqualTo, isLessThan, isOneOf } from './conditions';
 import { getReferencedRow, type SharedTables } from './tables';
 
@@ -39,8 +45,21 @@ function listCrewRows({ assignments, users }: SharedTables, match: Match): CrewR
     }));
 }
 
+function toSerialisedItem(tables: SharedTables, match: Match): SerialisedMatchItem {
+  const crewRows = listCrewRows(tables, match);
+  const crew = compact(CREW_ROLES.map((role) => findLatestAssignment(crewRows, role))).map((row) =>
+    omit(row, ['respondBy']),
+  );
+  const offers = crewRows.filter(({ status }) => status === 'pending');
+  return {
+    ...pick(match, ['id', 'kickoffAt', 'status']),
+    earliestDeadline: offers.map(({ respondBy }) => respondBy).sort()[0] ?? null,
+    json: JSON.stringify({ ...toMatchView(tables, match), crew } satisfies MatchListItem),
+  };
+}
+
 export function createMatchRepository(tables: SharedTables): MatchRepository {
-  const { assignments, matches } = tables;
+  const { matches } = tables;
 
   function selectMatches(filter: MatchFilter): Match[] {
     return matches.select(
@@ -65,11 +84,9 @@ export function createMatchRepository(tables: SharedTables): MatchRepository {
         ...toMatchView(tables, match),
         crew: listCrewRows(tables, match),
       })),
+    listSerialisedItems: async (filter) =>
+      selectMatches(filter).map((match) => toSerialisedItem(tables, match)),
     lock: async (ids) => matches.select(({ id }) => ids.includes(id)),
-    async lockByAssignment(assignmentId) {
-      const assignment = assignments.get(assignmentId);
-      return assignment && matches.get(assignment.matchId);
-    },
     save: async (records) => matches.save(records),
   };
 }

@@ -6,6 +6,7 @@ import { createAttentionRepository } from './attention';
 import { createAuditRepository } from './audit';
 import { createCatalogRepositories } from './catalog';
 import { createCodeRepository } from './codes';
+import { createCrewRepository } from './crews';
 import { createHistoryCacheRepository } from './history-caches';
 import { createIdempotencyKeyRepository } from './idempotency-keys';
 import { createImportRepositories } from './imports';
@@ -25,7 +26,7 @@ function createRepositories(database: MemoryDatabase): Omit<Repositories, 'publi
   const historyCaches = createHistoryCacheRepository(database, tables);
   const reminders = createReminderRepository(database);
   const alerts = createAlertRepository(database);
-  return {
+  const repositories = {
     users: createUserRepository(tables),
     sessions: createSessionRepository(database, tables),
     codes: createCodeRepository(database),
@@ -43,6 +44,7 @@ function createRepositories(database: MemoryDatabase): Omit<Repositories, 'publi
     ...createImportRepositories(database),
     ...createRoundRepositories(database, tables),
   };
+  return { ...repositories, crews: createCrewRepository(repositories) };
 }
 
 /** Transactions run one at a time, which makes every lock a plain read. */

@@ -1,10 +1,15 @@
 import { isAssignmentActive } from '@centrespot/domain/assignments/status';
 import type { AssignmentRecord } from '@centrespot/domain/assignments/types';
+import { toPeriod } from '@centrespot/domain/availability/period';
 import { getEarlierTimestamp, type Timestamp } from '@centrespot/domain/common/time';
 import { toRefereeProfile } from '@centrespot/domain/fairness/season';
 import type { Match } from '@centrespot/domain/matches/types';
 import { getUserSearchText } from '@centrespot/domain/users/user-record';
-import type { LoadCount, RosterRepository } from '@centrespot/server/store/rounds';
+import type {
+  AvailabilityRepository,
+  LoadCount,
+  RosterRepository,
+} from '@centrespot/server/store/rounds';
 import { groupBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { pick } from 'es-toolkit/object';
@@ -28,12 +33,10 @@ function toLoadCounts(records: readonly AssignmentRecord[]): LoadCount[] {
   return [...counts.values()];
 }
 
-export function createRosterRepository({
-  users,
-  competitions,
-  matches,
-  assignments,
-}: SharedTables): RosterRepository {
+export function createRosterRepository(
+  { users, competitions, matches, assignments }: SharedTables,
+  availability: AvailabilityRepository,
+): RosterRepository {
   function selectMatches(
     seasons: readonly number[] | undefined,
     predicate: (match: Match) => boolean = () => true,
@@ -75,17 +78,25 @@ export function createRosterRepository({
         ),
       ),
 
-    listBookings: async ({ kickoffFrom, kickoffUntil, refereeIds }, now) =>
-      assignments
-        .select(
-          (record) =>
-            record.kickoffAt >= kickoffFrom &&
-            record.kickoffAt <= kickoffUntil &&
-            isOneOf(record.refereeId, refereeIds) &&
-            isAssignmentActive(record, now),
-          { getSortKey: ({ kickoffAt }) => kickoffAt },
-        )
-        .map((record) => pick(record, ['matchId', 'role', 'refereeId', 'kickoffAt'])),
+    async readSchedules({ refereeIds, kickoffFrom, kickoffUntil, dateFrom, dateUntil }, now) {
+      const bookings = assignments.select(
+        (record) =>
+          record.kickoffAt >= kickoffFrom &&
+          record.kickoffAt <= kickoffUntil &&
+          isOneOf(record.refereeId, refereeIds) &&
+          isAssignmentActive(record, now),
+        { getSortKey: ({ kickoffAt }) => kickoffAt },
+      );
+      const blocks = await availability.list({ refereeIds, endDateFrom: dateFrom });
+      return {
+        bookings: bookings.map((record) =>
+          pick(record, ['matchId', 'role', 'refereeId', 'kickoffAt']),
+        ),
+        blocks: blocks
+          .filter(({ startDate }) => startDate <= dateUntil)
+          .map((block) => ({ refereeId: block.refereeId, ...toPeriod(block) })),
+      };
+    },
 
     async listFixtures({ competitionId, seasons, teamIds }, now) {
       const selectedMatches = selectMatches(

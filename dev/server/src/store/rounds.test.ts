@@ -1,4 +1,4 @@
-import { buildPeriod } from '@centrespot/domain/availability/period';
+import { buildPeriod, toPeriod } from '@centrespot/domain/availability/period';
 import type { AvailabilityBlockInput } from '@centrespot/domain/availability/schemas';
 import type { Draft } from '@centrespot/domain/board/types';
 import { addDuration } from '@centrespot/domain/common/time';
@@ -8,6 +8,13 @@ import { createTestId, KICKOFF, NOW } from '@centrespot/domain/test/builders';
 import type { Repositories } from '@centrespot/server/store/store';
 import { expect } from 'vitest';
 import { describeStoreContract, saveAssignment, saveMatch, saveUser } from './test/store-contract';
+
+const SCHEDULE_FILTER = {
+  kickoffFrom: KICKOFF,
+  kickoffUntil: KICKOFF,
+  dateFrom: '2030-03-09',
+  dateUntil: '2030-03-09',
+};
 
 async function saveBlock(store: Repositories, input: AvailabilityBlockInput) {
   const { id: refereeId } = await saveUser(store);
@@ -52,15 +59,15 @@ async function saveProposal(store: Repositories, matchIds: string[], createdAt =
 }
 
 describeStoreContract('availability', (test) => {
-  test('a date range matches the blocks that touch it or have no end', async ({ store }) => {
+  test('endDateFrom matches the blocks that reach it or have no end', async ({ store }) => {
     const endless = await saveBlock(store, { startDate: '2030-03-05', weekdays: [1] });
     await saveBlock(store, { startDate: '2030-03-08' });
     const touching = await saveBlock(store, { startDate: '2030-03-09' });
-    await saveBlock(store, { startDate: '2030-03-10' });
 
-    expect(
-      await store.availability.list({ endDateFrom: '2030-03-09', startDateUntil: '2030-03-09' }),
-    ).toEqual([endless, touching]);
+    expect(await store.availability.list({ endDateFrom: '2030-03-09' })).toEqual([
+      endless,
+      touching,
+    ]);
   });
 
   test('deleting by referee leaves the blocks of others', async ({ store }) => {
@@ -178,9 +185,33 @@ describeStoreContract('the roster', (test) => {
     await saveAssignment(store, { respondBy: NOW });
     await saveAssignment(store, { kickoffAt: addDuration(KICKOFF, 1) });
 
+    const { bookings } = await store.roster.readSchedules(SCHEDULE_FILTER, NOW);
+
+    expect(bookings).toEqual([{ matchId, refereeId, role: 'main', kickoffAt: KICKOFF }]);
+  });
+
+  test('schedules hold the periods of the blocks that overlap the dates', async ({ store }) => {
+    const touching = await saveBlock(store, { startDate: '2030-03-09' });
+    const endless = await saveBlock(store, { startDate: '2030-03-05', weekdays: [1] });
+    await saveBlock(store, { startDate: '2030-03-08' });
+    await saveBlock(store, { startDate: '2030-03-10' });
+
+    const { blocks } = await store.roster.readSchedules(SCHEDULE_FILTER, NOW);
+
+    expect(blocks).toEqual(
+      [endless, touching].map((block) => ({ refereeId: block.refereeId, ...toPeriod(block) })),
+    );
+  });
+
+  test('schedules can be limited to some referees', async ({ store }) => {
+    const { refereeId } = await saveBlock(store, { startDate: '2030-03-09' });
+    await saveAssignment(store, { refereeId });
+    await saveBlock(store, { startDate: '2030-03-09' });
+    await saveAssignment(store);
+
     expect(
-      await store.roster.listBookings({ kickoffFrom: KICKOFF, kickoffUntil: KICKOFF }, NOW),
-    ).toEqual([{ matchId, refereeId, role: 'main', kickoffAt: KICKOFF }]);
+      await store.roster.readSchedules({ ...SCHEDULE_FILTER, refereeIds: [refereeId] }, NOW),
+    ).toMatchObject({ bookings: [{ refereeId }], blocks: [{ refereeId }] });
   });
 
   test('a team’s fixtures are in kick-off order, without postponed matches', async ({ store }) => {

@@ -10,10 +10,11 @@ export function createRoundRepositories(
   database: MemoryDatabase,
   tables: SharedTables,
 ): RoundRepositories {
+  const availability = createAvailabilityRepository(database);
   return {
-    availability: createAvailabilityRepository(database),
+    availability,
     drafts: createDraftRepository(database, tables),
     proposals: createProposalRepository(database),
-    roster: createRosterRepository(tables),
+    roster: createRosterRepository(tables, availability),
   };
 }

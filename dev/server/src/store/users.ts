@@ -1,7 +1,12 @@
 import { foldCase } from '@centrespot/domain/common/text';
 import type { UserRecord } from '@centrespot/domain/users/types';
 import { getUserSearchText } from '@centrespot/domain/users/user-record';
-import type { UserFilter, UserRepository } from '@centrespot/server/store/users';
+import {
+  CREW_USER_FIELDS,
+  type UserFilter,
+  type UserRepository,
+} from '@centrespot/server/store/users';
+import { pick } from 'es-toolkit/object';
 import { isEqualTo, isOneOf } from './conditions';
 import type { SharedTables } from './tables';
 
@@ -43,7 +48,8 @@ export function createUserRepository({ users }: SharedTables): UserRepository {
 
     save: async (records) => users.save(records),
 
-    lockForChange: async (ids, reminderUserIds) => incrementVersions(ids, reminderUserIds),
+    lockForChange: async (ids, reminderUserIds) =>
+      incrementVersions(ids, reminderUserIds).map((user) => pick(user, CREW_USER_FIELDS)),
 
     async incrementSyncVersions(ids, reminderUserIds = []) {
       const records = incrementVersions(ids, reminderUserIds);

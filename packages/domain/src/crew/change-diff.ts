@@ -20,10 +20,23 @@ export function listNewAssignments(change: CrewChange): AssignmentRecord[] {
   return change.assignments.filter((assignment) => !findStoredAssignment(change, assignment));
 }
 
-/** Lists the assignments that must be written and sent in their referees' next sync. */
+function wasAccepted(change: CrewChange, assignment: AssignmentRecord): boolean {
+  return findStoredAssignment(change, assignment)?.status === 'accepted';
+}
+
+/**
+ * Lists the assignments that must be written and sent in their referees' next sync. An acceptance
+ * affects the crewmates who have accepted too, because it can reveal a phone number to them.
+ */
 export function listAffectedAssignments(change: CrewChange): AssignmentRecord[] {
+  const hasNewAcceptance = change.assignments.some(
+    (assignment) => assignment.status === 'accepted' && !wasAccepted(change, assignment),
+  );
   return change.assignments.filter(
-    (assignment) => change.affectsWholeCrew || !change.stored.assignments.includes(assignment),
+    (assignment) =>
+      change.affectsWholeCrew ||
+      !change.stored.assignments.includes(assignment) ||
+      (hasNewAcceptance && assignment.status === 'accepted'),
   );
 }
 
@@ -33,13 +46,19 @@ export function listNewBookings(change: CrewChange): AssignmentRecord[] {
   return isKickoffModified(change) ? listActiveAssignments(change) : listNewAssignments(change);
 }
 
-/** Lists the assignments whose reminders must be deleted and built again. */
+/** Lists the assignments whose reminders must be built again. */
 export function listAssignmentsWithStaleReminders(change: CrewChange): AssignmentRecord[] {
   const isScheduleModified =
     isKickoffModified(change) || change.match.status !== change.stored.match.status;
   return change.assignments.filter((assignment) => {
-    const wasAccepted = findStoredAssignment(change, assignment)?.status === 'accepted';
     const isAccepted = assignment.status === 'accepted';
-    return wasAccepted !== isAccepted || (isAccepted && isScheduleModified);
+    return wasAccepted(change, assignment) !== isAccepted || (isAccepted && isScheduleModified);
   });
+}
+
+/** Lists the ids of the assignments whose stored reminders must be deleted. */
+export function listIdsWithObsoleteReminders(change: CrewChange): string[] {
+  return listAssignmentsWithStaleReminders(change)
+    .filter((assignment) => wasAccepted(change, assignment))
+    .map(({ id }) => id);
 }

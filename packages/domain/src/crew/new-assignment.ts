@@ -41,7 +41,7 @@ export function addAssignment(change: CrewChange, fields: NewAssignmentFields): 
 /** An offer needs an active referee. A correction can credit one who has since left. */
 export function assertAppointableReferees(
   change: CrewChange,
-  userById: ReadonlyMap<string, User>,
+  userById: ReadonlyMap<string, Pick<User, 'role' | 'active' | 'fullName'>>,
 ): void {
   for (const { refereeId, status } of listNewAssignments(change)) {
     const user = userById.get(refereeId);

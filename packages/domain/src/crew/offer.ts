@@ -23,23 +23,24 @@ function isReplacementOf(slot: SlotRequest, holder: AssignmentRecord): boolean {
   return slot.role === holder.role && slot.replaces === holder.id && isStatusExpected;
 }
 
+type DeadlineFields = Pick<AssignmentRecord, 'respondBy' | 'hasManualDeadline' | 'nudgeAt'>;
+
+function getDeadlineFields({ match, now }: CrewChange, manualDeadline?: Timestamp): DeadlineFields {
+  const respondBy = manualDeadline ?? getDefaultDeadline(now, match.kickoffAt, now);
+  return {
+    respondBy,
+    hasManualDeadline: manualDeadline !== undefined,
+    nudgeAt: getNudgeTime(respondBy, now),
+  };
+}
+
 function addOffer(
   change: CrewChange,
   id: string,
   { role, refereeId }: SlotRequest,
-  manualDeadline: Timestamp | undefined,
+  deadlineFields: DeadlineFields,
 ): CrewChange {
-  const { match, now } = change;
-  const respondBy = manualDeadline ?? getDefaultDeadline(now, match.kickoffAt, now);
-  const next = addAssignment(change, {
-    id,
-    refereeId,
-    role,
-    status: 'pending',
-    respondBy,
-    hasManualDeadline: manualDeadline !== undefined,
-    nudgeAt: getNudgeTime(respondBy, now),
-  });
+  const next = addAssignment(change, { id, refereeId, role, status: 'pending', ...deadlineFields });
   const offer = getAssignment(next, id);
   return addAssignmentAuditEntry(addNotification(next, 'offer', offer), 'offer_sent', offer);
 }
@@ -67,7 +68,8 @@ export function offerSlots(
       next = withdrawAssignment(next, holder.id);
     }
   }
-  for (const slot of newSlots) next = addOffer(next, createId(), slot, request.respondBy);
+  const deadlineFields = getDeadlineFields(change, request.respondBy);
+  for (const slot of newSlots) next = addOffer(next, createId(), slot, deadlineFields);
   return next;
 }
 

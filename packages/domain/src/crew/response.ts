@@ -23,7 +23,9 @@ export function acceptOffer(
     respondedAt: change.now,
     nudgeAt: null,
   });
-  return addAssignmentAuditEntry(next, 'offer_accepted', offer);
+  // Referees do not see a crewmate's answer, so this entry does not make the whole crew sync.
+  const { auditEntries } = addAssignmentAuditEntry(next, 'offer_accepted', offer);
+  return { ...next, auditEntries };
 }
 
 /** Declines a pending offer and notifies the assigner who sent it. Idempotent. */

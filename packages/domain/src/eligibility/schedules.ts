@@ -1,15 +1,19 @@
 import { groupBy, union } from 'es-toolkit/array';
 import { toPeriod } from '../availability/period';
-import type { AvailabilityBlock } from '../availability/types';
+import type { UnavailablePeriod } from '../availability/types';
 import type { Booking } from './clash';
 import { EMPTY_SCHEDULE, type Schedule } from './judge';
 
 /** Schedules by referee id. A referee with no booking and no block is absent. */
 export type Schedules = ReadonlyMap<string, Schedule>;
 
+export interface RefereePeriod extends UnavailablePeriod {
+  refereeId: string;
+}
+
 export function buildSchedules(
   bookings: readonly Booking[],
-  blocks: readonly AvailabilityBlock[],
+  blocks: readonly RefereePeriod[],
 ): Schedules {
   const bookingsByRefereeId = groupBy(bookings, ({ refereeId }) => refereeId);
   const blocksByRefereeId = groupBy(blocks, ({ refereeId }) => refereeId);

@@ -13,17 +13,13 @@ export async function applyAssignmentRule(
   rule: (crew: CrewChange) => CrewChange,
 ): Promise<Assignment> {
   const { store, actor, now } = context;
-  // The store runs these in order, so the assignments are read under the lock.
-  const [match, assignments] = await Promise.all([
-    store.matches.lockByAssignment(assignmentId),
-    store.assignments.list({ crewOfAssignmentId: assignmentId }),
-  ]);
-  const refereeId = assignments.find(({ id }) => id === assignmentId)?.refereeId;
-  if (!match || (actor.role === 'referee' && refereeId !== actor.id)) {
+  const crew = await store.crews.lockByAssignment(assignmentId);
+  const refereeId = crew?.assignments.find(({ id }) => id === assignmentId)?.refereeId;
+  if (!crew || (actor.role === 'referee' && refereeId !== actor.id)) {
     throw new DomainError('not_found');
   }
 
-  const change = rule(beginCrewChange({ match, assignments }, actor.id, now));
+  const change = rule(beginCrewChange(crew, actor.id, now));
   await commitCrewChanges(context, [change]);
   return toAssignment(getAssignment(change, assignmentId));
 }

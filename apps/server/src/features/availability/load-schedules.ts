@@ -39,15 +39,13 @@ export async function loadSchedules(
   const lastKickoffAt = kickoffs.reduce(getLaterTimestamp);
   const kickoffFrom = addDuration(firstKickoffAt, -marginMs);
   const kickoffUntil = addDuration(lastKickoffAt, marginMs);
+  const dateFrom = getShiftedDate(firstKickoffAt, -COVERAGE_MARGIN_DAYS);
+  const dateUntil = getShiftedDate(lastKickoffAt, COVERAGE_MARGIN_DAYS);
 
-  const [storedBookings, blocks] = await Promise.all([
-    store.roster.listBookings({ refereeIds, kickoffFrom, kickoffUntil }, now),
-    store.availability.list({
-      refereeIds,
-      endDateFrom: getShiftedDate(firstKickoffAt, -COVERAGE_MARGIN_DAYS),
-      startDateUntil: getShiftedDate(lastKickoffAt, COVERAGE_MARGIN_DAYS),
-    }),
-  ]);
+  const { bookings: storedBookings, blocks } = await store.roster.readSchedules(
+    { refereeIds, kickoffFrom, kickoffUntil, dateFrom, dateUntil },
+    now,
+  );
   const refereeIdSet = refereeIds && new Set(refereeIds);
   const isRequested = ({ refereeId, kickoffAt }: Booking): boolean =>
     (refereeIdSet?.has(refereeId) ?? true) && kickoffAt >= kickoffFrom && kickoffAt <= kickoffUntil;

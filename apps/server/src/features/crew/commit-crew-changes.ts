@@ -3,6 +3,7 @@ import {
   isMatchModified,
   listAffectedAssignments,
   listAssignmentsWithStaleReminders,
+  listIdsWithObsoleteReminders,
   listNewAssignments,
 } from '@centrespot/domain/crew/change-diff';
 import type { CrewChange } from '@centrespot/domain/crew/crew-change';
@@ -11,10 +12,10 @@ import { assertWarningsOverridden, recordOverrides } from '@centrespot/domain/cr
 import { canReceiveNotification } from '@centrespot/domain/notifications/recipients';
 import { groupBy, uniq } from 'es-toolkit/array';
 import type { SystemContext } from '../../services';
-import { queueNotifications } from '../notifications/queue-notifications';
-import { rebuildReminders } from '../reminders/rebuild-reminders';
-import { appendAuditEntries } from '../timeline/audit-log';
-import { findCrewWarnings } from './crew-warnings';
+import { buildNotificationRecords } from '../notifications/queue-notifications';
+import { buildAssignmentReminders } from '../reminders/rebuild-reminders';
+import { buildAuditEntry } from '../timeline/audit-log';
+import { listCrewWarnings, loadEligibilityChecks } from './crew-warnings';
 
 /**
  * The only writer of existing matches and of assignments. It checks the referees under their row
@@ -25,7 +26,7 @@ export async function commitCrewChanges(
   changes: readonly CrewChange[],
   overrideRefereeIds: readonly string[] = [],
 ): Promise<void> {
-  const { store } = context;
+  const { store, now } = context;
   const matches = changes.filter(isMatchModified).map(({ match }) => match);
   const assignments = changes.flatMap(listAffectedAssignments);
   if (matches.length === 0 && assignments.length === 0) return;
@@ -37,36 +38,42 @@ export async function commitCrewChanges(
   ]);
   const reminderAssignments = changes.flatMap(listAssignmentsWithStaleReminders);
   const reminderUserIds = reminderAssignments.map(({ refereeId }) => refereeId);
-  const users = await store.users.lockForChange(userIds, reminderUserIds);
+  // The store runs these in order, so the schedules are read under the users' locks.
+  const [users, checks] = await Promise.all([
+    store.users.lockForChange(userIds, reminderUserIds),
+    loadEligibilityChecks(context, changes),
+  ]);
   const userById = indexById(users);
-  const syncVersions = new Map(users.map(({ id, syncVersion }) => [id, syncVersion]));
   for (const change of changes) assertAppointableReferees(change, userById);
-  const warnings = await findCrewWarnings(context, changes, userById);
+  const warnings = listCrewWarnings(checks, userById);
   assertWarningsOverridden(warnings, overrideRefereeIds);
 
-  const versionedAssignments = assignments.map((record) => ({
-    ...record,
-    syncVersion: getRequired(syncVersions, record.refereeId),
-  }));
-  const newAssignments = changes.flatMap(listNewAssignments);
+  const syncVersions = new Map(users.map(({ id, syncVersion }) => [id, syncVersion]));
   const receivableNotifications = notifications.filter(({ kind, userId }) =>
     canReceiveNotification(getRequired(userById, userId), kind),
   );
   const warningsByMatchId = groupBy(warnings, ({ slot }) => slot.matchId);
-  const auditEntries = changes.flatMap(
+  const auditDrafts = changes.flatMap(
     (change) => recordOverrides(change, warningsByMatchId[change.match.id] ?? []).auditEntries,
   );
-  // The store runs these in order, so each row is written before those that reference it.
   await Promise.all([
     store.matches.save(matches),
-    store.assignments.save(versionedAssignments),
-    newAssignments.length > 0 ? store.drafts.delete({ keys: newAssignments }) : undefined,
-    rebuildReminders(context, reminderAssignments, userById),
-    queueNotifications(context, receivableNotifications, syncVersions),
-    appendAuditEntries(store, auditEntries),
-    store.publish([
-      { type: 'sync_advanced', ids: userIds },
-      { type: 'staff_data_changed', topic: 'matches' },
-    ]),
+    store.reminders.deleteByAssignment(changes.flatMap(listIdsWithObsoleteReminders)),
+  ]);
+  await store.crews.save({
+    assignments: assignments.map((record) => ({
+      ...record,
+      syncVersion: getRequired(syncVersions, record.refereeId),
+    })),
+    newReminders: buildAssignmentReminders(reminderAssignments, userById, now),
+    newNotifications: buildNotificationRecords(receivableNotifications, syncVersions, now),
+    newAuditEntries: auditDrafts.map(buildAuditEntry),
+    deletedDraftKeys: changes
+      .flatMap(listNewAssignments)
+      .map(({ matchId, role, refereeId }) => ({ matchId, role, refereeId })),
+  });
+  await store.publish([
+    { type: 'sync_advanced', ids: userIds },
+    { type: 'staff_data_changed', topic: 'matches' },
   ]);
 }

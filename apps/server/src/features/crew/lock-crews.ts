@@ -1,6 +1,5 @@
 import { beginCrewChange } from '@centrespot/domain/crew/begin-change';
 import type { CrewChange } from '@centrespot/domain/crew/crew-change';
-import { groupBy } from 'es-toolkit/array';
 import type { SystemContext } from '../../services';
 import type { LockOptions } from '../../store/filters';
 
@@ -11,17 +10,6 @@ export async function lockCrews(
   options?: LockOptions,
 ): Promise<CrewChange[]> {
   if (matchIds.length === 0) return [];
-  // The store runs these in order, so the assignments are read under the lock.
-  const [matches, assignments] = await Promise.all([
-    store.matches.lock(matchIds, options),
-    store.assignments.list({ matchIds }),
-  ]);
-  const assignmentsByMatchId = groupBy(assignments, ({ matchId }) => matchId);
-  return matches.map((match) =>
-    beginCrewChange(
-      { match, assignments: assignmentsByMatchId[match.id] ?? [] },
-      actor?.id ?? null,
-      now,
-    ),
-  );
+  const crews = await store.crews.lock(matchIds, options);
+  return crews.map((crew) => beginCrewChange(crew, actor?.id ?? null, now));
 }

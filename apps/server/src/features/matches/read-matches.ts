@@ -3,14 +3,12 @@ import { summarizeCrew, toStaffAssignment } from '@centrespot/domain/assignments
 import { isAssignmentActive } from '@centrespot/domain/assignments/status';
 import { DomainError, requireFirst } from '@centrespot/domain/common/errors';
 import { getRequired, indexById } from '@centrespot/domain/common/lookup';
-import type { Page } from '@centrespot/domain/common/page';
 import { createSearchPredicate } from '@centrespot/domain/common/text';
 import { getMatchStatus } from '@centrespot/domain/matches/lifecycle';
 import type { MatchQuery } from '@centrespot/domain/matches/schemas';
 import type { MatchDetail, MatchListItem } from '@centrespot/domain/matches/types';
 import type { SystemContext, UseCaseContext } from '../../services';
 import type { MatchFilter } from '../../store/matches';
-import { readPage } from '../../store/read-page';
 import type { Repositories } from '../../store/store';
 
 async function resolveTeamIds(
@@ -49,16 +47,6 @@ export async function listMatchesWithCrews(
     status: getMatchStatus(match, now),
     crew: summarizeCrew(match.crew, now),
   }));
-}
-
-export async function listMatches(
-  context: SystemContext,
-  query: MatchQuery,
-): Promise<Page<MatchListItem>> {
-  const filter = await toMatchFilter(context.store, query);
-  return readPage(query, (pageFilter) =>
-    listMatchesWithCrews(context, { ...filter, ...pageFilter }),
-  );
 }
 
 export async function getMatch(

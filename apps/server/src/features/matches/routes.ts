@@ -1,13 +1,18 @@
 import { cancelMatch, postponeMatch, reinstateMatch } from '@centrespot/domain/crew/match-status';
 import { matchEndpoints } from '@centrespot/domain/matches/endpoints';
 import type { Router } from '../../http/router';
+import type { Services } from '../../services';
 import { applyCrewRule } from '../crew/apply-crew-rule';
 import { createMatch } from './create-match';
-import { getMatch, listMatches } from './read-matches';
+import { readMatchPageJson } from './match-page-json';
+import { getMatch } from './read-matches';
 import { previewMatchEdit, updateMatch } from './update-match';
 
-export function registerMatchRoutes(router: Router): void {
-  router.addQuery(matchEndpoints.listMatches, (context, { query }) => listMatches(context, query));
+export function registerMatchRoutes(router: Router, { store, clock }: Services): void {
+  router.addRoute(matchEndpoints.listMatches, ({ reply }, { query }) => {
+    reply.type('application/json; charset=utf-8');
+    return readMatchPageJson({ store, now: clock.getNow() }, query);
+  });
   router.addQuery(matchEndpoints.getMatch, (context, { params }) => getMatch(context, params.id));
   router.addCommand(matchEndpoints.createMatch, (context, { body }) => createMatch(context, body));
   router.addCommand(matchEndpoints.updateMatch, (context, { params, body }) =>

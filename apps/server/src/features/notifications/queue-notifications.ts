@@ -1,21 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import { getRequired } from '@centrespot/domain/common/lookup';
+import type { Timestamp } from '@centrespot/domain/common/time';
 import { buildNotificationRecord } from '@centrespot/domain/notifications/notification-record';
-import type { NotificationDraft } from '@centrespot/domain/notifications/types';
+import type { NotificationDraft, NotificationRecord } from '@centrespot/domain/notifications/types';
 import type { SystemContext } from '../../services';
 
 /** `syncVersions` holds the version to which this transaction incremented each recipient. */
-export async function queueNotifications(
-  { store, now }: SystemContext,
+export function buildNotificationRecords(
   drafts: readonly NotificationDraft[],
   syncVersions: ReadonlyMap<string, number>,
-): Promise<void> {
-  const records = drafts.map((draft) =>
+  now: Timestamp,
+): NotificationRecord[] {
+  return drafts.map((draft) =>
     buildNotificationRecord(
       draft,
       { id: randomUUID(), sequence: getRequired(syncVersions, draft.userId) },
       now,
     ),
   );
-  await store.notifications.insert(records);
+}
+
+export function queueNotifications(
+  { store, now }: SystemContext,
+  drafts: readonly NotificationDraft[],
+  syncVersions: ReadonlyMap<string, number>,
+): Promise<void> {
+  return store.notifications.insert(buildNotificationRecords(drafts, syncVersions, now));
 }

@@ -1,13 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import type { AuditAction, AuditDetails, AuditDraft } from '@centrespot/domain/audit/types';
+import type {
+  AuditAction,
+  AuditDetails,
+  AuditDraft,
+  AuditEntry,
+} from '@centrespot/domain/audit/types';
 import type { SystemContext } from '../../services';
 import type { Repositories } from '../../store/store';
+
+export function buildAuditEntry(draft: AuditDraft): AuditEntry {
+  return { id: randomUUID(), ...draft };
+}
 
 export function appendAuditEntries(
   store: Repositories,
   drafts: readonly AuditDraft[],
 ): Promise<void> {
-  return store.audit.append(drafts.map((draft) => ({ ...draft, id: randomUUID() })));
+  return store.audit.append(drafts.map(buildAuditEntry));
 }
 
 export function appendUserAuditEntries(

@@ -2,7 +2,8 @@ import type { Alert } from '@centrespot/domain/alerts/types';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { AlertFilter, AlertRepository } from '../alerts';
 import type { Database, Tables } from './database';
-import { compareColumn, matchAll, matchAny, matchRowsAfter, writeRows } from './sql-helpers';
+import { compareColumn, matchAll, matchAny, matchRowsAfter } from './sql-helpers';
+import { writeRows } from './write-rows';
 
 const COUNT_COLUMNS = [
   sql<number>`(select count(*)::int from alert_recipients where "alertId" = alerts.id)`.as(

@@ -5,8 +5,9 @@ import type { Database } from './database';
 import { nestRow, nestRows, readJsonRows } from './json-rows';
 import { MATCH_VIEW_COLUMNS } from './matches';
 import { matchActiveAssignments } from './roster';
-import { compareColumn, hideFromPlanner, matchAll, matchAny, writeRows } from './sql-helpers';
+import { compareColumn, hideFromPlanner, matchAll, matchAny } from './sql-helpers';
 import { selectTimestamp } from './timestamps';
+import { writeRows } from './write-rows';
 
 const ASSIGNMENT_COLUMNS = `
   id, "matchId", "refereeId", role, status, ${selectTimestamp('respondBy')},
@@ -14,9 +15,9 @@ const ASSIGNMENT_COLUMNS = `
   "createdBy", ${selectTimestamp('createdAt')}, ${selectTimestamp('openedAt')},
   "withdrawalCause", "releaseRequest"`;
 
-const RECORD_COLUMNS = sql.raw(`${ASSIGNMENT_COLUMNS},
+export const ASSIGNMENT_RECORD_COLUMNS = `${ASSIGNMENT_COLUMNS},
   "creationIndex", ${selectTimestamp('kickoffAt')}, "hasManualDeadline",
-  ${selectTimestamp('nudgeAt')}, "syncVersion"`);
+  ${selectTimestamp('nudgeAt')}, "syncVersion"`;
 
 const COLUMNS_WITH_MATCH = sql.raw(`${ASSIGNMENT_COLUMNS},
   ${nestRow(`select ${MATCH_VIEW_COLUMNS} from matches where id = own."matchId"`)} as match`);
@@ -40,9 +41,6 @@ function buildCondition(filter: AssignmentFilter): Expression<SqlBool> {
   return matchAll([
     matchAny('id', filter.ids),
     matchAny('matchId', filter.matchIds),
-    filter.crewOfAssignmentId === undefined
-      ? undefined
-      : sql<SqlBool>`"matchId" = (select "matchId" from assignments where id = ${filter.crewOfAssignmentId})`,
     refereeIds?.length === 1
       ? compareColumn('refereeId', '=', hideFromPlanner(refereeIds[0], 'uuid'))
       : matchAny('refereeId', refereeIds),
@@ -61,8 +59,8 @@ export function createAssignmentRepository(database: Database): AssignmentReposi
       readJsonRows(
         database,
         sql`
-          select ${RECORD_COLUMNS} from assignments where ${buildCondition(filter)}
-          order by "creationIndex" limit ${filter.limit ?? null}`,
+          select ${sql.raw(ASSIGNMENT_RECORD_COLUMNS)} from assignments
+          where ${buildCondition(filter)} order by "creationIndex" limit ${filter.limit ?? null}`,
       ),
 
     listWithMatches: (filter, now) =>

@@ -1,6 +1,7 @@
 import type { AuditRepository } from '../audit';
 import type { Database } from './database';
-import { compareColumn, matchAll, matchRowsAfter, writeRows } from './sql-helpers';
+import { compareColumn, matchAll, matchRowsAfter } from './sql-helpers';
+import { writeRows } from './write-rows';
 
 export function createAuditRepository(database: Database): AuditRepository {
   return {

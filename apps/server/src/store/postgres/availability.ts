@@ -2,13 +2,13 @@ import type { AvailabilityBlock } from '@centrespot/domain/availability/types';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { AvailabilityFilter, AvailabilityRepository } from '../rounds';
 import type { Database } from './database';
-import { compareColumn, matchAll, matchAny, writeRows } from './sql-helpers';
+import { compareColumn, matchAll, matchAny } from './sql-helpers';
+import { writeRows } from './write-rows';
 
 function matchBlocks(filter: AvailabilityFilter): Expression<SqlBool> {
   return matchAll([
     matchAny('id', filter.ids),
     matchAny('refereeId', filter.refereeIds),
-    compareColumn('startDate', '<=', filter.startDateUntil),
     compareColumn('endDate', '<', filter.endDateBefore),
     filter.endDateFrom === undefined
       ? undefined

@@ -2,7 +2,8 @@ import type { CatalogKind } from '@centrespot/domain/catalog/types';
 import { sql } from 'kysely';
 import type { CatalogRepositories, CatalogRepository } from '../catalog';
 import type { Database, Tables } from './database';
-import { matchAll, matchAny, writeRows } from './sql-helpers';
+import { matchAll, matchAny } from './sql-helpers';
+import { writeRows } from './write-rows';
 
 function createCatalogRepository<Kind extends CatalogKind>(
   database: Database,

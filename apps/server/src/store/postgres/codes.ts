@@ -1,7 +1,7 @@
 import type { CodeRepository } from '../codes';
 import { acquireAdvisoryLock } from './advisory-lock';
 import type { Database } from './database';
-import { writeRows } from './sql-helpers';
+import { writeRows } from './write-rows';
 
 export function createCodeRepository(database: Database): CodeRepository {
   return {

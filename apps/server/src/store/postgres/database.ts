@@ -7,9 +7,10 @@ import type { Match } from '@centrespot/domain/matches/types';
 import type { NotificationRecord } from '@centrespot/domain/notifications/types';
 import type { ReminderRecord } from '@centrespot/domain/reminders/types';
 import type { UserRecord } from '@centrespot/domain/users/types';
-import type { Kysely } from 'kysely';
+import type { CompiledQuery, Kysely } from 'kysely';
 import type { HistoryCacheRecord } from '../history-caches';
 import type { IdempotencyRecord } from '../idempotency-keys';
+import type { Repositories } from '../store';
 import type { ImportTables } from './imports';
 import type { RoundTables } from './rounds';
 
@@ -30,3 +31,11 @@ export interface Tables extends CatalogRecordByKind, ImportTables, RoundTables {
 }
 
 export type Database = Kysely<Tables>;
+
+/** Where the queries of a set of repositories run: in one transaction, or on the pool. */
+export interface QueryScope {
+  database: Database;
+  publish: Repositories['publish'];
+  /** In a transaction, it resolves at once, and a failure rejects the next query or the commit. */
+  sendWrite: (query: CompiledQuery) => Promise<unknown>;
+}

@@ -6,7 +6,8 @@ import type { DraftFilter, DraftRepository } from '../rounds';
 import { acquireAdvisoryLock } from './advisory-lock';
 import type { Database } from './database';
 import { matchActiveAssignments } from './roster';
-import { compareColumn, matchAll, matchAny, writeRows } from './sql-helpers';
+import { compareColumn, matchAll, matchAny } from './sql-helpers';
+import { writeRows } from './write-rows';
 
 interface DraftedMatchRow extends Pick<OpenDraft, 'matchId' | 'kickoffAt' | 'season'> {
   refereeIdByRole: Partial<Record<CrewRole, string>>;

@@ -8,18 +8,18 @@ import { getClientConfig } from './pool';
 
 const CHANNEL = 'centrespot';
 const RECONNECT_DELAY_MS = SECOND_MS;
-/** A NOTIFY payload must be under 8,000 bytes, and an id takes 39. */
-const MAX_IDS_PER_PAYLOAD = 180;
+/** A NOTIFY payload must be under 8,000 bytes, and an id takes 39. A crew change has two events. */
+const MAX_EVENTS_PER_PAYLOAD = 2;
+const MAX_IDS_PER_EVENT = 100;
 
 function splitEvent(event: StoreEvent): StoreEvent[] {
   if (!('ids' in event)) return [event];
-  return chunk(event.ids, MAX_IDS_PER_PAYLOAD).map((ids) => ({ ...event, ids }));
+  return chunk(event.ids, MAX_IDS_PER_EVENT).map((ids) => ({ ...event, ids }));
 }
 
 export function buildNotifySql(events: readonly StoreEvent[]): string {
-  return events
-    .flatMap(splitEvent)
-    .map((event) => `notify ${CHANNEL}, ${pg.escapeLiteral(JSON.stringify(event))}`)
+  return chunk(events.flatMap(splitEvent), MAX_EVENTS_PER_PAYLOAD)
+    .map((batch) => `notify ${CHANNEL}, ${pg.escapeLiteral(JSON.stringify(batch))}`)
     .join(';');
 }
 
@@ -35,7 +35,9 @@ export async function listenForEvents(
   async function connect(): Promise<void> {
     client = new pg.Client(getClientConfig(databaseUrl));
     client.on('error', (error) => logger.warn({ err: error }, 'event subscription lost'));
-    client.on('notification', ({ payload }) => onEvent(JSON.parse(payload ?? '') as StoreEvent));
+    client.on('notification', ({ payload }) => {
+      for (const event of JSON.parse(payload ?? '') as StoreEvent[]) onEvent(event);
+    });
     await client.connect();
     await client.query(`listen ${CHANNEL}`);
     client.once('end', () => void reconnect());

@@ -2,7 +2,7 @@ import { sql, type SqlBool } from 'kysely';
 import type { IdempotencyKeyRepository } from '../idempotency-keys';
 import { acquireAdvisoryLock } from './advisory-lock';
 import type { Database } from './database';
-import { writeRows } from './sql-helpers';
+import { writeRows } from './write-rows';
 
 export function createIdempotencyKeyRepository(database: Database): IdempotencyKeyRepository {
   return {

@@ -2,7 +2,8 @@ import type { ImportHistory, NameAlias, RememberedLayout } from '@centrespot/dom
 import type { ImportRepositories } from '../imports';
 import { acquireAdvisoryLock } from './advisory-lock';
 import type { Database } from './database';
-import { matchAll, matchAny, writeRows } from './sql-helpers';
+import { matchAll, matchAny } from './sql-helpers';
+import { writeRows } from './write-rows';
 
 export interface ImportTables {
   import_layouts: RememberedLayout;

@@ -1,8 +1,8 @@
-import type { Match } from '@centrespot/domain/matches/types';
+import { CREW_ROLES } from '@centrespot/domain/assignments/types';
 import { compact } from 'es-toolkit/array';
 import { identity } from 'es-toolkit/function';
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
-import type { MatchFilter, MatchRepository } from '../matches';
+import type { MatchFilter, MatchRepository, SerialisedMatchItem } from '../matches';
 import type { Database } from './database';
 import { nestRow, nestRows, readJsonRows } from './json-rows';
 import {
@@ -12,11 +12,11 @@ import {
   matchAll,
   matchAny,
   matchRowsAfter,
-  writeRows,
 } from './sql-helpers';
 import { selectTimestamp } from './timestamps';
+import { writeRows } from './write-rows';
 
-const MATCH_COLUMNS = `
+export const MATCH_COLUMNS = `
   id, "competitionId", "homeTeamId", "awayTeamId", "stadiumId", ${selectTimestamp('kickoffAt')},
   status, "cancelReason", "postponeReason", round, "fixtureNo", notes,
   ${selectTimestamp('updatedAt')}, version`;
@@ -34,6 +34,22 @@ const CREW_ROWS = nestRows(
     from assignments where "matchId" = matches.id order by "creationIndex"`),
 );
 
+const ROLE_INDEX = `array_position('{${CREW_ROLES.join()}}'::text[], role)`;
+
+const CREW_SLOT_SUMMARIES = `to_json(array(select slot from (
+  select distinct on (${ROLE_INDEX})
+    role, status, "refereeId", (select "fullName" from users where id = "refereeId")
+  from assignments where "matchId" = matches.id
+  order by ${ROLE_INDEX}, "creationIndex" desc) slot))`;
+
+/** A match with any other status has no pending offer. */
+const EARLIEST_DEADLINE = `case when status = 'scheduled' then (
+  select min("respondBy") from assignments where "matchId" = matches.id and status = 'pending') end`;
+
+const SERIALISED_ITEM_COLUMNS = sql.raw(`
+  id, "kickoffAt", status, ${EARLIEST_DEADLINE} as "earliestDeadline",
+  ${nestRow(`select ${MATCH_VIEW_COLUMNS}, ${CREW_SLOT_SUMMARIES} as crew`)}::text as json`);
+
 function listAttributeConditions(filter: MatchFilter): Expression<SqlBool>[] {
   const { teamIds } = filter;
   return compact([
@@ -46,7 +62,7 @@ function listAttributeConditions(filter: MatchFilter): Expression<SqlBool>[] {
   ]);
 }
 
-function buildListQuery(columns: RawBuilder<unknown>, filter: MatchFilter): RawBuilder<unknown> {
+function buildListQuery<Row>(columns: RawBuilder<unknown>, filter: MatchFilter): RawBuilder<Row> {
   const { order = 'asc', kickoffFrom, limit = null } = filter;
   const attributeConditions = listAttributeConditions(filter);
   // Without an attribute's index to choose from, one plan serves every page.
@@ -76,22 +92,17 @@ export function createMatchRepository(database: Database): MatchRepository {
       return readJsonRows(database, buildListQuery(columns, filter));
     },
 
-    lock: (ids, options) =>
+    async listSerialisedItems(filter) {
+      const query = buildListQuery<SerialisedMatchItem>(SERIALISED_ITEM_COLUMNS, filter);
+      const { rows } = await query.execute(database);
+      return rows;
+    },
+
+    lock: (ids) =>
       readJsonRows(
         database,
-        sql`select ${sql.raw(MATCH_COLUMNS)} from matches ${buildLockClauses(ids, options)}`,
+        sql`select ${sql.raw(MATCH_COLUMNS)} from matches ${buildLockClauses(ids)}`,
       ),
-
-    async lockByAssignment(assignmentId) {
-      const [match] = await readJsonRows<Match>(
-        database,
-        sql`
-          select ${sql.raw(MATCH_COLUMNS)} from matches
-          where id = (select "matchId" from assignments where id = ${assignmentId})
-          for no key update`,
-      );
-      return match;
-    },
 
     save: (matches) => writeRows(database, 'matches', matches, ['id']),
   };

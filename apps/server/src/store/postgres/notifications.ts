@@ -4,7 +4,8 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import type { NotificationFilter, NotificationRepository } from '../notifications';
 import { acquireAdvisoryLock } from './advisory-lock';
 import type { Database } from './database';
-import { compareColumn, hideFromPlanner, matchAll, matchAny, writeRows } from './sql-helpers';
+import { compareColumn, hideFromPlanner, matchAll, matchAny } from './sql-helpers';
+import { writeRows } from './write-rows';
 
 function buildCondition(filter: NotificationFilter): Expression<SqlBool> {
   // By the statistics, the queue is empty, and scanning it looks cheaper than looking up `ids`.

@@ -60,8 +60,8 @@ function toConnection(client: pg.PoolClient): Connection {
       // The queries of one tick share a system call and a wake-up of the database process.
       socket.cork();
       process.nextTick(() => socket.uncork());
-      const name = values.length > 0 ? getStatementName(text) : undefined;
-      return client.query({ name, text }, values).catch(throwStoreError);
+      const statement = values.length > 0 ? { name: getStatementName(text), text } : text;
+      return client.query(statement, values).catch(throwStoreError);
     },
     release: (isDiscarded) => client.release(isDiscarded),
   };

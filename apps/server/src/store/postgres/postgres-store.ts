@@ -7,7 +7,8 @@ import { createAttentionRepository } from './attention';
 import { createAuditRepository } from './audit';
 import { createCatalogRepositories } from './catalog';
 import { createCodeRepository } from './codes';
-import type { Database } from './database';
+import { createCrewRepository } from './crews';
+import type { QueryScope } from './database';
 import { buildNotifySql, listenForEvents } from './events';
 import { createHistoryCacheRepository } from './history-caches';
 import { createIdempotencyKeyRepository } from './idempotency-keys';
@@ -23,7 +24,8 @@ import { createSyncRepository } from './sync';
 import { runTransaction } from './transaction';
 import { createUserRepository } from './users';
 
-function createRepositories(database: Database, publish: Repositories['publish']): Repositories {
+function createRepositories(scope: QueryScope): Repositories {
+  const { database, publish } = scope;
   return {
     users: createUserRepository(database),
     sessions: createSessionRepository(database),
@@ -31,6 +33,7 @@ function createRepositories(database: Database, publish: Repositories['publish']
     catalog: createCatalogRepositories(database),
     matches: createMatchRepository(database),
     assignments: createAssignmentRepository(database),
+    crews: createCrewRepository(scope),
     sync: createSyncRepository(database),
     historyCaches: createHistoryCacheRepository(database),
     reminders: createReminderRepository(database),
@@ -64,13 +67,14 @@ export async function openPostgresStore(databaseUrl: string, logger: Logger): Pr
   });
 
   return {
-    ...createRepositories(database, async (events) => {
-      await sql.raw(buildNotifySql(events)).execute(database);
+    ...createRepositories({
+      database,
+      async publish(events) {
+        await sql.raw(buildNotifySql(events)).execute(database);
+      },
+      sendWrite: (query) => database.executeQuery(query),
     }),
-    runTransaction: (work) =>
-      runTransaction(pool, (transaction, publish) =>
-        work(createRepositories(transaction, publish)),
-      ),
+    runTransaction: (work) => runTransaction(pool, (scope) => work(createRepositories(scope))),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

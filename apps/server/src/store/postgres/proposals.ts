@@ -2,7 +2,7 @@ import type { ProposalRecord } from '@centrespot/domain/proposals/types';
 import { sql, type SqlBool } from 'kysely';
 import type { ProposalRepository } from '../rounds';
 import type { Database } from './database';
-import { writeRows } from './sql-helpers';
+import { writeRows } from './write-rows';
 
 export function createProposalRepository(database: Database): ProposalRepository {
   async function selectProposal(

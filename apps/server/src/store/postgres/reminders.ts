@@ -1,7 +1,8 @@
 import { sql, type SqlBool } from 'kysely';
 import type { ReminderRepository } from '../reminders';
 import type { Database } from './database';
-import { matchAll, matchAny, writeRows } from './sql-helpers';
+import { matchAll, matchAny } from './sql-helpers';
+import { writeRows } from './write-rows';
 
 export function createReminderRepository(database: Database): ReminderRepository {
   return {

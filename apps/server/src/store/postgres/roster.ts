@@ -1,10 +1,12 @@
+import { requireFirst } from '@centrespot/domain/common/errors';
 import type { Timestamp } from '@centrespot/domain/common/time';
-import type { Booking } from '@centrespot/domain/eligibility/clash';
 import type { Fixture } from '@centrespot/domain/fairness/season';
-import { sql, type Expression, type SqlBool } from 'kysely';
-import type { LoadCount, RosterRepository } from '../rounds';
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import type { LoadCount, RosterRepository, ScheduleRows } from '../rounds';
 import type { Database } from './database';
-import { compareColumn, hideFromPlanner, matchAll, matchAny } from './sql-helpers';
+import { nestRows } from './json-rows';
+import { compareColumn, matchAll, matchAny, matchAnyId, precompileQuery } from './sql-helpers';
+import { selectTimestamp } from './timestamps';
 
 /** The condition of `isAssignmentActive`, in the form that the partial indexes have. */
 export function matchActiveAssignments(
@@ -17,6 +19,40 @@ export function matchActiveAssignments(
 function matchSeasons(seasons: readonly number[]): Expression<SqlBool> {
   return sql`"competitionId" in (select id from competitions where season = any(${seasons}))`;
 }
+
+type ScheduleValues = [
+  kickoffFrom: Timestamp,
+  kickoffUntil: Timestamp,
+  dateFrom: string,
+  dateUntil: string,
+  now: Timestamp,
+];
+
+/**
+ * The subqueries hide the parameters from the planner. By the statistics, the round being appointed
+ * is empty, and scanning all of it looks free.
+ */
+function selectSchedules(refereeCondition: Expression<SqlBool>): RawBuilder<unknown> {
+  const bookings = sql`
+    select "matchId", role, "refereeId", ${sql.raw(selectTimestamp('kickoffAt'))} from assignments
+    where "kickoffAt" between (select $1::timestamptz) and (select $2::timestamptz)
+      and ${matchActiveAssignments(sql`(select $5::timestamptz)`)} and ${refereeCondition}
+    order by assignments."kickoffAt"`;
+  const blocks = sql`
+    select "refereeId", "startDate", "endDate", weekdays, "startTime", "endTime", "timeZone"
+    from availability_blocks
+    where ("endDate" is null or "endDate" >= (select $3::text)) and "startDate" <= (select $4::text)
+      and ${refereeCondition}
+    order by "startDate", id`;
+  return sql`select ${nestRows(bookings)} as bookings, ${nestRows(blocks)} as blocks`;
+}
+
+const readAllSchedules = precompileQuery<ScheduleRows, ScheduleValues>(selectSchedules(sql`true`));
+
+const readRefereeSchedules = precompileQuery<
+  ScheduleRows,
+  [...ScheduleValues, refereeIds: readonly string[]]
+>(selectSchedules(matchAnyId('refereeId', '$6')));
 
 export function createRosterRepository(database: Database): RosterRepository {
   return {
@@ -55,15 +91,12 @@ export function createRosterRepository(database: Database): RosterRepository {
       return rows;
     },
 
-    async listBookings({ kickoffFrom, kickoffUntil, refereeIds }, now) {
-      // By the statistics, the round being appointed is empty, and scanning all of it looks free.
-      const { rows } = await sql<Booking>`
-        select "matchId", role, "refereeId", "kickoffAt" from assignments
-        where "kickoffAt" >= ${hideFromPlanner(kickoffFrom, 'timestamptz')}
-          and "kickoffAt" <= ${hideFromPlanner(kickoffUntil, 'timestamptz')}
-          and ${matchAll([matchActiveAssignments(now), matchAny('refereeId', refereeIds)])}
-        order by "kickoffAt"`.execute(database);
-      return rows;
+    async readSchedules({ refereeIds, kickoffFrom, kickoffUntil, dateFrom, dateUntil }, now) {
+      const values: ScheduleValues = [kickoffFrom, kickoffUntil, dateFrom, dateUntil, now];
+      const rows = refereeIds
+        ? await readRefereeSchedules(database, ...values, refereeIds)
+        : await readAllSchedules(database, ...values);
+      return requireFirst(rows);
     },
 
     async listFixtures({ competitionId, seasons, teamIds }, now) {

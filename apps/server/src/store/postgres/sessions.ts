@@ -4,9 +4,10 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Caller, SessionFilter, SessionRepository } from '../sessions';
 import type { Database } from './database';
 import { nestRow, nestRows } from './json-rows';
-import { compareColumn, matchAll, precompileQuery, writeRows } from './sql-helpers';
+import { compareColumn, matchAll, precompileQuery } from './sql-helpers';
 import { selectTimestamp } from './timestamps';
 import { USER_COLUMNS } from './users';
+import { writeRows } from './write-rows';
 
 /** The subquery around `$1` hides its length from the planner, so one plan serves every batch. */
 const readCallers = precompileQuery<{ callers: Caller[] }, [tokenHashes: readonly string[]]>(

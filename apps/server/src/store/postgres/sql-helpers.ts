@@ -1,4 +1,3 @@
-import { difference } from 'es-toolkit/array';
 import { CompiledQuery, sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { LockOptions } from '../filters';
 import type { Database, Tables } from './database';
@@ -75,55 +74,24 @@ export function matchAll(conditions: readonly (Condition | undefined)[]): Condit
     : sql.join<SqlBool>(definedConditions, sql` and `);
 }
 
+/** As `hideFromPlanner`, for the array of ids that `parameter` names in a precompiled query. */
+export function matchAnyId(column: string, parameter: `$${number}`): Condition {
+  return sql`${sql.ref(column)} = any((select ${sql.raw(parameter)}::uuid[])::uuid[])`;
+}
+
+export type PrecompiledQuery<Row, Values extends unknown[]> = (
+  database: Database,
+  ...values: Values
+) => Promise<Row[]>;
+
 /** Compiles `query` at its first use only. It refers to its parameters as `$1`, `$2` and so on. */
 export function precompileQuery<Row, Values extends unknown[]>(
   query: RawBuilder<unknown>,
-): (database: Database, ...values: Values) => Promise<Row[]> {
+): PrecompiledQuery<Row, Values> {
   let text: string | undefined;
   return async (database, ...values) => {
     text ??= query.compile(database).sql;
     const { rows } = await database.executeQuery<Row>(CompiledQuery.raw(text, values));
     return rows;
   };
-}
-
-/** Column names come from record types in the source, never from a request. */
-function quoteColumns(columns: readonly string[], prefix = ''): string {
-  return columns.map((column) => `${prefix}"${column}"`).join(', ');
-}
-
-function buildWriteSql(
-  table: string,
-  columnNames: string[],
-  keyColumns?: readonly string[],
-): string {
-  const columns = quoteColumns(columnNames);
-  const insertSql = `insert into ${table} (${columns})
-    select ${columns} from json_populate_recordset(null::${table}, $1)`;
-  if (!keyColumns) return insertSql;
-  const valueColumns = difference(columnNames, keyColumns);
-  return `${insertSql} on conflict (${quoteColumns(keyColumns)}) do update
-    set (${quoteColumns(valueColumns)}) = row(${quoteColumns(valueColumns, 'excluded.')})`;
-}
-
-/** The records of a table have the same fields, apart from a generated `sequence`. */
-const writeSqlByKey = new Map<string, string>();
-
-/**
- * Inserts any number of rows with one JSON parameter. With `keyColumns`, a row whose key exists
- * replaces the stored one.
- */
-export async function writeRows<Table extends keyof Tables>(
-  database: Database,
-  table: Table,
-  rows: readonly Tables[Table][],
-  keyColumns?: readonly (keyof Tables[Table] & string)[],
-): Promise<void> {
-  const [firstRow] = rows;
-  if (!firstRow) return;
-  const columnNames = Object.keys(firstRow);
-  const key = `${table} ${columnNames.length} ${keyColumns?.join()}`;
-  const text = writeSqlByKey.get(key) ?? buildWriteSql(table, columnNames, keyColumns);
-  writeSqlByKey.set(key, text);
-  await database.executeQuery(CompiledQuery.raw(text, [JSON.stringify(rows)]));
 }

@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit/function';
 import pg from 'pg';
-import type { Repositories, StoreEvent } from '../store';
-import type { Database } from './database';
+import type { StoreEvent } from '../store';
+import type { QueryScope } from './database';
 import { buildNotifySql } from './events';
 import { createDatabase, type Connection, type ConnectionPool } from './pool';
 
@@ -12,7 +12,13 @@ const MAX_ATTEMPTS = 5;
  */
 const RETRYABLE_CODES = ['40P01', '23505', '23503'];
 
-type Work<Result> = (database: Database, publish: Repositories['publish']) => Promise<Result>;
+/**
+ * After a failed query, COMMIT alone would roll back without an error. Any other statement fails,
+ * which skips the rest of its message.
+ */
+const COMMIT_SQL = 'set constraints all immediate; commit';
+
+type Work<Result> = (scope: QueryScope) => Promise<Result>;
 
 /** Unlike a Kysely transaction, this one sends concurrent queries in a single round trip. */
 async function runAttempt<Result>(connection: Connection, work: Work<Result>): Promise<Result> {
@@ -20,10 +26,14 @@ async function runAttempt<Result>(connection: Connection, work: Work<Result>): P
   let firstError: Error | undefined;
   let hasEnded = false;
 
-  async function runQuery(text: string, values?: unknown[]): Promise<pg.QueryResult> {
+  function assertUsable(): void {
     // A late query would run in the transaction of the connection's next user.
     if (hasEnded) throw new Error('A query was issued after the end of its transaction');
     if (firstError) throw firstError;
+  }
+
+  async function runQuery(text: string, values?: unknown[]): Promise<pg.QueryResult> {
+    assertUsable();
     return connection.query(text, values).catch((error: Error) => {
       // The queries sent behind a failed one fail too, with an error that does not name the cause.
       firstError ??= error;
@@ -31,25 +41,33 @@ async function runAttempt<Result>(connection: Connection, work: Work<Result>): P
     });
   }
 
+  /** Not awaited, so the query shares a round trip with the next. A failure is in `firstError`. */
+  function sendQuery(text: string, values?: unknown[]): void {
+    assertUsable();
+    runQuery(text, values).catch(noop);
+  }
+
   const sharedConnection = Promise.resolve({ query: runQuery, release: noop });
-  const database = createDatabase({
-    connect: () => sharedConnection,
-    end: () => Promise.resolve(),
-  });
-  let isConnectionBroken = false;
-  try {
-    // Not awaited, so that it is sent with the first query. A failure is kept in `firstError`.
-    runQuery('begin').catch(noop);
-    const result = await work(database, (newEvents) => {
+  const scope: QueryScope = {
+    database: createDatabase({ connect: () => sharedConnection, end: () => Promise.resolve() }),
+    publish(newEvents) {
       events.push(...newEvents);
       return Promise.resolve();
-    });
+    },
+    sendWrite({ sql, parameters }) {
+      sendQuery(sql, [...parameters]);
+      return Promise.resolve();
+    },
+  };
+  let isConnectionBroken = false;
+  try {
+    sendQuery('begin');
+    const result = await work(scope);
     // Inside the transaction, NOTIFY would hold a server-wide lock until the commit is on disk.
     // In the same message, it runs if the commit succeeds, even if this process has died by then.
-    const commit = runQuery(`commit; ${buildNotifySql(events)}`);
+    const commit = runQuery(`${COMMIT_SQL}; ${buildNotifySql(events)}`);
     hasEnded = true;
     await commit;
-    // After a failed query, COMMIT rolls back without an error.
     if (firstError) throw firstError;
     return result;
   } catch (error) {

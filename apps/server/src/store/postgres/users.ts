@@ -1,20 +1,21 @@
 import { foldCase } from '@centrespot/domain/common/text';
 import type { UserRecord } from '@centrespot/domain/users/types';
 import { getUserSearchText } from '@centrespot/domain/users/user-record';
-import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
-import type { UserFilter, UserRepository } from '../users';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { CREW_USER_FIELDS, type CrewUser, type UserFilter, type UserRepository } from '../users';
 import type { Database, Tables } from './database';
-import { readJsonRows } from './json-rows';
+import { precompileJsonQuery, readJsonRows } from './json-rows';
 import {
   buildLockClauses,
   compareColumn,
   matchAll,
   matchAny,
+  matchAnyId,
   matchRowsAfter,
-  padArray,
-  writeRows,
+  precompileQuery,
 } from './sql-helpers';
 import { selectTimestamp } from './timestamps';
+import { writeRows } from './write-rows';
 
 export const USER_COLUMNS = `
   id, "authId", role, "fullName", email, phone, "licenceNo", category, active,
@@ -50,18 +51,24 @@ function buildListQuery(columns: string, filter: UserFilter): RawBuilder<unknown
     order by "searchText", id limit ${filter.limit ?? null}`;
 }
 
-function buildVersionIncrement(
-  ids: readonly string[],
-  reminderUserIds: readonly string[],
-): Expression<unknown> {
-  return sql`
-    update users
-    set "syncVersion" = "syncVersion" + 1,
-      "reminderSyncVersion" = case when id = any(${reminderUserIds})
-        then "syncVersion" + 1 else "reminderSyncVersion" end
-    where id = any(array(
-      select id from users where id = any(${padArray(ids)}) order by id for no key update))`;
-}
+type VersionIncrementValues = Parameters<UserRepository['lockForChange']>;
+
+const VERSION_INCREMENT = sql`
+  update users
+  set "syncVersion" = "syncVersion" + 1,
+    "reminderSyncVersion" = case when id = any($2)
+      then "syncVersion" + 1 else "reminderSyncVersion" end
+  where id = any(array(
+    select id from users where ${matchAnyId('id', '$1')} order by id for no key update))`;
+
+const incrementVersions = precompileQuery<
+  Pick<UserRecord, 'id' | 'syncVersion'>,
+  VersionIncrementValues
+>(sql`${VERSION_INCREMENT} returning id, "syncVersion"`);
+
+const lockCrewUsers = precompileJsonQuery<CrewUser, VersionIncrementValues>(
+  sql`${VERSION_INCREMENT} returning ${sql.join(CREW_USER_FIELDS.map((field) => sql.id(field)))}`,
+);
 
 export function createUserRepository(database: Database): UserRepository {
   return {
@@ -78,17 +85,10 @@ export function createUserRepository(database: Database): UserRepository {
     save: (users) => writeRows(database, 'users', users.map(toUserRow), ['id']),
 
     async incrementSyncVersions(ids, reminderUserIds = []) {
-      const { rows } = await sql<Pick<UserRecord, 'id' | 'syncVersion'>>`
-        ${buildVersionIncrement(ids, reminderUserIds)} returning id, "syncVersion"`.execute(
-        database,
-      );
+      const rows = await incrementVersions(database, ids, reminderUserIds);
       return new Map(rows.map(({ id, syncVersion }) => [id, syncVersion]));
     },
 
-    lockForChange: (ids, reminderUserIds) =>
-      readJsonRows(
-        database,
-        sql`${buildVersionIncrement(ids, reminderUserIds)} returning ${sql.raw(USER_COLUMNS)}`,
-      ),
+    lockForChange: (ids, reminderUserIds) => lockCrewUsers(database, ids, reminderUserIds),
   };
 }
