@@ -79,8 +79,7 @@ export function CatalogList({ kind }: { kind: CatalogKind }): ReactNode {
         </View>
       )}
       <List
-        // New results start at the top.
-        key={`${filter} ${deferredSearch}`}
+        filterKey={`${filter} ${deferredSearch}`}
         items={results.filter(FILTERS[filter])}
         renderItem={(entry) => <CatalogRow kind={kind} entry={entry} />}
         emptyState={<QueryFrame query={query}>{() => emptyState}</QueryFrame>}

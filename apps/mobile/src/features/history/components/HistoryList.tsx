@@ -30,6 +30,7 @@ export function HistoryList({ history }: { history: RefereeAssignment[] }): Reac
   return (
     <List
       items={filterHistory(history, filter)}
+      filterKey={JSON.stringify(filter)}
       renderItem={(assignment) => <ResultCard assignment={assignment} />}
       header={
         hasHistory && <HistoryFilters history={history} filter={filter} onChange={setFilter} />

@@ -42,8 +42,7 @@ export function PeopleList({
     <>
       <PeopleFilters group={group} filter={filter} onChange={setFilter} />
       <PagedList
-        // New results start at the top.
-        key={JSON.stringify(userQuery)}
+        filterKey={JSON.stringify(userQuery)}
         query={query}
         header={header}
         renderItem={(user) => (

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Box } from '../ui/Box';
 import { FreezeWhileHidden } from './FreezeWhileHidden';
@@ -9,6 +9,8 @@ export interface ListProps<Item> {
   items: readonly Item[];
   /** Rows are recycled, so a row keeps no state of its own. */
   renderItem: (item: Item) => ReactNode;
+  /** Identifies the search and filters. When it changes, the list scrolls to its top. */
+  filterKey?: string;
   /** Scrolls with the rows. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -20,6 +22,7 @@ export interface ListProps<Item> {
 export function List<Item extends { id: string }>({
   items,
   renderItem,
+  filterKey = '',
   header,
   footer,
   emptyState,
@@ -27,11 +30,18 @@ export function List<Item extends { id: string }>({
 }: ListProps<Item>): ReactNode {
   const refreshControl = useRefreshControl();
   const columnClasses = 'w-full max-w-2xl self-center px-4';
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [filterKey]);
+
   return (
     <FreezeWhileHidden>
       <FlashList
+        ref={listRef}
         data={items}
-        keyExtractor={({ id }) => id}
+        // A row that kept its key in other results would also keep its index in the focus order.
+        keyExtractor={({ id }) => filterKey + id}
         renderItem={({ item }) => <Box className={`pb-2 ${columnClasses}`}>{renderItem(item)}</Box>}
         ListHeaderComponent={
           <View className={`gap-3 ${header ? 'py-3' : 'pt-3'} ${columnClasses}`}>{header}</View>

@@ -6,7 +6,7 @@ import { ShowMoreButton } from './ShowMoreButton';
 
 interface PagedListProps<Item> extends Pick<
   ListProps<Item>,
-  'renderItem' | 'header' | 'emptyState'
+  'renderItem' | 'filterKey' | 'header' | 'emptyState'
 > {
   /** The result of `useApiPages`. */
   query: UseInfiniteQueryResult<Item[]>;
