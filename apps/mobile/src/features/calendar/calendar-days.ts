@@ -7,7 +7,6 @@ import { parseISO } from 'date-fns/parseISO';
 
 /** What every period of the calendar has in common. */
 export interface Calendar {
-  view: CalendarView;
   weekStart: Day;
   todayKey: string;
   eventsByDay: Record<string, RefereeAssignment[]>;
@@ -25,7 +24,8 @@ export interface CalendarDay {
 
 /** Lists the days of the month, week or day that contains `selectedKey`. */
 export function listCalendarDays(
-  { view, weekStart, todayKey, eventsByDay }: Calendar,
+  { weekStart, todayKey, eventsByDay }: Calendar,
+  view: CalendarView,
   selectedKey: string,
 ): CalendarDay[] {
   const selectedDate = parseISO(selectedKey);

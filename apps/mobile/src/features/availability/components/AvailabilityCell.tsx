@@ -7,7 +7,7 @@ import { Dot } from '@/shared/components/ui/Dot';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Text } from '@/shared/components/ui/Text';
 import { useFormatDate } from '@/shared/i18n/useFormatDate';
-import type { AvailabilityDay, DayState } from '../hooks/useAvailabilityMonth';
+import type { AvailabilityDay, DayState } from '../availability-days';
 
 const STATE_CLASSES: Record<DayState, string> = {
   past: 'opacity-40',
@@ -24,12 +24,19 @@ export function DayStateIcon({ state }: { state: DayState }): ReactNode {
 
 interface AvailabilityCellProps {
   day: AvailabilityDay;
+  /** False for the days that pad the month to whole weeks. */
+  isInMonth: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function AvailabilityCell({ day, isSelected, onPress }: AvailabilityCellProps): ReactNode {
-  const { date, state, matchCount, isToday, isInMonth } = day;
+export function AvailabilityCell({
+  day,
+  isInMonth,
+  isSelected,
+  onPress,
+}: AvailabilityCellProps): ReactNode {
+  const { date, state, matchCount, isToday } = day;
   const { t } = useTranslation();
   const formatDate = useFormatDate();
   const isWideScreen = useIsWideScreen();

@@ -6,8 +6,8 @@ import { Button, type ButtonProps } from '@/shared/components/ui/Button';
 import { Text } from '@/shared/components/ui/Text';
 import { useFormatDate } from '@/shared/i18n/useFormatDate';
 import { useIsOnline } from '@/state/useIsOnline';
+import type { AvailabilityDay } from '../availability-days';
 import type { AvailabilityOwner } from '../availability-owner';
-import type { AvailabilityDay } from '../hooks/useAvailabilityMonth';
 import { useBlockMutations } from '../hooks/useBlockMutations';
 
 interface DayActionProps {

@@ -6,6 +6,7 @@ import {
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsWideScreen } from '@/shared/components/layout/useIsWideScreen';
+import { Box } from '@/shared/components/ui/Box';
 import { Text } from '@/shared/components/ui/Text';
 import { useFormatDate } from '@/shared/i18n/useFormatDate';
 import type { CalendarDay } from '../calendar-days';
@@ -16,7 +17,7 @@ const HOUR_HEIGHT = 36;
 function DayHeading({ day }: { day: CalendarDay }): ReactNode {
   const formatDate = useFormatDate();
   return (
-    <View className="flex-1 items-center">
+    <Box className="flex-1 items-center">
       <Text
         size="caption"
         weight="semibold"
@@ -35,7 +36,7 @@ function DayHeading({ day }: { day: CalendarDay }): ReactNode {
       >
         {formatDate(day.date, 'dayOfMonth')}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -53,12 +54,12 @@ export function HourGrid({ days }: { days: CalendarDay[] }): ReactNode {
       </View>
       <View>
         {hours.map((hour) => (
-          <View key={hour} aria-hidden className="flex-row" style={{ height: HOUR_HEIGHT }}>
+          <Box key={hour} aria-hidden className="flex-row" style={{ height: HOUR_HEIGHT }}>
             <Text size="caption" tone="faint" allowFontScaling={false} className="-mt-2 w-7 pl-1">
               {String(hour % 24).padStart(2, '0')}
             </Text>
-            <View className="flex-1 border-t border-raised" />
-          </View>
+            <Box className="flex-1 border-t border-raised" />
+          </Box>
         ))}
         <View className="absolute inset-0 left-7 flex-row">
           {days.map(({ key, events }) => (

@@ -1,3 +1,4 @@
+import type { CalendarView } from '@centrespot/domain/calendar/period';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,18 +13,24 @@ import { RoleLegend } from './RoleLegend';
 
 interface PeriodPageProps {
   calendar: Calendar;
+  view: CalendarView;
   selectedKey: string;
   onSelectDay: (dayKey: string) => void;
 }
 
 /** The grid of one month, week or day and, beneath a month, the selected day's matches. */
-export function PeriodPage({ calendar, selectedKey, onSelectDay }: PeriodPageProps): ReactNode {
+export function PeriodPage({
+  calendar,
+  view,
+  selectedKey,
+  onSelectDay,
+}: PeriodPageProps): ReactNode {
   const { t } = useTranslation();
   const formatDate = useFormatDate();
   const isWideScreen = useIsWideScreen();
-  const days = listCalendarDays(calendar, selectedKey);
+  const days = listCalendarDays(calendar, view, selectedKey);
   const selectedDay = days.find(({ isSelected }) => isSelected);
-  const isMonth = calendar.view === 'month';
+  const isMonth = view === 'month';
 
   function describeDay({ date, events }: CalendarDay): string {
     return `${formatDate(date, 'longDate')}, ${t('calendar.matchCount', { count: events.length })}`;

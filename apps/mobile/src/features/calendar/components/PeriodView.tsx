@@ -1,17 +1,18 @@
 import { getDayKey } from '@centrespot/domain/calendar/events';
-import { shiftPeriod, type CalendarView } from '@centrespot/domain/calendar/period';
+import { CALENDAR_VIEWS, shiftPeriod, type CalendarView } from '@centrespot/domain/calendar/period';
 import { parseISO } from 'date-fns/parseISO';
 import { sumBy } from 'es-toolkit/math';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Pager, type PageOffset } from '@/shared/components/layout/Pager';
+import { Prerendered } from '@/shared/components/layout/Prerendered';
 import { Chip } from '@/shared/components/ui/Chip';
 import { PeriodStepper } from '@/shared/components/ui/PeriodStepper';
 import { useFormatDate } from '@/shared/i18n/useFormatDate';
 import { listCalendarDays } from '../calendar-days';
 import { useCalendar } from '../hooks/useCalendar';
-import { Pager, type PageOffset } from './Pager';
 import { PeriodPage } from './PeriodPage';
 import { SwipeArea } from './SwipeArea';
 
@@ -19,13 +20,13 @@ import { SwipeArea } from './SwipeArea';
 export function PeriodView({ view }: { view: CalendarView }): ReactNode {
   const { t } = useTranslation();
   const formatDate = useFormatDate();
-  const calendar = useCalendar(view);
+  const calendar = useCalendar();
   const [pageIndex, setPageIndex] = useState(0);
   // Until a day is chosen, the selection follows today past midnight.
   const [chosenKey, setChosenKey] = useState<string | null>(null);
   const selectedKey = chosenKey ?? calendar.todayKey;
   const selectedDate = parseISO(selectedKey);
-  const days = listCalendarDays(calendar, selectedKey);
+  const days = listCalendarDays(calendar, view, selectedKey);
   const matchCount = sumBy(days, ({ isInPeriod, events }) => (isInPeriod ? events.length : 0));
   const titles: Record<CalendarView, string> = {
     month: formatDate(selectedDate, 'monthAndYear'),
@@ -43,6 +44,19 @@ export function PeriodView({ view }: { view: CalendarView }): ReactNode {
   function stepPeriod(direction: -1 | 1): void {
     setChosenKey(getSelectedKeyAt(direction));
     setPageIndex(pageIndex + direction);
+  }
+
+  function renderPage(pageView: CalendarView, offset: PageOffset): ReactNode {
+    // Only the pages that one press can reveal are worth preparing.
+    if (pageView !== view && offset !== 0) return null;
+    return (
+      <PeriodPage
+        calendar={calendar}
+        view={pageView}
+        selectedKey={getSelectedKeyAt(offset)}
+        onSelectDay={setChosenKey}
+      />
+    );
   }
 
   return (
@@ -63,16 +77,11 @@ export function PeriodView({ view }: { view: CalendarView }): ReactNode {
         />
       </View>
       <SwipeArea onSwipe={stepPeriod}>
-        <Pager
-          pageIndex={pageIndex}
-          renderPage={(offset) => (
-            <PeriodPage
-              calendar={calendar}
-              selectedKey={getSelectedKeyAt(offset)}
-              onSelectDay={setChosenKey}
-            />
-          )}
-        />
+        {CALENDAR_VIEWS.map((pageView) => (
+          <Prerendered key={pageView} isVisible={pageView === view}>
+            <Pager pageIndex={pageIndex} renderPage={(offset) => renderPage(pageView, offset)} />
+          </Prerendered>
+        ))}
       </SwipeArea>
     </>
   );

@@ -17,7 +17,7 @@ export function SwipeArea({ onSwipe, children }: SwipeAreaProps): ReactNode {
 
   return (
     <div
-      className="select-none [touch-action:pan-y_pinch-zoom]"
+      className="relative select-none [touch-action:pan-y_pinch-zoom]"
       onPointerDown={({ clientX }) => (startX.current = clientX)}
       onPointerMove={handlePointerMove}
       onPointerUp={handlePointerUp}

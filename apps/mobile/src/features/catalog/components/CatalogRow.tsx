@@ -2,9 +2,9 @@ import type { CatalogKind } from '@centrespot/domain/catalog/types';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { PressableCard } from '@/shared/components/cards/PressableCard';
 import { useHasLargeText } from '@/shared/components/layout/useHasLargeText';
+import { Box } from '@/shared/components/ui/Box';
 import { Icon } from '@/shared/components/ui/Icon';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { InitialsDisc } from '@/shared/components/ui/InitialsDisc';
@@ -19,7 +19,7 @@ function EntryPills({ entry }: { entry: CatalogEntry }): ReactNode {
   const { archived, isUnlocated, requirements } = entry;
   if (!archived && !isUnlocated && !requirements) return null;
   return (
-    <View className="mt-2 flex-row flex-wrap gap-1.5">
+    <Box className="mt-2 flex-row flex-wrap gap-1.5">
       {archived && <Pill label={t('catalog.archived')} tone="grey" icon="archive-outline" />}
       {isUnlocated && (
         <Pill label={t('catalog.stadiums.noLocation')} tone="yellow" icon="warning-outline" />
@@ -34,7 +34,7 @@ function EntryPills({ entry }: { entry: CatalogEntry }): ReactNode {
           : abbreviation;
         return <Pill key={role} label={label} tone={ROLE_TONES[role]} />;
       })}
-    </View>
+    </Box>
   );
 }
 
@@ -52,7 +52,7 @@ export function CatalogRow({ kind, entry }: { kind: CatalogKind; entry: CatalogE
         ) : (
           <IconTile icon={CATALOG_ICONS[kind]} tone={tone} size={44} />
         ))}
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text weight="semibold" numberOfLines={2}>
           {entry.name}
         </Text>
@@ -60,7 +60,7 @@ export function CatalogRow({ kind, entry }: { kind: CatalogKind; entry: CatalogE
           {entry.description}
         </Text>
         <EntryPills entry={entry} />
-      </View>
+      </Box>
       <Icon name="chevron-forward" size={18} />
     </PressableCard>
   );

@@ -2,10 +2,11 @@ import type { CatalogKind } from '@centrespot/domain/catalog/types';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { NextStepBar } from '@/features/setup/components/NextStepBar';
 import { useNextSetupStep } from '@/features/setup/hooks/useNextSetupStep';
 import { HomeHeader } from '@/shared/components/layout/HomeHeader';
+import { Prerendered } from '@/shared/components/layout/Prerendered';
 import { Screen } from '@/shared/components/layout/Screen';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { Text } from '@/shared/components/ui/Text';
@@ -48,6 +49,33 @@ function CatalogColumns(): ReactNode {
   );
 }
 
+function CatalogTabs({ selectedKind }: { selectedKind: CatalogKind }): ReactNode {
+  const { t } = useTranslation();
+
+  function selectKind(kind: CatalogKind): void {
+    // The search field of a hidden list would keep the focus.
+    Keyboard.dismiss();
+    router.setParams({ kind });
+  }
+
+  return (
+    <>
+      <UnderlineTabs
+        tabs={CATALOG_KINDS.map((value) => ({ value, label: t(`catalog.${value}.tab`) }))}
+        value={selectedKind}
+        onChange={selectKind}
+      />
+      <View className="flex-1">
+        {CATALOG_KINDS.map((kind) => (
+          <Prerendered key={kind} isVisible={kind === selectedKind} className="flex-1">
+            <CatalogList kind={kind} />
+          </Prerendered>
+        ))}
+      </View>
+    </>
+  );
+}
+
 /** The `kind` parameter selects a list. `edit`, a record's id or `new`, opens its form. */
 export function CatalogScreen(): ReactNode {
   const { t } = useTranslation();
@@ -68,18 +96,7 @@ export function CatalogScreen(): ReactNode {
       }
       footer={nextStep && <NextStepBar step={nextStep} />}
     >
-      {hasColumns ? (
-        <CatalogColumns />
-      ) : (
-        <>
-          <UnderlineTabs
-            tabs={CATALOG_KINDS.map((value) => ({ value, label: t(`catalog.${value}.tab`) }))}
-            value={kind}
-            onChange={(value) => router.setParams({ kind: value })}
-          />
-          <CatalogList key={kind} kind={kind} />
-        </>
-      )}
+      {hasColumns ? <CatalogColumns /> : <CatalogTabs selectedKind={kind} />}
       {isFocused && (editedRecord || params.edit === 'new') && (
         <CatalogFormSheet
           key={params.edit}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { getTint, type Tone } from '../../styles/theme';
+import { Box } from './Box';
 import { Icon, type IconName } from './Icon';
 
 interface IconTileProps {
@@ -17,11 +17,11 @@ export function IconTile({
   isRound = false,
 }: IconTileProps): ReactNode {
   return (
-    <View
+    <Box
       className={`items-center justify-center ${isRound ? 'rounded-full' : 'rounded-xl'}`}
       style={{ width: size, height: size, backgroundColor: getTint(tone) }}
     >
       <Icon name={icon} tone={tone} size={Math.round(size / 2)} />
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,5 @@
-import { useDeferredValue, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Prerendered } from './Prerendered';
 
 const PAGE_OFFSETS = [0, 1, -1] as const;
 export type PageOffset = (typeof PAGE_OFFSETS)[number];
@@ -10,24 +10,15 @@ interface PagerProps {
   renderPage: (offset: PageOffset) => ReactNode;
 }
 
-function PageSlot({ isVisible, children }: { isVisible: boolean; children: ReactNode }): ReactNode {
-  const deferredChildren = useDeferredValue(children, null);
-  return (
-    <View aria-hidden={!isVisible} className={isVisible ? '' : 'h-0 overflow-hidden web:invisible'}>
-      {isVisible ? children : deferredChildren}
-    </View>
-  );
-}
-
 /** Shows one page, and renders the adjacent ones in the background so that a step only reveals one. */
 export function Pager({ pageIndex, renderPage }: PagerProps): ReactNode {
   // The slots form a ring: a step leaves two of the three pages in their slots.
   return PAGE_OFFSETS.map((_, slotIndex) => {
     const offset = PAGE_OFFSETS.at((slotIndex - pageIndex) % PAGE_OFFSETS.length) ?? 0;
     return (
-      <PageSlot key={slotIndex} isVisible={offset === 0}>
+      <Prerendered key={slotIndex} isVisible={offset === 0}>
         {renderPage(offset)}
-      </PageSlot>
+      </Prerendered>
     );
   });
 }
