@@ -3,8 +3,9 @@ import { build } from 'esbuild';
 import manifest from './package.json';
 
 const outputDirectory = `${import.meta.dirname}/dist`;
-const npmPackages = Object.keys(manifest.dependencies).filter(
-  (name) => !name.startsWith('@centrespot/'),
+// es-toolkit has a module per function, and loading them would be most of a worker's start-up.
+const externalPackages = Object.keys(manifest.dependencies).filter(
+  (name) => !name.startsWith('@centrespot/') && name !== 'es-toolkit',
 );
 
 await rm(outputDirectory, { recursive: true, force: true });
@@ -19,6 +20,6 @@ await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  external: npmPackages,
+  external: externalPackages,
   logLevel: 'error',
 });

@@ -91,7 +91,7 @@ export interface RosterRepository {
     now: Timestamp,
   ): Promise<LoadCount[]>;
   readSchedules(filter: ScheduleFilter, now: Timestamp): Promise<ScheduleRows>;
-  /** Ordered by kick-off and id, each crew in creation order. */
+  /** Ordered by kick-off and id, each crew in no particular order. */
   listFixtures(
     filter: { competitionId?: string; seasons?: readonly number[]; teamIds?: readonly string[] },
     now: Timestamp,

@@ -29,7 +29,8 @@ function subtractCommonCosts(demands: readonly Demand[]): void {
     const members = demands.filter(({ slot }) => getRoleGroup(slot.role) === roleGroup);
     let lowestCost = Number.MAX_VALUE;
     for (const { costs } of members) {
-      for (const cost of costs) lowestCost = Math.min(lowestCost, cost);
+      for (let index = 0; index < costs.length; index += 1)
+        lowestCost = Math.min(lowestCost, costs[index] ?? Infinity);
     }
     for (const { costs } of members) {
       for (let index = 0; index < costs.length; index += 1)

@@ -77,18 +77,28 @@ export function getTotalCost(picks: readonly CrewPick[]): number {
   });
 }
 
+interface IndexedCost {
+  index: number;
+  cost: number;
+}
+
+/** Inside the loop of `findCheapestIndices`, this closure would make every iteration allocate. */
+function insertInCostOrder(entries: IndexedCost[], entry: IndexedCost): void {
+  entries.splice(entries.findLastIndex(({ cost }) => cost <= entry.cost) + 1, 0, entry);
+}
+
 /** Returns the indices of the `count` lowest `costs` that are below `limit`, lowest first. */
 export function findCheapestIndices(
   costs: Float64Array,
   count: number,
   limit = Infinity,
 ): number[] {
-  const cheapest: { index: number; cost: number }[] = [];
+  const cheapest: IndexedCost[] = [];
   let threshold = limit;
   for (let index = 0; index < costs.length; index += 1) {
     const cost = costs[index] ?? Infinity;
     if (cost >= threshold) continue;
-    cheapest.splice(cheapest.findLastIndex((other) => other.cost <= cost) + 1, 0, { index, cost });
+    insertInCostOrder(cheapest, { index, cost });
     cheapest.splice(count);
     threshold = cheapest[count - 1]?.cost ?? limit;
   }

@@ -1,3 +1,4 @@
+import type { CrewRole } from '@centrespot/domain/assignments/types';
 import { requireFirst } from '@centrespot/domain/common/errors';
 import type { Timestamp } from '@centrespot/domain/common/time';
 import type { Fixture } from '@centrespot/domain/fairness/season';
@@ -7,6 +8,11 @@ import type { Database } from './database';
 import { nestRows } from './json-rows';
 import { compareColumn, matchAll, matchAny, matchAnyId, precompileQuery } from './sql-helpers';
 import { selectTimestamp } from './timestamps';
+
+/** PostgreSQL builds arrays much faster than JSON objects. */
+interface FixtureRow extends Omit<Fixture, 'crew'> {
+  crew: [refereeId: string, role: CrewRole][];
+}
 
 /** The condition of `isAssignmentActive`, in the form that the partial indexes have. */
 export function matchActiveAssignments(
@@ -105,16 +111,17 @@ export function createRosterRepository(database: Database): RosterRepository {
         seasons && matchSeasons(seasons),
         teamIds && sql<SqlBool>`("homeTeamId" = any(${teamIds}) or "awayTeamId" = any(${teamIds}))`,
       ]);
-      const { rows } = await sql<Fixture>`
+      const { rows } = await sql<FixtureRow>`
         select id, "kickoffAt", "homeTeamId", "awayTeamId", round, to_json(array(
-          select json_build_object('refereeId', "refereeId", 'role', role)
-          from assignments
-          where "matchId" = matches.id and ${matchActiveAssignments(now)}
-          order by "creationIndex")) as crew
+          select array["refereeId"::text, role] from assignments
+          where "matchId" = matches.id and ${matchActiveAssignments(now)})) as crew
         from matches
         where status in ('scheduled', 'completed') and ${condition}
         order by "kickoffAt", id`.execute(database);
-      return rows;
+      return rows.map((row) => ({
+        ...row,
+        crew: row.crew.map(([refereeId, role]) => ({ refereeId, role })),
+      }));
     },
   };
 }

@@ -8,7 +8,7 @@ import { findCheaperPicks } from './pricing';
 const RELATIVE_GAP = 0.001;
 const GAP_PER_DEMAND = 0.02;
 const MIN_GAP = 1e-4;
-const NEW_PICKS_PER_DEMAND = 3;
+const NEW_PICKS_PER_DEMAND = 6;
 const STALL_ITERATION_COUNT = 2;
 
 export interface RelaxationOptions {
