@@ -1,16 +1,12 @@
 import { hasAccess, type Access } from '@centrespot/domain/users/abilities';
-import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCurrentUser } from '@/state/useCurrentUser';
 import { HomeRedirect } from './HomeRedirect';
+import { ScreenStack } from './ScreenStack';
 
 function RoleStack({ access }: { access: Access }): ReactNode {
   const { role } = useCurrentUser();
-  return hasAccess(role, access) ? (
-    <Stack screenOptions={{ headerShown: false }} />
-  ) : (
-    <HomeRedirect />
-  );
+  return hasAccess(role, access) ? <ScreenStack /> : <HomeRedirect />;
 }
 
 export function StaffStack(): ReactNode {

@@ -6,6 +6,7 @@ import { usePushEvents } from '@/features/push/hooks/usePushEvents';
 import { usePushTokenUpload } from '@/features/push/hooks/usePushTokenUpload';
 import { ToastHost } from '@/shared/components/feedback/ToastHost';
 import { useIsWideScreen } from '@/shared/components/layout/useIsWideScreen';
+import { ScreenStack } from './ScreenStack';
 import { SideRail } from './SideRail';
 
 export function SignedInLayout(): ReactNode {
@@ -17,13 +18,13 @@ export function SignedInLayout(): ReactNode {
     <View className="flex-1 flex-row">
       {isWideScreen && <SideRail />}
       <View role="main" className="flex-1">
-        <Stack screenOptions={{ headerShown: false }}>
+        <ScreenStack>
           <Stack.Screen name="(tabs)" />
           {/* Without `index`, a start at `/` renders the first tab at once instead of a redirect. */}
           <Stack.Protected guard={hasMounted}>
             <Stack.Screen name="index" />
           </Stack.Protected>
-        </Stack>
+        </ScreenStack>
         <ToastHost />
         <RouteRestorer />
       </View>

@@ -2,7 +2,6 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Box } from '../ui/Box';
-import { FreezeWhileHidden } from './FreezeWhileHidden';
 import { useRefreshControl } from './useRefreshControl';
 
 export interface ListProps<Item> {
@@ -36,26 +35,24 @@ export function List<Item extends { id: string }>({
   }, [filterKey]);
 
   return (
-    <FreezeWhileHidden>
-      <FlashList
-        ref={listRef}
-        data={items}
-        // A row that kept its key in other results would also keep its index in the focus order.
-        keyExtractor={({ id }) => filterKey + id}
-        renderItem={({ item }) => <Box className={`pb-2 ${columnClasses}`}>{renderItem(item)}</Box>}
-        ListHeaderComponent={
-          <View className={`gap-3 ${header ? 'py-3' : 'pt-3'} ${columnClasses}`}>{header}</View>
-        }
-        ListFooterComponent={<View className={`pb-6 ${columnClasses}`}>{footer}</View>}
-        ListEmptyComponent={<View className={columnClasses}>{emptyState}</View>}
-        // The default of phones. The web's is twice as far, which renders two screens of rows.
-        drawDistance={250}
-        onEndReached={onEndReached}
-        refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-        // The default keeps the first visible row in position, which hides a row added above it.
-        maintainVisibleContentPosition={{ disabled: true }}
-      />
-    </FreezeWhileHidden>
+    <FlashList
+      ref={listRef}
+      data={items}
+      // A row that kept its key in other results would also keep its index in the focus order.
+      keyExtractor={({ id }) => filterKey + id}
+      renderItem={({ item }) => <Box className={`pb-2 ${columnClasses}`}>{renderItem(item)}</Box>}
+      ListHeaderComponent={
+        <View className={`gap-3 ${header ? 'py-3' : 'pt-3'} ${columnClasses}`}>{header}</View>
+      }
+      ListFooterComponent={<View className={`pb-6 ${columnClasses}`}>{footer}</View>}
+      ListEmptyComponent={<View className={columnClasses}>{emptyState}</View>}
+      // The default of phones. The web's is twice as far, which renders two screens of rows.
+      drawDistance={250}
+      onEndReached={onEndReached}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      // The default keeps the first visible row in position, which hides a row added above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
   );
 }

@@ -7,7 +7,8 @@ function isRendered(element: Element | null | undefined): element is HTMLElement
   return (
     element instanceof HTMLElement &&
     element !== document.body &&
-    element.getClientRects().length > 0
+    element.isConnected &&
+    element.closest('[aria-hidden=true]') === null
   );
 }
 
