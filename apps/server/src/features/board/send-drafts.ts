@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { getDraftId } from '@centrespot/domain/board/keys';
 import { toDraftLine } from '@centrespot/domain/board/review';
 import type { SendDraftsInput } from '@centrespot/domain/board/schemas';
@@ -7,6 +6,7 @@ import { getRequired, indexById } from '@centrespot/domain/common/lookup';
 import { getEarlierTimestamp } from '@centrespot/domain/common/time';
 import { offerSlots } from '@centrespot/domain/crew/offer';
 import { groupBy, partition, uniq } from 'es-toolkit/array';
+import { generateOrderedId } from '../../ordered-id';
 import type { UseCaseContext } from '../../services';
 import { commitCrewChanges } from '../crew/commit-crew-changes';
 import { lockCrews } from '../crew/lock-crews';
@@ -42,7 +42,7 @@ export async function sendDrafts(
   const changes = crews.flatMap((change) => {
     const crew = draftsByMatchId[change.match.id];
     const deadline = respondBy && getEarlierTimestamp(respondBy, change.match.kickoffAt);
-    return crew ? offerSlots(change, { crew, respondBy: deadline }, randomUUID) : [];
+    return crew ? offerSlots(change, { crew, respondBy: deadline }, generateOrderedId) : [];
   });
   const overriddenDrafts = sendableDrafts.filter(({ problems }) => problems.length > 0);
   await commitCrewChanges(

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { toAssignment } from '@centrespot/domain/assignments/referee-view';
 import type { CrewRole } from '@centrespot/domain/assignments/types';
 import { correctCrew } from '@centrespot/domain/crew/correction';
@@ -6,6 +5,7 @@ import { listActiveAssignments, type CrewChange } from '@centrespot/domain/crew/
 import { crewEndpoints, type CrewResult } from '@centrespot/domain/crew/endpoints';
 import { offerSlots } from '@centrespot/domain/crew/offer';
 import type { Router } from '../../http/router';
+import { generateOrderedId } from '../../ordered-id';
 import { applyCrewRule } from './apply-crew-rule';
 
 function toCrewResult(change: CrewChange, slots: readonly { role: CrewRole }[]): CrewResult {
@@ -19,14 +19,14 @@ export function registerCrewRoutes(router: Router): void {
     const change = await applyCrewRule(
       context,
       params.id,
-      (crew) => offerSlots(crew, body, randomUUID),
+      (crew) => offerSlots(crew, body, generateOrderedId),
       body.overrideRefereeIds,
     );
     return toCrewResult(change, body.crew);
   });
   router.addCommand(crewEndpoints.correctCrew, async (context, { params, body }) => {
     const change = await applyCrewRule(context, params.id, (crew) =>
-      correctCrew(crew, body.crew, randomUUID),
+      correctCrew(crew, body.crew, generateOrderedId),
     );
     return toCrewResult(change, body.crew);
   });

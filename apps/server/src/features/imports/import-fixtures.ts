@@ -17,6 +17,7 @@ import {
 import type { SourceTable } from '@centrespot/domain/imports/table/source-table';
 import type { Match } from '@centrespot/domain/matches/types';
 import { partition } from 'es-toolkit/array';
+import { generateOrderedId } from '../../ordered-id';
 import type { Repositories } from '../../store/store';
 import { updateRecord } from '../catalog/catalog-records';
 import { commitCrewChanges } from '../crew/commit-crew-changes';
@@ -103,7 +104,8 @@ export const planFixtureImport: PlanImport = async (context, table) => {
     context.createId,
     (team) => t('importing.homeStadiumName', { team }),
   );
-  const planner = new FixturePlanner(reader, histories, context, homeStadiums);
+  const plannerContext = { ...context, createId: generateOrderedId };
+  const planner = new FixturePlanner(reader, histories, plannerContext, homeStadiums);
   const { rows, changes, notifiedReferees, warnings } = await checkFixtureEdits(
     context,
     await mapInTimeSlices(fixtureRows, (row) => planner.planRow(row, pairingByRow.get(row))),

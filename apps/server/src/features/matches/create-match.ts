@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { buildMatch } from '@centrespot/domain/matches/match-record';
 import type { CreateMatchInput } from '@centrespot/domain/matches/schemas';
 import type { Match } from '@centrespot/domain/matches/types';
+import { generateOrderedId } from '../../ordered-id';
 import type { UseCaseContext } from '../../services';
 import { appendAuditEntries } from '../timeline/audit-log';
 import { assertMatchReferences } from './match-references';
@@ -31,7 +31,7 @@ export async function createMatch(
   context: UseCaseContext,
   input: CreateMatchInput,
 ): Promise<Match> {
-  const match = buildMatch(randomUUID(), input, context.now);
+  const match = buildMatch(generateOrderedId(), input, context.now);
   await assertMatchReferences(context.store, match);
   await insertMatches(context, [match]);
   return match;

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { getRequired } from '@centrespot/domain/common/lookup';
 import type { Timestamp } from '@centrespot/domain/common/time';
 import { buildNotificationRecord } from '@centrespot/domain/notifications/notification-record';
 import type { NotificationDraft, NotificationRecord } from '@centrespot/domain/notifications/types';
+import { generateOrderedId } from '../../ordered-id';
 import type { SystemContext } from '../../services';
 
 /** `syncVersions` holds the version to which this transaction incremented each recipient. */
@@ -14,7 +14,7 @@ export function buildNotificationRecords(
   return drafts.map((draft) =>
     buildNotificationRecord(
       draft,
-      { id: randomUUID(), sequence: getRequired(syncVersions, draft.userId) },
+      { id: generateOrderedId(), sequence: getRequired(syncVersions, draft.userId) },
       now,
     ),
   );

@@ -1,15 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import type {
   AuditAction,
   AuditDetails,
   AuditDraft,
   AuditEntry,
 } from '@centrespot/domain/audit/types';
+import { generateOrderedId } from '../../ordered-id';
 import type { SystemContext } from '../../services';
 import type { Repositories } from '../../store/store';
 
 export function buildAuditEntry(draft: AuditDraft): AuditEntry {
-  return { id: randomUUID(), ...draft };
+  return { id: generateOrderedId(), ...draft };
 }
 
 export function appendAuditEntries(
