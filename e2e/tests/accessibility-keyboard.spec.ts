@@ -31,6 +31,16 @@ test('choosing a day of the next month keeps the focus in the calendar', async (
   await expect(page.getByRole('radio', { name: 'Friday 30 April' })).toBeFocused();
 });
 
+test('no control of a covered screen can take the focus', async ({ openDemo }) => {
+  const page = await openDemo('referee', '/calendar');
+  await getButton(page, /availability/i).click();
+  await getButton(page, 'Back').focus();
+
+  await pressKeys(page, 'Shift+Tab');
+
+  await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+});
+
 test('Space and Enter both select a tab', async ({ openDemo }) => {
   const page = await openDemo('referee', '/calendar');
   const selectedTab = page.getByRole('tab', { selected: true });

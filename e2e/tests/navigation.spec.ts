@@ -57,6 +57,17 @@ test('the side rail marks the first tab after a start at the root', async ({
   await expect(currentItem).toHaveAccessibleName('Matches');
 });
 
+test("the browser's Back retraces the side rail's tabs", async ({ department, openApp }) => {
+  const page = await openApp(department.admin, { viewport: DESK });
+  await openTab(page, 'Referees');
+  await openTab(page, 'Catalog');
+  await expect(page).toHaveURL(/\/catalog$/);
+
+  await page.goBack();
+
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Referees');
+});
+
 test("the browser's Back leaves the app from its first tab", async ({ department, openApp }) => {
   const page = await openApp(await department.createReferee());
   await openTab(page, 'History');

@@ -76,13 +76,24 @@ function CatalogTabs({ selectedKind }: { selectedKind: CatalogKind }): ReactNode
   );
 }
 
+function RecordEditor({ kind, recordId }: { kind: CatalogKind; recordId: string }): ReactNode {
+  const record = useCatalog(kind).data?.items.find(({ id }) => id === recordId);
+  const isFocused = useIsFocused();
+  if (!isFocused || (!record && recordId !== 'new')) return null;
+  return (
+    <CatalogFormSheet
+      kind={kind}
+      record={record}
+      onClose={() => router.setParams({ edit: undefined })}
+    />
+  );
+}
+
 /** The `kind` parameter selects a list. `edit`, a record's id or `new`, opens its form. */
 export function CatalogScreen(): ReactNode {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ kind?: string; edit?: string }>();
   const kind = CATALOG_KINDS.find((value) => value === params.kind) ?? 'stadiums';
-  const editedRecord = useCatalog(kind).data?.items.find(({ id }) => id === params.edit);
-  const isFocused = useIsFocused();
   const hasColumns = useWindowDimensions().width >= THREE_COLUMNS_MIN_WIDTH;
   const nextStep = useNextSetupStep(hasColumns ? CATALOG_KINDS : [kind]);
 
@@ -97,14 +108,7 @@ export function CatalogScreen(): ReactNode {
       footer={nextStep && <NextStepBar step={nextStep} />}
     >
       {hasColumns ? <CatalogColumns /> : <CatalogTabs selectedKind={kind} />}
-      {isFocused && (editedRecord || params.edit === 'new') && (
-        <CatalogFormSheet
-          key={params.edit}
-          kind={kind}
-          record={editedRecord}
-          onClose={() => router.setParams({ edit: undefined })}
-        />
-      )}
+      {params.edit && <RecordEditor key={params.edit} kind={kind} recordId={params.edit} />}
     </Screen>
   );
 }

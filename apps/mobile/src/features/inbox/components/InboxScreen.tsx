@@ -1,6 +1,7 @@
+import type { RefereeAssignment } from '@centrespot/domain/assignments/types';
 import { partitionAssignments } from '@centrespot/domain/sync/assignment-lists';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AlertBell } from '@/features/alerts/components/AlertBell';
 import { AssignmentCard } from '@/features/assignment/components/AssignmentCard';
@@ -17,11 +18,32 @@ import { useAssignments } from '@/shared/sync/useAssignments';
 import { UnreadAlerts } from './UnreadAlerts';
 
 const UPCOMING_MATCH_COUNT = 3;
+const OFFERS_PER_SCREEN = 3;
+
+function UpcomingAssignments({ assignments }: { assignments: RefereeAssignment[] }): ReactNode {
+  const { t } = useTranslation();
+  if (assignments.length === 0) return null;
+  return (
+    <>
+      <SectionHeading
+        title={t('inbox.upcomingTitle')}
+        link={{ label: t('inbox.upcomingLink'), onPress: () => router.navigate('/calendar') }}
+      />
+      {assignments.slice(0, UPCOMING_MATCH_COUNT).map((assignment) => (
+        <AssignmentRow key={assignment.id} assignment={assignment} />
+      ))}
+    </>
+  );
+}
 
 export function InboxScreen(): ReactNode {
   const { t } = useTranslation();
   const { inbox, calendar } = partitionAssignments(useAssignments());
   const { selectedId, selectItem } = useAssignmentSelection();
+  // The app starts here, so the first frame leaves out what is below the screen.
+  const isFirstRender = useDeferredValue(false, true);
+  const isTruncated = isFirstRender && inbox.length >= OFFERS_PER_SCREEN;
+  const offers = isTruncated ? inbox.slice(0, OFFERS_PER_SCREEN) : inbox;
 
   return (
     <AssignmentSplitView hasPlaceholder={inbox.length + calendar.length > 0}>
@@ -37,7 +59,7 @@ export function InboxScreen(): ReactNode {
           ) : (
             <SectionHeading title={t('inbox.pendingTitle')} />
           )}
-          {inbox.map((offer) => (
+          {offers.map((offer) => (
             <AssignmentCard
               key={offer.id}
               assignment={offer}
@@ -45,16 +67,12 @@ export function InboxScreen(): ReactNode {
               onPress={() => selectItem(offer.id)}
             />
           ))}
-          {calendar.length > 0 && (
-            <SectionHeading
-              title={t('inbox.upcomingTitle')}
-              link={{ label: t('inbox.upcomingLink'), onPress: () => router.navigate('/calendar') }}
-            />
+          {!isTruncated && (
+            <>
+              <UpcomingAssignments assignments={calendar} />
+              <UnreadAlerts />
+            </>
           )}
-          {calendar.slice(0, UPCOMING_MATCH_COUNT).map((assignment) => (
-            <AssignmentRow key={assignment.id} assignment={assignment} />
-          ))}
-          <UnreadAlerts />
         </ScrollArea>
       </Screen>
     </AssignmentSplitView>

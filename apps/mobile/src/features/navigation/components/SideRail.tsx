@@ -1,11 +1,12 @@
-import { router, usePathname, type Href } from 'expo-router';
+import { TabActions } from '@react-navigation/native';
+import { router, useNavigationContainerRef, usePathname, useSegments } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '@/shared/components/ui/Logo';
 import { useCurrentUser } from '@/state/useCurrentUser';
-import { listDestinations } from '../destinations';
+import { listDestinations, type Destination } from '../destinations';
 import { CreateButton } from './CreateButton';
 import { NavigationItem } from './NavigationItem';
 
@@ -16,18 +17,22 @@ const STAFF_SHORTCUTS = [
   { name: 'sentAlerts', path: '/sent-alerts', icon: 'megaphone-outline' },
 ] as const;
 
-/** Closes pushed screens first, so that the rail never stacks one section on another. */
-function openSection(href: Href): void {
-  if (router.canDismiss()) router.dismissTo(href);
-  else router.navigate(href);
-}
-
 export function SideRail(): ReactNode {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
   const pathname = usePathname();
   const insets = useSafeAreaInsets();
   const isStaff = role !== 'referee';
+  const navigation = useNavigationContainerRef();
+  const isOnTab = useSegments()[0] === '(tabs)';
+
+  /** Closes pushed screens first, so that the rail never stacks one section on another. */
+  function openTab(name: Destination['name']): void {
+    if (isOnTab) navigation.dispatch(TabActions.jumpTo(name));
+    else if (router.canDismiss()) router.dismissTo(`/${name}`);
+    else router.navigate(`/${name}`);
+  }
+
   return (
     <View
       role="navigation"
@@ -48,7 +53,7 @@ export function SideRail(): ReactNode {
             icon={icon}
             label={t(`navigation.tabs.${name}`)}
             isActive={pathname.startsWith(`/${name}`)}
-            onPress={() => openSection(`/${name}`)}
+            onPress={() => openTab(name)}
             className="w-full"
           />
         ))}
