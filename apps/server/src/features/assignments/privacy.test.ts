@@ -122,6 +122,20 @@ test("a phone number reaches a crewmate's device only while it is shared", async
   expect(revokedDelta.calendar).toEqual(initialSync.calendar);
 });
 
+test("a shared phone number reaches a crewmate's device when its owner accepts", async ({
+  department,
+}) => {
+  const { referee, match, assignment } = await department.createPendingAssignment();
+  await updateProfile(referee, { sharesPhone: true });
+  const crewmate = await department.createReferee();
+  await department.appointReferee(match, crewmate, 'fourth');
+  const { cursor } = await getSync(crewmate);
+
+  await acceptOffer(referee, assignment);
+
+  expect((await getSync(crewmate, cursor)).calendar[0]?.crew[0]?.phone).toBe(referee.phone);
+});
+
 test('match notes reach the active crew only', async ({ department }) => {
   const { referee: formerReferee, match, assignment } = await department.createPendingAssignment();
   await department.withdrawAssignment(assignment);

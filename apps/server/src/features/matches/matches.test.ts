@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDuration, DAY_MS, HOUR_MS } from '@centrespot/domain/common/time';
 import { matchEndpoints } from '@centrespot/domain/matches/endpoints';
+import { COMPLETION_DELAY_MS } from '@centrespot/domain/matches/lifecycle';
 import type { Match } from '@centrespot/domain/matches/types';
 import { describe, expect } from 'vitest';
 import { START_TIME } from '../../../test/fake-clock';
@@ -58,6 +59,19 @@ describe('the list of matches', () => {
     });
 
     expect(page.items).toMatchObject([{ id: match.id }]);
+  });
+
+  test('shows a due completion before any job has run', async ({ department, server }) => {
+    const { id, kickoffAt } = await department.createMatch();
+    const laterMatch = await department.createMatch({ kickoffAt: addDuration(kickoffAt, DAY_MS) });
+    server.clock.setNow(addDuration(kickoffAt, COMPLETION_DELAY_MS));
+
+    const page = await department.admin.api.call(listMatches);
+
+    expect(page.items).toMatchObject([
+      { id, status: 'completed' },
+      { id: laterMatch.id, status: 'scheduled' },
+    ]);
   });
 
   test('shows the latest assignment of each role', async ({ department }) => {

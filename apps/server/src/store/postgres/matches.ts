@@ -36,15 +36,20 @@ const CREW_ROWS = nestRows(
 
 const ROLE_INDEX = `array_position('{${CREW_ROLES.join()}}'::text[], role)`;
 
+/** The rows that `summarizeCrew` selects: the latest of each role, in role order. */
 const CREW_SLOT_SUMMARIES = `to_json(array(select slot from (
   select distinct on (${ROLE_INDEX})
     role, status, "refereeId", (select "fullName" from users where id = "refereeId")
   from assignments where "matchId" = matches.id
   order by ${ROLE_INDEX}, "creationIndex" desc) slot))`;
 
-/** A match with any other status has no pending offer. */
+/**
+ * Only a scheduled match has pending offers. With `status` in the WHERE clause, outdated statistics
+ * could make the planner scan an index of all pending offers for each match.
+ */
 const EARLIEST_DEADLINE = `case when status = 'scheduled' then (
-  select min("respondBy") from assignments where "matchId" = matches.id and status = 'pending') end`;
+  select min("respondBy") filter (where status = 'pending')
+  from assignments where "matchId" = matches.id) end`;
 
 const SERIALISED_ITEM_COLUMNS = sql.raw(`
   id, "kickoffAt", status, ${EARLIEST_DEADLINE} as "earliestDeadline",

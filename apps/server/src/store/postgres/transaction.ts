@@ -68,6 +68,7 @@ async function runAttempt<Result>(connection: Connection, work: Work<Result>): P
     const commit = runQuery(`${COMMIT_SQL}; ${buildNotifySql(events)}`);
     hasEnded = true;
     await commit;
+    // PostgreSQL does not see a query that fails in the driver.
     if (firstError) throw firstError;
     return result;
   } catch (error) {
