@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import type { Environment } from '../src/settings';
-import { START_FLAGS } from './start-flags';
+import { START_ENVIRONMENT, START_FLAGS } from './start-flags';
 import { TEST_ENVIRONMENT } from './test-server';
 
 const ENTRY_PATH = fileURLToPath(new URL('../dist/main.js', import.meta.url));
@@ -21,6 +21,7 @@ export class ServerProcess {
     const child = spawn(process.execPath, [...START_FLAGS, ENTRY_PATH], {
       env: {
         ...process.env,
+        ...START_ENVIRONMENT,
         ...TEST_ENVIRONMENT,
         ...this.environment,
         HOST: '127.0.0.1',
