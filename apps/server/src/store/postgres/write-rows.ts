@@ -25,8 +25,7 @@ export function buildInsert<Table extends keyof Tables>(
 ): RowWrite {
   const columnNames = Object.keys(rows[0] ?? {});
   return {
-    // The records of a table have the same fields, apart from a generated `sequence`.
-    key: `insert ${table} ${columnNames.length} ${keyColumns?.join()}`,
+    key: `insert ${table} ${columnNames.join()} ${keyColumns?.join()}`,
     buildSql(rowSource) {
       const columns = quoteColumns(columnNames);
       const insertSql = `insert into ${table} (${columns}) select ${columns} from ${rowSource}`;
