@@ -29,22 +29,12 @@ export function estimateTrips(
   referees: readonly Pick<User, 'homeLat' | 'homeLng'>[],
   stadium: Pick<Stadium, 'lat' | 'lng'>,
 ): { tripsKm: Float32Array; meanKm: number } {
-  // A roster is measured against every match of a round, so this builds no other array.
-  const tripsKm = new Float32Array(referees.length).fill(NaN);
-  let totalKm = 0;
-  let knownCount = 0;
-  referees.forEach((referee, index) => {
-    const distanceKm = getDistanceKm(referee, stadium);
-    if (distanceKm === null) return;
-    tripsKm[index] = distanceKm;
-    totalKm += distanceKm;
-    knownCount += 1;
-  });
-  const meanKm = knownCount === 0 ? 0 : totalKm / knownCount;
-  for (let index = 0; index < tripsKm.length; index += 1) {
-    if (Number.isNaN(tripsKm[index])) tripsKm[index] = meanKm;
-  }
-  return { tripsKm, meanKm };
+  const distancesKm = referees.map((referee) => getDistanceKm(referee, stadium));
+  const meanKm = getMeanDistanceKm(distancesKm);
+  return {
+    tripsKm: new Float32Array(distancesKm.map((distanceKm) => distanceKm ?? meanKm)),
+    meanKm,
+  };
 }
 
 /** Converts `distanceKm` to the unit of every cost: one trip of `averageTripKm`. */
